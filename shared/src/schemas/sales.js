@@ -1,0 +1,21 @@
+// What a sale from the organizer's shop accepts.
+import { z } from 'zod'
+import { blankable, contactSchema, instant, line, priceMinor, scannedText, ticketTypeId } from './fields.js'
+
+export const externalId = z.preprocess(
+  (id) => (Number.isSafeInteger(id) ? String(id) : id),
+  line('Give the shop’s id of the ticket'),
+)
+
+export const registrationSchema = contactSchema.extend({
+  externalId,
+  ticketTypeId,
+  pricePaidMinor: priceMinor.nullish(),
+  soldAt: instant.nullish(),
+  altCode: blankable(scannedText),
+  status: z.enum(['valid', 'cancelled'], 'Give the status valid or cancelled').nullish(),
+})
+
+export const registrationsSchema = z.object({
+  registrations: z.array(registrationSchema, 'Give a list of registrations'),
+})

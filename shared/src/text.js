@@ -1,0 +1,46 @@
+// Names and search text.
+
+// Letters that Unicode does not split into a base letter and an accent.
+// prettier-ignore
+const PLAIN_LETTERS = {
+  ß: 'ss', ł: 'l', ø: 'o', đ: 'd', ð: 'd', þ: 'th', æ: 'ae', œ: 'oe', ı: 'i', ħ: 'h', ŧ: 't', ŋ: 'n', ə: 'e', ς: 'σ',
+}
+const UNSPLIT_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g')
+// Latin, Greek and Cyrillic accents; Hebrew and Arabic vowel marks; invisible characters; apostrophes.
+const ACCENT = /[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]/g
+const SILENT = /[\u0640\u00ad\u200b-\u200f\u202a-\u202e'`\u2018\u2019\u02bb\u02bc]/g
+const ASCII = /^[ -~]*$/
+
+/** Text without letter case, accents or apostrophes, so that `obrien` equals `O’Brien`. */
+export function fold(text) {
+  if (ASCII.test(text)) return text.toLowerCase().replace(SILENT, '')
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(ACCENT, '')
+    .replace(SILENT, '')
+    .replace(UNSPLIT_LETTER, (letter) => PLAIN_LETTERS[letter])
+}
+
+/** The folded words of a query. */
+export function searchWords(query) {
+  return fold(query)
+    .split(/[\s,]+/)
+    .filter(Boolean)
+}
+
+/** Whether folded text holds every word, in any order. */
+export function hasWords(folded, words) {
+  for (let i = 0; i < words.length; i++) if (!folded.includes(words[i])) return false
+  return true
+}
+
+/** A person's name on one line. Some people have only a first name. */
+export function fullName({ firstName, lastName }) {
+  return lastName ? `${firstName} ${lastName}` : firstName
+}
+
+/** A count with its noun, such as `1 ticket` or `1,200 tickets`. */
+export function counted(count, one, many = `${one}s`) {
+  return `${count.toLocaleString('en')} ${count === 1 ? one : many}`
+}

@@ -1,0 +1,74 @@
+// Instants, and how they read in a time zone. An instant is milliseconds or an ISO 8601 text.
+import { memoize } from 'es-toolkit'
+import { DateTime, IANAZone } from 'luxon'
+
+export const MINUTE = 60_000
+export const HOUR = 60 * MINUTE
+export const DAY = 24 * HOUR
+
+const WALL_TIME = "yyyy-MM-dd'T'HH:mm"
+const CLOCK = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
+const STYLES = {
+  clock: CLOCK,
+  day: { day: 'numeric', month: 'short' },
+  date: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
+}
+
+/** An instant in milliseconds. */
+export function toMillis(instant) {
+  return typeof instant === 'number' ? instant : Date.parse(instant)
+}
+
+/** An instant as the API writes it; null stays null. */
+export function toIso(millis) {
+  return millis === null ? null : new Date(millis).toISOString()
+}
+
+/** Whether this names an IANA time zone. */
+export function isTimeZone(name) {
+  return /^[A-Za-z]/.test(name) && IANAZone.isValidZone(name)
+}
+
+/** A zone's offset from UTC at an instant, in milliseconds. */
+export function zoneOffset(instant, timeZone) {
+  return IANAZone.create(timeZone).offset(toMillis(instant)) * MINUTE
+}
+
+const formattersFor = memoize((timeZone) =>
+  memoize((style) => new Intl.DateTimeFormat('en-GB', { ...STYLES[style], timeZone })),
+)
+
+/** An instant in a zone, as `clock` (09:00), `day` (12 Jun) or `date` (Sat, 12 Jun 2027). */
+export function formatTime(instant, timeZone, style = 'clock') {
+  return formattersFor(timeZone)(style).format(toMillis(instant))
+}
+
+/** An instant's date and clock time in a zone. */
+export function formatDateTime(instant, timeZone) {
+  return `${formatTime(instant, timeZone, 'date')}, ${formatTime(instant, timeZone)}`
+}
+
+/** An event's start and end in a zone, with the date once when both fall on one day. */
+export function formatSpan({ startAt, endAt }, timeZone) {
+  const sameDay = formatTime(startAt, timeZone, 'date') === formatTime(endAt, timeZone, 'date')
+  const end = sameDay ? formatTime(endAt, timeZone) : formatDateTime(endAt, timeZone)
+  return `${formatDateTime(startAt, timeZone)} – ${end}`
+}
+
+/** A zone as people say it: `Los Angeles time`, or `UTC`. */
+export function zoneLabel(timeZone) {
+  const place = timeZone.split('/').pop().replaceAll('_', ' ')
+  if (!timeZone.includes('/')) return place
+  return timeZone.startsWith('Etc/') ? timeZone : `${place} time`
+}
+
+/** What a clock in the zone shows at an instant, as `2027-06-12T09:00`. */
+export function toWallTime(instant, timeZone) {
+  return DateTime.fromMillis(toMillis(instant), { zone: timeZone }).toFormat(WALL_TIME, { locale: 'en' })
+}
+
+/** The instant at which a clock in the zone shows this time, or null when the clocks skip it. */
+export function fromWallTime(wallTime, timeZone) {
+  const time = DateTime.fromISO(wallTime, { zone: timeZone })
+  return time.isValid && toWallTime(time.toMillis(), timeZone) === wallTime ? time.toMillis() : null
+}
