@@ -1,0 +1,56 @@
+// Builds the Express app from its parts, which handlers find in `req.app.locals`.
+import compression from 'compression'
+import cors from 'cors'
+import express from 'express'
+import helmet from 'helmet'
+import { sendError, unknownPath } from './middleware/errors.js'
+import { addAccountRoutes } from './routes/accounts.js'
+import { addCommunityRoutes } from './routes/community.js'
+import { addDoorRoutes } from './routes/door.js'
+import { addEventRoutes } from './routes/events.js'
+import { addLinkRoutes } from './routes/links.js'
+import { addListRoutes } from './routes/lists.js'
+import { addWebAppRoutes } from './routes/webApp.js'
+
+const HEADERS = {
+  contentSecurityPolicy: {
+    directives: {
+      // The QR decoder is WebAssembly, the server's address is the user's setting, and a venue's LAN may be plain http.
+      scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+      connectSrc: ['*', 'blob:', 'data:'],
+      imgSrc: ["'self'", 'blob:', 'data:'],
+      workerSrc: ["'self'", 'blob:'],
+      upgradeInsecureRequests: null,
+    },
+  },
+  strictTransportSecurity: { includeSubDomains: false },
+}
+
+function noStore(_req, res, next) {
+  res.setHeader('Cache-Control', 'no-store')
+  next()
+}
+
+/** The app, given `{ settings, db, now, log, print, signingKey, mailer, files, figuresOf, live, desk, ... }`. */
+export function buildApp(parts) {
+  const app = express()
+  app.set('trust proxy', parts.settings.trustProxy)
+  app.set('etag', false)
+  app.locals = parts
+  // Calls carry a bearer token and no cookie, so any origin may make them.
+  app.use(
+    helmet(HEADERS),
+    cors({ maxAge: 7200, exposedHeaders: 'Content-Disposition' }),
+    noStore,
+    compression({ level: 1 }),
+  )
+  addDoorRoutes(app)
+  addEventRoutes(app)
+  addAccountRoutes(app)
+  addListRoutes(app)
+  addLinkRoutes(app)
+  addCommunityRoutes(app)
+  addWebAppRoutes(app)
+  app.use(unknownPath, sendError)
+  return app
+}

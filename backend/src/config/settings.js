@@ -1,0 +1,49 @@
+// The server's settings, read from the environment.
+import path from 'node:path'
+import { z } from 'zod'
+
+const list = (text) =>
+  text
+    .toLowerCase()
+    .split(/[\s,]+/)
+    .filter(Boolean)
+
+// Express takes a number of proxies, or their addresses.
+function proxySetting(text) {
+  if (/^(false|off|0)$/i.test(text)) return false
+  if (/^(true|on)$/i.test(text)) return 1
+  return /^\d+$/.test(text) ? Number(text) : text
+}
+
+const schema = z.object({
+  PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(8080),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z.string().default('./data'),
+  DATABASE_URL: z.url({ protocol: /^(mysql|mariadb)$/, error: 'must start with mysql://' }).optional(),
+  PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must start with https:// or http://' }).optional(),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' }).optional(),
+  MAIL_FROM: z.string().optional(),
+  BULK_MAIL_OWNERS: z.string().transform(list).default([]),
+  PUSH_SENDER: z.string().optional(),
+  TRUST_PROXY: z.string().transform(proxySetting).default(false),
+})
+
+/** The settings in `env`. Throws an error that names each wrong one. */
+export function readSettings(env) {
+  const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value))
+  const { data, error } = schema.safeParse(given)
+  if (error) throw new Error(error.issues.map((issue) => `${issue.path[0]}: ${issue.message}`).join('\n'))
+  if (data.SMTP_URL && !data.MAIL_FROM) throw new Error('MAIL_FROM: must be set when SMTP_URL is')
+  return {
+    port: data.PORT,
+    host: data.HOST,
+    dataDir: path.resolve(data.DATA_DIR),
+    databaseUrl: data.DATABASE_URL,
+    publicUrl: data.PUBLIC_URL?.replace(/\/+$/, ''),
+    smtpUrl: data.SMTP_URL,
+    mailFrom: data.MAIL_FROM,
+    bulkMailOwners: data.BULK_MAIL_OWNERS,
+    pushSender: data.PUSH_SENDER,
+    trustProxy: data.TRUST_PROXY,
+  }
+}

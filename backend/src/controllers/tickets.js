@@ -1,0 +1,68 @@
+// One ticket: its history, cancelling and restoring it, and replacing its personal link.
+import { can } from '../../../shared/src/permissions.js'
+import { toIso } from '../../../shared/src/times.js'
+import { duplicatesAmong } from '../services/door/rules.js'
+import { assertOpen, changeEvent } from '../services/events.js'
+import { loadTicket, nameLookup, presentTickets, ticketLink } from '../services/tickets.js'
+import { createTicketWriter } from '../services/ticketWriter.js'
+import { newToken } from '../utils/secrets.js'
+
+async function loadHistory(db, ticketId) {
+  const entries = await db('operations').where({ ticketId }).orderBy(['at', 'sequence'])
+  const withAction = (...actions) => entries.filter((entry) => actions.includes(entry.action))
+  const duplicates = duplicatesAmong(withAction('check_in'))
+  const nameOf = await nameLookup(
+    db,
+    entries.map((entry) => entry.byUserId),
+  )
+  return {
+    history: withAction('check_in', 'undo').map((entry) => ({
+      id: entry.id,
+      action: entry.action,
+      at: toIso(entry.at),
+      byName: nameOf(entry.byUserId),
+      deviceId: entry.deviceId,
+      method: entry.method,
+      duplicate: duplicates.has(entry),
+    })),
+    prints: withAction('print').map((entry) => ({ id: entry.id, at: toIso(entry.at), result: entry.printResult })),
+  }
+}
+
+function changeTicket(req, fieldsFor) {
+  return changeEvent(req.app.locals, req.event.id, async (change) => {
+    const ticket = await loadTicket(change.trx, req.event.id, req.params.ticketId)
+    assertOpen(change.event, change.now)
+    const writer = createTicketWriter(change)
+    writer.update(ticket, fieldsFor(change))
+    await writer.save()
+    return ticket
+  })
+}
+
+const setStatus = (status) => async (req, res) => {
+  const [ticket] = await presentTickets(req.app.locals.db, [await changeTicket(req, () => ({ status }))])
+  res.json(ticket)
+}
+
+/** The ticket with its check-ins and prints. Owners and Admins also get its price and link. */
+export async function show(req, res) {
+  const { db, settings } = req.app.locals
+  const row = await loadTicket(db, req.event.id, req.params.ticketId)
+  const [ticket] = await presentTickets(db, [row])
+  res.json({
+    ...ticket,
+    ...(await loadHistory(db, row.id)),
+    ...(can(req.role, 'viewSales') && { pricePaidMinor: row.pricePaidMinor, soldAt: toIso(row.soldAt) }),
+    ...(can(req.role, 'manageLinks') && { link: ticketLink(settings, row) }),
+  })
+}
+
+export const cancel = setStatus('cancelled')
+export const restore = setStatus('valid')
+
+/** Gives the ticket a new link. Whoever held the old one also stops getting announcements. */
+export async function replaceLink(req, res) {
+  const ticket = await changeTicket(req, ({ now }) => ({ linkToken: newToken(), linkReplacedAt: now, pushToken: null }))
+  res.json({ link: ticketLink(req.app.locals.settings, ticket) })
+}

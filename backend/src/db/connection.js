@@ -1,0 +1,52 @@
+// Opens SQLite or MySQL/MariaDB and brings its tables up to date.
+import path from 'node:path'
+import knex from 'knex'
+
+const MIGRATIONS = { directory: path.join(import.meta.dirname, 'migrations') }
+// Values stay out of error messages, and so out of the log.
+const COMMON = { migrations: MIGRATIONS, compileSqlOnError: false }
+
+function sqlite(filename) {
+  const afterCreate = (connection, done) => {
+    connection.pragma('journal_mode = WAL')
+    // In WAL mode the default is NORMAL, which can lose the last commits in a power cut.
+    connection.pragma('synchronous = FULL')
+    connection.pragma('foreign_keys = ON')
+    connection.pragma('cache_size = -32000')
+    done()
+  }
+  const pool = { min: 1, max: 1, afterCreate }
+  return knex({ ...COMMON, client: 'better-sqlite3', connection: { filename }, useNullAsDefault: true, pool })
+}
+
+function mysql(uri) {
+  // The event's row lock orders all writes, so the gap locks of REPEATABLE READ would only add deadlocks.
+  const afterCreate = (connection, done) =>
+    connection.query('SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED', (error) => done(error))
+  const connection = { uri, charset: 'utf8mb4_bin', decimalNumbers: true }
+  return knex({ ...COMMON, client: 'mysql2', connection, pool: { min: 0, max: 10, afterCreate } })
+}
+
+// Knex fails a second process's migration instead of making it wait.
+function migrateInTurn(db) {
+  return db.transaction(async (trx) => {
+    await trx.raw("SELECT GET_LOCK(CONCAT('migrate:', MD5(DATABASE())), 600)")
+    try {
+      await db.migrate.latest()
+    } finally {
+      await trx.raw("SELECT RELEASE_LOCK(CONCAT('migrate:', MD5(DATABASE())))")
+    }
+  })
+}
+
+/** A migrated Knex instance, on `databaseUrl` if there is one and else on the SQLite file. */
+export async function openDatabase({ databaseUrl, sqliteFile }) {
+  const db = databaseUrl ? mysql(databaseUrl) : sqlite(sqliteFile)
+  try {
+    await (databaseUrl ? migrateInTurn(db) : db.migrate.latest())
+  } catch (error) {
+    await db.destroy()
+    throw error
+  }
+  return db
+}

@@ -1,0 +1,18 @@
+// Reads request bodies. Routes do so after their guard, so a stranger's body is never read.
+import express from 'express'
+import { tooLarge } from '../utils/apiError.js'
+
+/** Refuses at once a body that announces more than `bytes`, where a parser would first read it all. */
+export function atMost(bytes, message) {
+  return (req, _res, next) => next(Number(req.headers['content-length']) > bytes ? tooLarge(message) : undefined)
+}
+
+const jsonUpTo = (megabytes) => {
+  const limit = megabytes * 1024 * 1024
+  return [atMost(limit, `Send at most ${megabytes} MB`), express.json({ limit })]
+}
+
+export const json = jsonUpTo(1)
+
+/** For batches of operations or registrations. */
+export const largeJson = jsonUpTo(8)

@@ -1,0 +1,4 @@
+// Routes for community.
+
+/** Adds the routes to `app`. */
+export function addCommunityRoutes() {}

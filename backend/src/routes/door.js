@@ -1,0 +1,18 @@
+// Routes for the door and for tickets.
+import * as door from '../controllers/door.js'
+import * as sales from '../controllers/sales.js'
+import * as tickets from '../controllers/tickets.js'
+import { member, salesKeyOr, whileOpen } from '../middleware/access.js'
+import { largeJson } from '../middleware/bodies.js'
+
+/** Adds the routes to `app`. */
+export function addDoorRoutes(app) {
+  app.post('/events/:eventId/checkins', member('workDoor'), largeJson, door.submit)
+  app.get('/events/:eventId/roster', member('workDoor'), door.roster)
+  app.get('/events/:eventId/tickets/:ticketId', member('workDoor'), tickets.show)
+  app.post('/events/:eventId/tickets/:ticketId/cancel', member('manageTickets'), tickets.cancel)
+  app.post('/events/:eventId/tickets/:ticketId/restore', member('manageTickets'), tickets.restore)
+  app.post('/events/:eventId/tickets/:ticketId/link', member('manageLinks'), tickets.replaceLink)
+  app.post('/events/:eventId/registrations', salesKeyOr(member('connectShop')), whileOpen, largeJson, sales.register)
+  app.post('/events/:eventId/sales-key', member('connectShop'), whileOpen, sales.createKey)
+}

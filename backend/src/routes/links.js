@@ -1,0 +1,4 @@
+// Routes for links.
+
+/** Adds the routes to `app`. */
+export function addLinkRoutes() {}

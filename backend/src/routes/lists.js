@@ -1,0 +1,4 @@
+// Routes for lists.
+
+/** Adds the routes to `app`. */
+export function addListRoutes() {}

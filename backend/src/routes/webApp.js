@@ -1,0 +1,17 @@
+// Serves the app's web build, and says when the server is ready.
+import path from 'node:path'
+import express from 'express'
+
+const WEB_BUILD = path.join(import.meta.dirname, '../../../mobile/dist')
+
+// Every file but the page has its content's hash in its name.
+function setHeaders(res, file) {
+  res.setHeader('Cache-Control', file.endsWith('.html') ? 'no-cache' : 'public, max-age=31536000, immutable')
+}
+
+/** Adds the routes to `app`. */
+export function addWebAppRoutes(app) {
+  app.get('/health', (_req, res) => res.json({ ok: true }))
+  app.get('/', (_req, res) => res.redirect('/app/'))
+  app.use('/app', express.static(WEB_BUILD, { setHeaders }))
+}

@@ -1,0 +1,20 @@
+#!/usr/bin/env node
+// Starts the server with the settings of the environment and `.env`, until a signal stops it.
+import dotenv from 'dotenv'
+import { readSettings } from './config/settings.js'
+import { startServer } from './start.js'
+
+dotenv.config({ quiet: true })
+// The database, photos and key are for this user alone.
+process.umask(0o077)
+
+try {
+  const { app, stop } = await startServer(readSettings(process.env))
+  const { settings, mailer } = app.locals
+  console.log(`Event Organizer Check is ready at ${settings.publicUrl}/app/`)
+  if (!mailer) console.log('No SMTP_URL is set, so sign-in codes are printed here.')
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => stop().then(() => process.exit(0)))
+} catch (error) {
+  console.error(`The server could not start.\n${error.message}`)
+  process.exit(1)
+}

@@ -1,0 +1,6 @@
+// Sends announcements when they are due.
+
+/** Starts the job. */
+export async function startAnnouncer() {
+  return { stop() {} }
+}

@@ -1,0 +1,79 @@
+// Applies door operations. An event's waiting requests share one transaction, and so one write to disk.
+import { setImmediate as nextTurn } from 'node:timers/promises'
+import { formatOf } from '../../../../shared/src/formats.js'
+import { changeEvent } from '../events.js'
+import { presentTickets, ticketLink } from '../tickets.js'
+import { openLedger } from './ledger.js'
+import { applyOperation } from './rules.js'
+
+// Bounds how long one transaction keeps other events waiting.
+const OPERATIONS_PER_GROUP = 1000
+
+function takeGroup(waiting) {
+  let size = 0
+  const end = waiting.findIndex((request) => (size += request.operations.length) > OPERATIONS_PER_GROUP)
+  return waiting.splice(0, end < 0 ? waiting.length : Math.max(end, 1))
+}
+
+// Staff get no links but that of an online walk-in whom they registered, until it is replaced.
+function handsOutLink(event, actor, { entry, ticket }) {
+  return (
+    formatOf(event).handout === 'link' &&
+    entry?.method === 'walk_in' &&
+    entry.byUserId === actor.userId &&
+    !ticket.linkReplacedAt
+  )
+}
+
+async function applyGroup(settings, change, requests) {
+  const ledger = await openLedger(
+    change,
+    requests.flatMap((request) => request.operations),
+  )
+  const outcomes = requests.map(({ operations, actor }) =>
+    operations.map((operation) => applyOperation(ledger, operation, actor)),
+  )
+  await ledger.save()
+
+  // Tickets are shown as the transaction leaves them, so that one revision always means one state.
+  const rows = [...new Set(outcomes.flat().flatMap((outcome) => outcome.ticket ?? []))]
+  const shown = new Map((await presentTickets(change.trx, rows)).map((ticket) => [ticket.id, ticket]))
+  return requests.map(({ operations, actor }, request) =>
+    outcomes[request].map((outcome, index) => {
+      const { entry, ticket, ...told } = outcome
+      const result = { id: operations[index].id, ...told, ticket: shown.get(ticket?.id) ?? null }
+      if (handsOutLink(change.event, actor, outcome)) result.link = ticketLink(settings, ticket)
+      return result
+    }),
+  )
+}
+
+/** The desk, whose `submit(eventId, actor, operations)` gives one result per operation once they are on disk. */
+export function createDesk(parts) {
+  const lines = new Map()
+
+  async function serve(eventId, waiting) {
+    // Each turn of the event loop lets the requests that have arrived meanwhile join the line.
+    for (await nextTurn(); waiting.length > 0; await nextTurn()) {
+      const group = takeGroup(waiting)
+      try {
+        const results = await changeEvent(parts, eventId, (change) => applyGroup(parts.settings, change, group))
+        group.forEach((request, index) => request.resolve(results[index]))
+      } catch (error) {
+        for (const request of group) request.reject(error)
+      }
+    }
+    lines.delete(eventId)
+  }
+
+  function submit(eventId, actor, operations) {
+    return new Promise((resolve, reject) => {
+      const request = { actor, operations, resolve, reject }
+      if (lines.has(eventId)) return lines.get(eventId).push(request)
+      lines.set(eventId, [request])
+      serve(eventId, lines.get(eventId))
+    })
+  }
+
+  return { submit }
+}

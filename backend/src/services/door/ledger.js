@@ -1,0 +1,116 @@
+// What a group of door operations reads and writes, loaded and saved in a fixed number of statements.
+import { createCodeIndex } from '../../../../shared/src/codes.js'
+import { insertAll, selectIn } from '../../db/bulk.js'
+import { loadTicketTypes } from '../events.js'
+import { ticketsScannedAs, ticketsWith } from '../tickets.js'
+import { createTicketWriter } from '../ticketWriter.js'
+
+function append(map, key, value) {
+  if (map.has(key)) map.get(key).push(value)
+  else map.set(key, [value])
+}
+
+/** Loads all that `operations` can touch, inside `changeEvent`. */
+export async function openLedger(change, operations) {
+  const { trx, event } = change
+  const ofType = (type) => operations.filter((operation) => operation.type === type)
+  const walkIns = ofType('walk_in')
+  const writer = createTicketWriter(change)
+  const tickets = new Map()
+  const codes = createCodeIndex()
+  const byEmail = new Map()
+  const checkIns = new Map()
+  const newEntries = []
+  const undoneEntries = []
+
+  function track(ticket) {
+    if (tickets.has(ticket.id)) return
+    tickets.set(ticket.id, ticket)
+    codes.add(ticket, ticket)
+    append(byEmail, ticket.email, ticket)
+  }
+
+  const earlier = await selectIn(
+    () => trx('operations').select('id', 'ticketId', 'result', 'method', 'byUserId').where({ eventId: event.id }),
+    'id',
+    operations.map((operation) => operation.id),
+  )
+  const applied = new Map(earlier.map((entry) => [entry.id, entry]))
+
+  const texts = operations.map((operation) => operation.code ?? operation.tempCode)
+  const emails = walkIns.filter((walkIn) => !walkIn.allowDuplicateEmail).map((walkIn) => walkIn.email)
+  for (const ticket of await ticketsScannedAs(trx, event.id, texts)) track(ticket)
+  for (const ticket of await ticketsWith(trx, event.id, 'email', emails)) track(ticket)
+  const unseen = earlier.map((entry) => entry.ticketId).filter((id) => !tickets.has(id))
+  for (const ticket of await selectIn(() => trx('tickets'), 'id', unseen)) track(ticket)
+
+  const standing = await selectIn(
+    () => trx('operations').where({ action: 'check_in', undoneBy: null }).orderBy('sequence'),
+    'ticketId',
+    ofType('undo').flatMap((undo) => codes.find(undo.code)?.id ?? []),
+  )
+  for (const entry of standing) append(checkIns, entry.ticketId, entry)
+
+  return {
+    event,
+    now: change.now,
+    types: walkIns.length > 0 ? await loadTicketTypes(trx, event.id) : [],
+    find: codes.find,
+    holderOf: (email) => byEmail.get(email)?.find((ticket) => ticket.status === 'valid' && ticket.email === email),
+
+    /** The log entry and ticket of an operation that was applied before. */
+    recall(id) {
+      const entry = applied.get(id)
+      return entry && { entry, ticket: tickets.get(entry.ticketId) }
+    },
+
+    /** The check-ins that were not undone, in order of arrival. Complete only for a ticket with an undo here. */
+    checkInsOf: (ticket) => (checkIns.get(ticket.id) ?? []).filter((entry) => !entry.undoneBy),
+
+    add(fields) {
+      const ticket = writer.add(fields)
+      track(ticket)
+      return ticket
+    },
+
+    update(ticket, fields) {
+      writer.update(ticket, fields)
+      if (fields?.email) append(byEmail, fields.email, ticket)
+    },
+
+    record(operation, actor, ticket, { action = operation.type, result, method = null }) {
+      const entry = {
+        id: operation.id,
+        eventId: event.id,
+        ticketId: ticket.id,
+        action,
+        result,
+        at: operation.at,
+        revision: change.revision,
+        byUserId: actor.userId,
+        deviceId: actor.deviceId,
+        method,
+        printResult: operation.printResult ?? null,
+        undoneBy: null,
+      }
+      newEntries.push(entry)
+      applied.set(entry.id, entry)
+      if (action === 'check_in') append(checkIns, ticket.id, entry)
+      return { result, ticket, entry }
+    },
+
+    markUndone(entries, undoId) {
+      for (const entry of entries) entry.undoneBy = undoId
+      const stored = entries.flatMap((entry) => entry.sequence ?? [])
+      if (stored.length > 0) undoneEntries.push({ stored, undoId })
+    },
+
+    async save() {
+      await writer.save()
+      await insertAll(trx, 'operations', newEntries)
+      for (const { stored, undoId } of undoneEntries) {
+        await trx('operations').whereIn('sequence', stored).update({ undoneBy: undoId })
+      }
+    },
+  }
+}

@@ -1,0 +1,6 @@
+// Mails attendees their links.
+
+/** Starts the job. */
+export function startLinkMails() {
+  return { stop() {} }
+}

@@ -1,0 +1,84 @@
+// Finds the ticket that a sale was sent as before: by the shop's id, else its barcode, else its name and e-mail.
+import { minBy } from 'es-toolkit'
+import { asOwnCode, createCodeIndex } from '../../../../shared/src/codes.js'
+import { personKeyOf } from '../ticketWriter.js'
+
+// A person's tickets wait in one line per kind, so a sale never walks past tickets that it cannot be.
+function kindOf(ticket) {
+  if (ticket.shopCopy === null) return 'walkIn'
+  if (ticket.externalId) return ticket.altCode ? 'both' : 'id'
+  return ticket.altCode ? 'barcode' : 'bare'
+}
+
+// Another id or another barcode means another ticket, even under the same name.
+function kindsFor(sale) {
+  return [
+    'bare',
+    !sale.externalId && 'id',
+    !sale.altCode && 'barcode',
+    !sale.externalId && !sale.altCode && 'both',
+    sale.status !== 'cancelled' && 'walkIn',
+  ].filter(Boolean)
+}
+
+/** A matcher for one sending of `sales`. Teach it tickets with `learn`, oldest first. */
+export function createSaleMatcher(sales) {
+  const listedIds = new Set(sales.flatMap((sale) => sale.externalId ?? []))
+  const listedCodes = new Set(sales.flatMap(({ altCode }) => (altCode ? [altCode, asOwnCode(altCode) ?? altCode] : [])))
+  const known = new Map()
+  const byExternalId = new Map()
+  const byCode = createCodeIndex()
+  const lines = new Map()
+  const claimed = new Set()
+
+  function isFree(ticket, kind) {
+    if (claimed.has(ticket.id) || kindOf(ticket) !== kind) return false
+    if (kind === 'walkIn' && ticket.status === 'cancelled') return false
+    return !listedIds.has(ticket.externalId) && !listedCodes.has(ticket.altCode) && !listedCodes.has(ticket.code)
+  }
+
+  function firstFree(personKey, kind) {
+    const line = lines.get(personKey + kind)
+    if (!line) return []
+    while (line.next < line.ids.length && !isFree(known.get(line.ids[line.next]), kind)) line.next++
+    return known.get(line.ids[line.next]) ?? []
+  }
+
+  function byPerson(sale) {
+    if (lines.size === 0) return undefined
+    const personKey = personKeyOf(sale)
+    return minBy(
+      kindsFor(sale).flatMap((kind) => firstFree(personKey, kind)),
+      (ticket) => ticket.position,
+    )
+  }
+
+  return {
+    claimed,
+
+    learn(ticket) {
+      if (known.has(ticket.id)) byCode.remove(known.get(ticket.id), ticket.id)
+      known.set(ticket.id, ticket)
+      byCode.add(ticket, ticket.id)
+      if (ticket.externalId) byExternalId.set(ticket.externalId, ticket.id)
+      if (claimed.has(ticket.id)) return
+      const key = ticket.personKey + kindOf(ticket)
+      if (!lines.has(key)) lines.set(key, { ids: [], next: 0 })
+      lines.get(key).ids.push(ticket.id)
+    },
+
+    /** Frees a ticket's codes before they change. `learn` it again afterwards. */
+    forgetCodes: (ticket) => byCode.remove(ticket, ticket.id),
+
+    /** Gives `{ ticket }`, with no ticket for a new sale, or `{ barcodeTaken: true }`. */
+    match(sale) {
+      const sameId = known.get(byExternalId.get(sale.externalId))
+      const sameCode = sale.altCode ? known.get(byCode.find(sale.altCode)) : undefined
+      if (sameId) return sameCode && sameCode !== sameId ? { barcodeTaken: true } : { ticket: sameId }
+      if (!sameCode) return { ticket: byPerson(sale) }
+      const otherId = sale.externalId && sameCode.externalId
+      const someoneElses = otherId && (listedIds.has(sameCode.externalId) || sameCode.personKey !== personKeyOf(sale))
+      return claimed.has(sameCode.id) || someoneElses ? { barcodeTaken: true } : { ticket: sameCode }
+    },
+  }
+}

@@ -1,0 +1,101 @@
+// Records sales, from the shop's call and from imported lists alike. Sending one again doubles nobody.
+import { setImmediate as nextTurn } from 'node:timers/promises'
+import { chunk, pickBy } from 'es-toolkit'
+import { invalidField } from '../../utils/apiError.js'
+import { assertOpen, loadEvent } from '../events.js'
+import { ticketsScannedAs, ticketsWith } from '../tickets.js'
+import { createTicketWriter, personKeyOf } from '../ticketWriter.js'
+import { createSaleMatcher } from './matcher.js'
+import { newSaleFields, saleChanges } from './saleChanges.js'
+
+export const BARCODE_TAKEN = 'This barcode belongs to another ticket'
+const SALES_PER_LOOKUP = 500
+
+async function loadCandidates(db, eventId, sales) {
+  const found = new Map()
+  const asked = new Set()
+  const keep = (tickets) => tickets.forEach((ticket) => found.set(ticket.id, ticket))
+  for (const part of chunk(sales, SALES_PER_LOOKUP)) {
+    const byId = await ticketsWith(
+      db,
+      eventId,
+      'externalId',
+      part.flatMap((sale) => sale.externalId ?? []),
+    )
+    keep(byId)
+    const [ids, barcodes] = [new Set(byId.map((t) => t.externalId)), new Set(byId.map((t) => t.altCode))]
+    const newBarcodes = part.flatMap((sale) => sale.altCode ?? []).filter((barcode) => !barcodes.has(barcode))
+    keep(await ticketsScannedAs(db, eventId, newBarcodes))
+    const people = part
+      .filter((sale) => !ids.has(sale.externalId))
+      .map(personKeyOf)
+      .filter((key) => !asked.has(key))
+    keep(await ticketsWith(db, eventId, 'personKey', people))
+    for (const key of people) asked.add(key)
+    await nextTurn()
+  }
+  return [...found.values()].sort((a, b) => a.position - b.position)
+}
+
+/**
+ * Prepares to record `sales`, which are valid registrations whose `externalId` and `ticketTypeId` may be absent.
+ * The slow look-ups happen here, outside any transaction.
+ */
+export async function prepareSales({ db }, eventId, sales, { imported = false } = {}) {
+  const matcher = createSaleMatcher(sales)
+  const before = await loadEvent(db, eventId)
+  let seenRevision = before.revision
+  if (before.tally.tickets > 0) (await loadCandidates(db, eventId, sales)).forEach(matcher.learn)
+
+  function applySale(writer, sale, type) {
+    const { ticket: known, barcodeTaken } = matcher.match(sale)
+    if (barcodeTaken) return { outcome: 'barcode_taken' }
+    const ticket = known ?? writer.add({ ...newSaleFields(sale, type), imported })
+    let outcome = 'added'
+    if (known) {
+      const { shown, kept } = saleChanges(ticket, sale, type)
+      const fields = pickBy(
+        { ...shown, ...kept, ...(imported && { imported: 1 }) },
+        (value, field) => value !== ticket[field],
+      )
+      matcher.forgetCodes(ticket)
+      if (Object.keys(fields).length > 0) writer.update(ticket, fields)
+      outcome = Object.keys(shown).length > 0 ? 'updated' : 'unchanged'
+    }
+    matcher.claimed.add(ticket.id)
+    matcher.learn(ticket)
+    return { outcome, ticket }
+  }
+
+  function applySales(writer, types, part) {
+    const typeById = new Map(types.map((type) => [type.id, type]))
+    return part.map((sale, index) => {
+      const type = sale.ticketTypeId ? typeById.get(sale.ticketTypeId) : types[0]
+      if (!type) throw invalidField(`registrations.${index}.ticketTypeId`, 'This ticket type is not in the event')
+      return applySale(writer, sale, type)
+    })
+  }
+
+  return {
+    /** The ids of the tickets that sales have been matched to or have made. */
+    claimed: matcher.claimed,
+
+    /**
+     * Records some of the sales inside `changeEvent`, and gives `{ outcome, ticket }` for each: `added`,
+     * `updated`, `unchanged` or `barcode_taken`.
+     */
+    async record(change, types, part) {
+      assertOpen(change.event, change.now)
+      const changedMeanwhile = await change.trx('tickets').where({ eventId }).where('revision', '>', seenRevision)
+      changedMeanwhile.sort((a, b) => a.position - b.position).forEach(matcher.learn)
+      const writer = createTicketWriter(change)
+      const outcomes = applySales(writer, types, part)
+      await writer.save()
+      seenRevision = change.event.revision
+      return outcomes
+    },
+
+    /** Gives what `record` would, and saves nothing. Prepare again before recording. */
+    rehearse: (types, part) => applySales(createTicketWriter({ event: before, now: 0, revision: 0 }), types, part),
+  }
+}

@@ -1,0 +1,34 @@
+// Sessions: a signed token names a stored row, so that deleting the row ends it at once.
+import jwt from 'jsonwebtoken'
+import { v7 as newId } from 'uuid'
+import { DAY, HOUR } from '../../../shared/src/times.js'
+
+const IDLE_LIMIT = 30 * DAY
+
+/** Stores a session for the user and gives its token. */
+export async function openSession({ db, now, signingKey }, userId) {
+  const id = newId()
+  await db('sessions')
+    .where({ userId })
+    .where('lastSeenAt', '<=', now() - IDLE_LIMIT)
+    .delete()
+  await db('sessions').insert({ id, userId, lastSeenAt: now() })
+  return jwt.sign({ sid: id }, signingKey, { algorithm: 'HS256' })
+}
+
+/** The id of the session that a token names, or null when we did not sign it. */
+export function sessionIdOf({ signingKey }, token) {
+  try {
+    return jwt.verify(token, signingKey, { algorithms: ['HS256'] }).sid
+  } catch {
+    return null
+  }
+}
+
+/** Whether a session that was last seen then still holds. Notes its use, at most once an hour. */
+export async function keepAlive({ db, now }, id, lastSeenAt) {
+  const idle = now() - lastSeenAt
+  if (idle >= IDLE_LIMIT) return false
+  if (idle >= HOUR) await db('sessions').where({ id }).update({ lastSeenAt: now() })
+  return true
+}

@@ -1,0 +1,72 @@
+// Opens the database, starts the background jobs and listens.
+import { once } from 'node:events'
+import fs from 'node:fs'
+import http from 'node:http'
+import path from 'node:path'
+import pino from 'pino'
+import { buildApp } from './app.js'
+import { loadSigningKey } from './config/signingKey.js'
+import { openDatabase } from './db/connection.js'
+import { startAnnouncer } from './services/announcer.js'
+import { createDesk } from './services/door/desk.js'
+import { createFigures } from './services/figures.js'
+import { createFiles } from './services/files.js'
+import { startLinkMails } from './services/linkMails.js'
+import { startLive } from './services/live.js'
+import { createMailer } from './services/mailer.js'
+
+const GRACE_MS = 3000
+
+// A driver's error object carries the statement's values, so only its text is logged.
+const createLog = () => pino({ serializers: { err: ({ message, stack }) => ({ message, stack }) } }, process.stderr)
+
+async function openParts(settings, { sqliteFile = path.join(settings.dataDir, 'events.sqlite'), ...given }) {
+  fs.mkdirSync(settings.dataDir, { recursive: true, mode: 0o700 })
+  const db = await openDatabase({ databaseUrl: settings.databaseUrl, sqliteFile })
+  const parts = {
+    settings,
+    db,
+    now: Date.now,
+    log: createLog(),
+    print: console.log,
+    signingKey: loadSigningKey(settings.dataDir),
+    mailer: createMailer(settings),
+    files: createFiles(path.join(settings.dataDir, 'photos')),
+    figuresOf: createFigures(db),
+    ...given,
+  }
+  parts.desk = createDesk(parts)
+  return parts
+}
+
+/** Starts a server and gives `{ port, app, server, stop }`. `given` replaces parts, such as the clock `now`. */
+export async function startServer(settings, given = {}) {
+  const parts = await openParts({ ...settings }, given)
+  const app = buildApp(parts)
+  const server = http.createServer({ keepAliveTimeout: 65_000 }, app)
+
+  async function stop() {
+    const closed = new Promise((resolve) => server.close(resolve))
+    const deadline = setTimeout(() => server.closeAllConnections(), GRACE_MS)
+    await Promise.all([parts.live?.stop(), parts.linkMails?.stop(), parts.announcer?.stop()])
+    const sweep = setInterval(() => server.closeIdleConnections(), 10)
+    await closed
+    clearTimeout(deadline)
+    clearInterval(sweep)
+    parts.mailer?.close()
+    await parts.db.destroy()
+  }
+
+  try {
+    parts.live = startLive(parts)
+    parts.announcer = await startAnnouncer(parts)
+    await once(server.listen(settings.port, settings.host), 'listening')
+    const { port } = server.address()
+    parts.settings.publicUrl ??= `http://localhost:${port}`
+    parts.linkMails = startLinkMails(parts)
+    return { port, app, server, stop }
+  } catch (error) {
+    await stop()
+    throw error
+  }
+}

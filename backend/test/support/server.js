@@ -1,0 +1,91 @@
+// The real server on a loopback port, with a clock that tests can move and files kept in memory.
+import { randomUUID } from 'node:crypto'
+import fs from 'node:fs'
+import os from 'node:os'
+import path from 'node:path'
+import { readSettings } from '../../src/config/settings.js'
+import { startServer } from '../../src/start.js'
+import { createClient } from './client.js'
+import { createScratchDatabase } from './database.js'
+
+function createMemoryFiles() {
+  const stored = new Map()
+  return {
+    stored,
+    write: async (eventId, name, bytes) => void stored.set(`${eventId}/${name}`, bytes),
+    read: async (eventId, name) => stored.get(`${eventId}/${name}`),
+    remove: async (eventId, name) => void stored.delete(`${eventId}/${name}`),
+    removeEvent: async (eventId) => [...stored.keys()].forEach((key) => key.startsWith(eventId) && stored.delete(key)),
+  }
+}
+
+function createClock() {
+  let offset = 0
+  let fixed = null
+  return {
+    now: () => fixed ?? Date.now() + offset,
+    advance: (millis) => (fixed === null ? (offset += millis) : (fixed += millis)),
+    /** Stops the clock at an instant. */
+    set: (instant) => (fixed = new Date(instant).getTime()),
+  }
+}
+
+/**
+ * Starts a server with the settings in `env`. `smtp` is a local SMTP server to mail through, `onDisk` keeps
+ * SQLite in a file so that `restart()` finds it again, and other options replace the server's parts.
+ */
+export async function startTestServer({ env, smtp, onDisk = false, ...given } = {}) {
+  const dataDir = fs.mkdtempSync(path.join(os.tmpdir(), 'organizer-test-'))
+  const database = await createScratchDatabase()
+  const mail = smtp && { SMTP_URL: smtp.url, MAIL_FROM: 'events@example.com' }
+  const settings = readSettings({ PORT: '0', DATA_DIR: dataDir, DATABASE_URL: database.url, ...mail, ...env })
+  const clock = createClock()
+  const printed = []
+  const parts = {
+    now: clock.now,
+    print: (line) => printed.push(line),
+    files: createMemoryFiles(),
+    ...(!onDisk && { sqliteFile: ':memory:' }),
+    ...given,
+  }
+  let running = await startServer(settings, parts)
+  const url = `http://127.0.0.1:${running.port}`
+  const nobody = createClient(url)
+
+  /** The last sign-in code that went to this address. */
+  function codeFor(email) {
+    if (smtp)
+      return /\d{6}/.exec(smtp.mails.findLast((sent) => sent.to === email && /sign-in/.test(sent.subject)).text)[0]
+    return printed.findLast((line) => line.startsWith(`Sign-in code for ${email}: `)).slice(-6)
+  }
+
+  return {
+    url,
+    clock,
+    printed,
+    nobody,
+    codeFor,
+    get app() {
+      return running.app
+    },
+
+    /** A client with `user`, signed in as this address or a new one. */
+    async signIn(email = `${randomUUID()}@example.com`, displayName) {
+      await nobody.ok.post('/auth/code', { email })
+      const { token, user } = await nobody.ok.post('/auth/verify', { email, code: codeFor(email) })
+      const client = createClient(url, token)
+      return { ...client, user: displayName ? await client.ok.patch('/me', { displayName }) : user }
+    },
+
+    async restart() {
+      await running.stop()
+      running = await startServer({ ...settings, port: running.port }, parts)
+    },
+
+    async stop() {
+      await running.stop()
+      await database.drop()
+      fs.rmSync(dataDir, { recursive: true })
+    },
+  }
+}
