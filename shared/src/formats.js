@@ -1,5 +1,6 @@
 // The one table of what each event format has and does, and the rules that read it.
 import { hasEnded } from './eventStatus.js'
+import { PALETTE } from './palette.js'
 import { formatSpan, MINUTE, toMillis, zoneLabel, zoneOffset } from './times.js'
 
 export const DEFAULT_JOIN_OPENS_MINUTES = 30
@@ -9,7 +10,7 @@ export const FORMATS = {
     label: 'In person',
     meaning: 'People come to a venue, and you scan their tickets at the door.',
     icon: 'map-pin',
-    gradient: ['#585BF0', '#DB1778'],
+    gradient: [PALETTE.indigo, PALETTE.pink],
     fields: ['venue'],
     place: (event) => event.venue ?? 'Venue not set',
     timesIn: 'event',
@@ -32,7 +33,7 @@ export const FORMATS = {
     label: 'Online',
     meaning: 'People join a meeting from their personal link, which checks them in.',
     icon: 'video',
-    gradient: ['#585BF0', '#047E93'],
+    gradient: [PALETTE.indigo, PALETTE.cyan],
     fields: ['meetingUrl', 'joinOpensMinutes'],
     place: () => 'Online',
     timesIn: 'viewer',
