@@ -1,0 +1,11 @@
+// Reads an event's announcements.
+
+/** The rows of all of the event's announcements, newest first. */
+export function announcementsOf(db, eventId) {
+  return db('announcements').where({ eventId }).orderBy('sendAt', 'desc').orderBy('id', 'desc')
+}
+
+/** The rows of those that attendees may read, newest first. */
+export function sentAnnouncements(db, eventId) {
+  return announcementsOf(db, eventId).where({ state: 'sent' })
+}
