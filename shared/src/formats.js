@@ -24,6 +24,12 @@ export const FORMATS = {
       { label: 'Joined by link', methods: ['link'], onlyIfAny: true },
     ],
     words: { present: 'Checked in', absent: 'Yet to arrive', checkIn: 'Check in', link: 'ticket link' },
+    mail: {
+      item: 'ticket',
+      lead: 'This event takes place in person. Open your ticket and show its QR code at the door.',
+      action: 'Open ticket',
+      caution: 'Each ticket lets one person in, so pass a link on only to the person it names.',
+    },
     onSwitch: [
       'Each personal link shows the venue and a QR code instead of a Join button.',
       'People are checked in at the door, by scan or search.',
@@ -45,6 +51,12 @@ export const FORMATS = {
       { label: 'Marked by staff', methods: ['scan', 'manual', 'walk_in'] },
     ],
     words: { present: 'Joined', absent: 'Not joined', checkIn: 'Mark as joined', link: 'join link' },
+    mail: {
+      item: 'join link',
+      lead: 'This event takes place online. When it is time, open your link and press Join.',
+      action: 'Open join link',
+      caution: 'Joining marks the person named as present, so pass a link on only to them.',
+    },
     onSwitch: [
       'Each personal link shows a Join button instead of the venue and QR code.',
       'Pressing Join checks a person in. Staff can still mark people by hand.',
