@@ -1,0 +1,45 @@
+// Reads an event's tickets together with what their addresses have been mailed.
+
+const PAGE_ROWS = 500
+
+/** The place before an event's first ticket. */
+export const START = { revision: 0, id: '' }
+
+/** Whether the mail in this state has yet to go out. */
+export const isQueued = (state) => state === 'waiting' || state === 'delayed'
+
+// One statement, so a mail that is being recorded shows as queued or as sent and never as neither.
+const PAGE = `
+  SELECT tickets.id, tickets.revision, tickets.status, tickets.email, linkMails.state, linkMails.mailingId,
+    mailedLinks.ticketId AS mailed
+  FROM tickets
+  LEFT JOIN linkMails ON linkMails.eventId = tickets.eventId AND linkMails.email = tickets.email
+  LEFT JOIN mailedLinks ON mailedLinks.ticketId = tickets.id
+    AND mailedLinks.linkToken = tickets.linkToken AND mailedLinks.email = tickets.email
+  WHERE tickets.eventId = :eventId
+    AND tickets.revision >= :revision AND (tickets.revision > :revision OR tickets.id > :id)
+  ORDER BY tickets.revision, tickets.id
+  LIMIT ${PAGE_ROWS}`
+
+/**
+ * The next tickets in order of change after the ticket `after`; none at the end. `address` is null unless a ticket
+ * is valid and has one. It is `unsent` when no mail is on its way and the last one failed or lacked its present link.
+ */
+export async function recipientsAfter(db, eventId, after) {
+  const rows = await db
+    .from(db.raw(`(${PAGE}) AS page`, { eventId, revision: after.revision, id: after.id }))
+    .orderBy(['revision', 'id'])
+  return rows.map(({ id, revision, status, email, state, mailingId, mailed }) => ({
+    id,
+    revision,
+    mailingId,
+    address: status === 'valid' ? email : null,
+    lacksAddress: status === 'valid' && !email,
+    unsent: !isQueued(state) && (state === 'failed' || !mailed),
+  }))
+}
+
+/** A query for the valid tickets of one address. Written so that the index on the address is the only one that fits. */
+export function ticketsOfAddress(db, eventId, email) {
+  return db('tickets').where({ 'tickets.eventId': eventId, 'tickets.email': email }).whereNot({ status: 'cancelled' })
+}

@@ -1,0 +1,109 @@
+// The attendee's ticket page, and the page for an unknown link. Neither holds the meeting's URL.
+import { capitalize } from 'es-toolkit'
+import { formatOf, joinOpensAt } from '../../../shared/src/formats.js'
+import { fullName } from '../../../shared/src/text.js'
+import { formatTime, zoneLabel } from '../../../shared/src/times.js'
+import { html } from './html.js'
+import { icon } from './icons.js'
+import { hint, statusStub, ticketStub } from './ticketStub.js'
+import { timeBlock } from './timeBlock.js'
+
+const LONG_NAME = 60
+// A waiting page looks again at least this often, since the organizer may move the event.
+const LONGEST_WAIT_SECONDS = 300
+const URL_WAIT_SECONDS = 15
+const TOPIC_TONES = { session: 'cyan', speaker: 'pink', general: 'indigo' }
+
+// The path is named because a page sent in reply to Join has another address.
+function refreshOf({ state, event, now, path }) {
+  if (state === 'no_url') return { seconds: URL_WAIT_SECONDS, path }
+  if (state !== 'too_early') return null
+  return { seconds: Math.min(Math.ceil((joinOpensAt(event) - now) / 1000), LONGEST_WAIT_SECONDS), path }
+}
+
+function holder({ event, ticket, state }) {
+  const present = ticket.checkedInAt !== null && state !== 'cancelled'
+  return html`<div class="holder">
+    <div>
+      <p class="lead" dir="auto">${fullName(ticket)}</p>
+      <p class="quiet"><bdi>${ticket.typeName}</bdi></p>
+    </div>
+    ${present && html`<span class="chip green">${icon('check')}${formatOf(event).words.present}</span>`}
+  </div>`
+}
+
+function fact(iconName, label, content) {
+  return html`<div class="fact">
+    <span class="disc">${icon(iconName)}</span>
+    <div>
+      <h2 class="label">${label}</h2>
+      ${content}
+    </div>
+  </div>`
+}
+
+function facts({ event, state, path }) {
+  const format = formatOf(event)
+  const upcoming = !['cancelled', 'ended', 'overrun'].includes(state)
+  return html`<section class="card stack facts">
+    ${fact('clock', 'When', timeBlock(event, event.startAt, event.endAt))}
+    ${fact(format.icon, 'Where', html`<p class="lead" dir="auto">${format.place(event)}</p>`)}
+    ${upcoming && html`<a class="button" href="${path}/calendar.ics">${icon('calendar')}Add to calendar</a>`}
+  </section>`
+}
+
+function announcement({ title, body, topic, sessionName, sendAt }, { timeZone }) {
+  const sent = `${formatTime(sendAt, timeZone, 'day')}, ${formatTime(sendAt, timeZone)} ${zoneLabel(timeZone)}`
+  return html`<article class="card stack ${TOPIC_TONES[topic]}">
+    <h3 dir="auto">${title}</h3>
+    <p class="message" dir="auto">${body}</p>
+    <p class="quiet">${capitalize(topic)}${sessionName && html` · <bdi>${sessionName}</bdi>`} · ${sent}</p>
+  </article>`
+}
+
+function news({ event, announcements }) {
+  if (announcements.length === 0) return null
+  return html`<section class="stack news">
+    <h2>Announcements</h2>
+    ${announcements.map((sent) => announcement(sent, event))}
+  </section>`
+}
+
+const NOTHING_TO_JOIN = html`<p class="card notice amber" role="alert">
+  ${icon('alert')}This event takes place in person, so there is no meeting to join.
+</p>`
+
+/** The page for `{ event, ticket, state, announcements, path, now, joinRefused }`, ready for the frame's `wrap`. */
+export async function ticketPage(view) {
+  const { event } = view
+  const format = formatOf(event)
+  const body = html`<header>
+      <div class="column">
+        <p class="chip">${icon(format.icon)}${format.label}</p>
+        <h1 dir="auto" class="${event.name.length > LONG_NAME && 'long'}">${event.name}</h1>
+      </div>
+    </header>
+    <main class="column stack">
+      <div class="stack">
+        ${view.joinRefused && view.state === 'none' && NOTHING_TO_JOIN}
+        <section class="card">${holder(view)}${await ticketStub(view)}</section>
+      </div>
+      <div class="stack">${facts(view)}${news(view)}</div>
+      <footer class="quiet">This page is yours alone, so keep its link to yourself.</footer>
+    </main>`
+  return { title: event.name, className: `wide ${event.format}`, refresh: refreshOf(view), body }
+}
+
+/** The page for a link that names no ticket. */
+export function unknownLinkPage() {
+  const advice =
+    'It may have been replaced by a newer one, or cut short when it was copied. ' +
+    'Open the link in your latest e-mail, or ask the organizer for a new one.'
+  const body = html`<header>
+      <div class="column"><h1>Ticket not found</h1></div>
+    </header>
+    <main class="column">
+      <section class="card">${statusStub('amber', 'alert', 'This link does not work', hint(advice))}</section>
+    </main>`
+  return { title: 'Ticket not found', body }
+}
