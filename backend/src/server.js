@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 // Starts the server with the settings of the environment and `.env`, until a signal stops it.
 import dotenv from 'dotenv'
+import { once } from 'es-toolkit'
 import { readSettings } from './config/settings.js'
 import { startServer } from './start.js'
 
@@ -9,11 +10,14 @@ dotenv.config({ quiet: true })
 process.umask(0o077)
 
 try {
-  const { app, stop } = await startServer(readSettings(process.env))
+  const { app, port, stop } = await startServer(readSettings(process.env))
+  // A terminal's Ctrl-C reaches this process and npm, which passes it on, so a signal may come twice.
+  const exit = once(() => stop().then(() => process.exit(0)))
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, exit)
   const { settings, mailer } = app.locals
+  console.log(`Listening on ${settings.host}:${port}`)
   console.log(`Event Organizer Check is ready at ${settings.publicUrl}/app/`)
   if (!mailer) console.log('No SMTP_URL is set, so sign-in codes are printed here.')
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => stop().then(() => process.exit(0)))
 } catch (error) {
   console.error(`The server could not start.\n${error.message}`)
   process.exit(1)
