@@ -19,7 +19,7 @@ export function sendError(error, req, res, _next) {
   const known = asApiError(error)
   if (!known) req.app.locals.log.error({ err: error, method: req.method, route: req.route?.path }, 'A request failed')
   if (res.headersSent) return res.destroy()
-  const { status, reason, message, fields } =
+  const { status, reason, message, fields, details } =
     known ?? new ApiError(500, 'server_error', 'Something went wrong on the server')
-  res.status(status).json({ reason, message, fields })
+  res.status(status).json({ reason, message, fields, ...details })
 }

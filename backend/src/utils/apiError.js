@@ -2,9 +2,10 @@
 import { describeIssues } from '../../../shared/src/schemas/fields.js'
 
 export class ApiError extends Error {
-  constructor(status, reason, message, fields) {
+  /** `details` are further properties of the reply. */
+  constructor(status, reason, message, fields, details) {
     super(message)
-    Object.assign(this, { status, reason, fields })
+    Object.assign(this, { status, reason, fields, details })
   }
 }
 

@@ -21,10 +21,10 @@ function kindsFor(sale) {
   ].filter(Boolean)
 }
 
-/** A matcher for one sending of `sales`. Teach it tickets with `learn`, oldest first. */
-export function createSaleMatcher(sales) {
-  const listedIds = new Set(sales.flatMap((sale) => sale.externalId ?? []))
-  const listedCodes = new Set(sales.flatMap(({ altCode }) => (altCode ? [altCode, asOwnCode(altCode) ?? altCode] : [])))
+/** A matcher for one sending. Tell it all the sales with `expect`, and teach it tickets with `learn`, oldest first. */
+export function createSaleMatcher() {
+  const listedIds = new Set()
+  const listedCodes = new Set()
   const known = new Map()
   const byExternalId = new Map()
   const byCode = createCodeIndex()
@@ -45,7 +45,7 @@ export function createSaleMatcher(sales) {
   }
 
   function byPerson(sale) {
-    if (lines.size === 0) return undefined
+    if (lines.size === 0 || !sale.firstName) return undefined
     const personKey = personKeyOf(sale)
     return minBy(
       kindsFor(sale).flatMap((kind) => firstFree(personKey, kind)),
@@ -55,6 +55,11 @@ export function createSaleMatcher(sales) {
 
   return {
     claimed,
+
+    expect({ externalId, altCode }) {
+      if (externalId) listedIds.add(externalId)
+      if (altCode) listedCodes.add(altCode).add(asOwnCode(altCode) ?? altCode)
+    },
 
     learn(ticket) {
       if (known.has(ticket.id)) byCode.remove(known.get(ticket.id), ticket.id)
@@ -77,7 +82,8 @@ export function createSaleMatcher(sales) {
       if (sameId) return sameCode && sameCode !== sameId ? { barcodeTaken: true } : { ticket: sameId }
       if (!sameCode) return { ticket: byPerson(sale) }
       const otherId = sale.externalId && sameCode.externalId
-      const someoneElses = otherId && (listedIds.has(sameCode.externalId) || sameCode.personKey !== personKeyOf(sale))
+      const otherPerson = () => sale.firstName && sameCode.personKey !== personKeyOf(sale)
+      const someoneElses = otherId && (listedIds.has(sameCode.externalId) || otherPerson())
       return claimed.has(sameCode.id) || someoneElses ? { barcodeTaken: true } : { ticket: sameCode }
     },
   }

@@ -2,6 +2,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises'
 import { chunk, pickBy } from 'es-toolkit'
 import { invalidField } from '../../utils/apiError.js'
+import { eachInTurns } from '../../utils/turns.js'
 import { assertOpen, loadEvent } from '../events.js'
 import { ticketsScannedAs, ticketsWith } from '../tickets.js'
 import { createTicketWriter, personKeyOf } from '../ticketWriter.js'
@@ -39,25 +40,28 @@ async function loadCandidates(db, eventId, sales) {
 
 /**
  * Prepares to record `sales`, which are valid registrations whose `externalId` and `ticketTypeId` may be absent.
- * The slow look-ups happen here, outside any transaction.
+ * A refund may also lack a name. The slow look-ups happen here, outside any transaction, unless the caller has
+ * `loaded` the `event` and then all its `tickets`, oldest first. Those rows change as sales are applied.
  */
-export async function prepareSales({ db }, eventId, sales, { imported = false } = {}) {
-  const matcher = createSaleMatcher(sales)
-  const before = await loadEvent(db, eventId)
+export async function prepareSales({ db }, eventId, sales, loaded) {
+  const matcher = createSaleMatcher()
+  await eachInTurns(sales, matcher.expect)
+  const before = loaded?.event ?? (await loadEvent(db, eventId))
+  const rehearsal = { event: structuredClone(before), now: 0, revision: 0 }
   let seenRevision = before.revision
-  if (before.tally.tickets > 0) (await loadCandidates(db, eventId, sales)).forEach(matcher.learn)
+  if (before.tally.tickets > 0) {
+    await eachInTurns(loaded?.tickets ?? (await loadCandidates(db, eventId, sales)), matcher.learn)
+  }
 
-  function applySale(writer, sale, type) {
+  function applySale(writer, sale, type, typeById) {
     const { ticket: known, barcodeTaken } = matcher.match(sale)
     if (barcodeTaken) return { outcome: 'barcode_taken' }
-    const ticket = known ?? writer.add({ ...newSaleFields(sale, type), imported })
+    if (!known && !sale.firstName) return { outcome: 'not_found' }
+    const ticket = known ?? writer.add(newSaleFields(sale, type))
     let outcome = 'added'
     if (known) {
-      const { shown, kept } = saleChanges(ticket, sale, type)
-      const fields = pickBy(
-        { ...shown, ...kept, ...(imported && { imported: 1 }) },
-        (value, field) => value !== ticket[field],
-      )
+      const { shown, kept } = saleChanges(ticket, sale, type, typeById.get(ticket.ticketTypeId))
+      const fields = pickBy({ ...shown, ...kept }, (value, field) => value !== ticket[field])
       matcher.forgetCodes(ticket)
       if (Object.keys(fields).length > 0) writer.update(ticket, fields)
       outcome = Object.keys(shown).length > 0 ? 'updated' : 'unchanged'
@@ -72,7 +76,7 @@ export async function prepareSales({ db }, eventId, sales, { imported = false } 
     return part.map((sale, index) => {
       const type = sale.ticketTypeId ? typeById.get(sale.ticketTypeId) : types[0]
       if (!type) throw invalidField(`registrations.${index}.ticketTypeId`, 'This ticket type is not in the event')
-      return applySale(writer, sale, type)
+      return applySale(writer, sale, type, typeById)
     })
   }
 
@@ -82,7 +86,7 @@ export async function prepareSales({ db }, eventId, sales, { imported = false } 
 
     /**
      * Records some of the sales inside `changeEvent`, and gives `{ outcome, ticket }` for each: `added`,
-     * `updated`, `unchanged` or `barcode_taken`.
+     * `updated`, `unchanged`, `barcode_taken`, or `not_found` for a nameless refund of no known ticket.
      */
     async record(change, types, part) {
       assertOpen(change.event, change.now)
@@ -96,6 +100,6 @@ export async function prepareSales({ db }, eventId, sales, { imported = false } 
     },
 
     /** Gives what `record` would, and saves nothing. Prepare again before recording. */
-    rehearse: (types, part) => applySales(createTicketWriter({ event: before, now: 0, revision: 0 }), types, part),
+    rehearse: (types, part) => applySales(createTicketWriter(rehearsal), types, part),
   }
 }

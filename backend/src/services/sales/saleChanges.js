@@ -4,6 +4,7 @@ import { asOwnCode } from '../../../../shared/src/codes.js'
 import { CONTACT_FIELDS } from '../../../../shared/src/schemas/fields.js'
 
 const SALE_FIELDS = ['ticketTypeId', 'pricePaidMinor', 'soldAt', 'altCode', 'status']
+const MISSING = 'missing'
 
 // A blank contact field is a value. Any other blank field was just not sent.
 function sentFields(sale) {
@@ -12,6 +13,18 @@ function sentFields(sale) {
   for (const field of SALE_FIELDS) if ((sale[field] ?? null) !== null) sent[field] = sale[field]
   return sent
 }
+
+/** Text with single plain spaces and composed accents, as a list's cells are read. */
+export const tidy = (text) =>
+  text
+    .normalize()
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim()
+
+const same = (a, b) => a === b || (typeof a === 'string' && typeof b === 'string' && tidy(a) === tidy(b))
+
+// The name that a list gave the ticket's type is kept, so that the type is still found after the Owner renames it.
+const copyOf = (sent, { typeName }) => JSON.stringify(typeName ? { ...sent, typeName } : sent)
 
 /** The fields of the ticket for a sale that is new. `type` is its ticket type. */
 export function newSaleFields(sale, type) {
@@ -22,24 +35,35 @@ export function newSaleFields(sale, type) {
     ...sent,
     externalId: sale.externalId,
     source: 'registration',
-    shopCopy: JSON.stringify(sent),
+    shopCopy: copyOf(sent, sale),
+    imported: sale.imported,
   }
 }
 
-/** What a known sale changes: `shown` to users, and `kept` for the next sending. */
-export function saleChanges(ticket, sale, type) {
+/** What a known sale changes: `shown` to users, and `kept` for the next sending. `heldType` is the ticket's own. */
+export function saleChanges(ticket, sale, type, heldType) {
   const sent = sentFields(sale)
   // Our own export lists a ticket's code where a shop lists its barcode.
-  if (sent.altCode && [ticket.code, ticket.tempCode ?? ticket.code].includes(asOwnCode(sent.altCode)))
-    delete sent.altCode
+  const isOwnExport = sent.altCode && [ticket.code, ticket.tempCode ?? ticket.code].includes(asOwnCode(sent.altCode))
+  if (isOwnExport) delete sent.altCode
   // For a walk-in, the shop's first sending fills blanks and leaves what staff typed.
-  const typed = pickBy(sent, (_value, field) => CONTACT_FIELDS.includes(field) && ticket[field] !== null)
-  const last = ticket.shopCopy ? JSON.parse(ticket.shopCopy) : { status: 'valid', ...typed }
-  const shown = pickBy(sent, (value, field) => value !== (last[field] ?? null) && value !== ticket[field])
+  const typed = () => pickBy(sent, (_value, field) => CONTACT_FIELDS.includes(field) && ticket[field] !== null)
+  const last = ticket.shopCopy ? JSON.parse(ticket.shopCopy) : { status: 'valid', ...typed() }
+  if (last.status === MISSING) sent.status ??= 'valid'
+  const shown = pickBy(sent, (value, field) => !same(value, last[field] ?? null) && !same(value, ticket[field]))
   if (shown.ticketTypeId && sent.pricePaidMinor === undefined) shown.pricePaidMinor = type.priceMinor
+  if (!shown.ticketTypeId && heldType.currency !== type.currency) delete shown.pricePaidMinor
+  // An export holds what was done in the app. Taken for the shop's word, the shop's next list would undo that.
+  if (isOwnExport) return { shown, kept: {} }
   const kept = {
-    shopCopy: JSON.stringify({ ...last, ...sent }),
+    shopCopy: copyOf({ ...last, ...sent }, sale),
     externalId: ticket.externalId ?? sale.externalId ?? null,
+    imported: sale.imported ? 1 : ticket.imported,
   }
   return { shown, kept }
+}
+
+/** The fields that cancel a ticket because a list no longer has it, until a later one has it again. */
+export function missingFields(ticket) {
+  return { status: 'cancelled', shopCopy: JSON.stringify({ ...JSON.parse(ticket.shopCopy), status: MISSING }) }
 }

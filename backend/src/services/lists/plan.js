@@ -1,0 +1,91 @@
+// Reads a list against an event, and gives all that an import of it would send. Nothing is saved here.
+import { LIMITS } from '../../../../shared/src/limits.js'
+import { fullName } from '../../../../shared/src/text.js'
+import { conflict } from '../../utils/apiError.js'
+import { eachInTurns } from '../../utils/turns.js'
+import { TOO_MANY_TICKETS } from '../ticketWriter.js'
+import { readDates } from './dates.js'
+import { readEntries } from './entries.js'
+import { draftNewTypes, findTypes } from './listedTypes.js'
+import { priceTickets } from './orders.js'
+import { readPrices } from './prices.js'
+import { quoted } from './questions.js'
+
+const MOST_TICKETS = LIMITS.ticketsPerEvent * 1.2
+
+/** The skipped line of a sale or an entry, with what may tell whose ticket it is about. */
+export function skippedLine(source, message) {
+  const { line, firstName, externalId, altCode, email, row } = source
+  return { line, message, name: firstName && fullName(source), cells: row?.cells ?? [externalId, altCode, email] }
+}
+
+// Of a row's several tickets, the first has the barcode. The others are found by name.
+function saleOf(entry, nth) {
+  const { line, firstName, lastName, email, company, countryCode, status, externalId, typeName } = entry
+  const type = entry.type?.id || entry.type?.tickets ? entry.type : undefined
+  const price = type && entry.prices?.[nth]
+  return {
+    line,
+    firstName,
+    lastName,
+    email,
+    company,
+    countryCode,
+    status,
+    externalId: externalId && nth > 0 ? `${externalId.slice(0, 190)}#${nth + 1}` : externalId,
+    altCode: nth === 0 ? entry.altCode : null,
+    // A list that names no type leaves a known ticket's as it is.
+    type: typeName ? type : undefined,
+    typeName: type && typeName,
+    ticketTypeId: undefined,
+    // A refund's zero is not what was paid, should the ticket be restored.
+    pricePaidMinor: status === 'cancelled' ? price || undefined : price,
+    soldAt: entry.soldAt || undefined,
+    imported: true,
+  }
+}
+
+// Lines that are imported, but not quite as their writer may expect.
+function createNoteTaker() {
+  const people = new Map()
+  return (entry) => {
+    const { line, countryText, countryCode, dateText, soldAt, quantity } = entry
+    const notes = []
+    if (countryText && !countryCode) notes.push(`The country ${quoted(countryText)} is not known, and is left out`)
+    if (dateText && !soldAt) notes.push(`The date ${quoted(dateText)} cannot be read, and is left out`)
+    if (quantity > 1) notes.push(`This line is ${quantity} tickets under one name`)
+    if (!entry.altCode && !entry.externalId && entry.status !== 'cancelled') {
+      const person = `${fullName(entry)}\n${entry.email}`
+      if (people.has(person)) notes.push(`Line ${people.get(person)} has the same name and e-mail. Each is a ticket.`)
+      else people.set(person, line)
+    }
+    return notes.map((message) => ({ line, message }))
+  }
+}
+
+/** Gives `{ sales, newTypes, skipped, notes }` for a table, its `chosen` columns and what is `loaded` of the event. */
+export async function planImport(table, chosen, loaded, options) {
+  const entries = await readEntries(table, chosen)
+  const distinct = entries.filter((entry) => !entry.isRepeat)
+  if (distinct.reduce((count, entry) => count + entry.quantity, 0) > MOST_TICKETS * 10) {
+    throw conflict('too_many_tickets', TOO_MANY_TICKETS)
+  }
+  await findTypes(distinct, loaded, options.mayAddTypes)
+  await readPrices(distinct, options.decimalMark)
+  const scopes = chosen.price?.[0].meanings.find(({ field }) => field === 'price')?.scopes ?? ['row', 'order']
+  await priceTickets(distinct, scopes, options)
+  await readDates(distinct, loaded.event.timeZone, options.dateOrder)
+  const usable = entries.filter((entry) => !entry.problem)
+  const newTypes = await draftNewTypes(usable, options.capacities)
+
+  const skipped = table.rows.flatMap(({ line, problem, cells }) => (problem ? { line, message: problem, cells } : []))
+  const [sales, notes] = [[], []]
+  const notesOn = createNoteTaker()
+  await eachInTurns(entries, (entry) => {
+    if (entry.problem) return skipped.push(skippedLine(entry, entry.problem))
+    for (let nth = 0; nth < entry.quantity; nth++) sales.push(saleOf(entry, nth))
+    if (sales.length > MOST_TICKETS) throw conflict('too_many_tickets', TOO_MANY_TICKETS)
+    notes.push(...notesOn(entry))
+  })
+  return { sales, newTypes, skipped, notes }
+}

@@ -1,0 +1,83 @@
+// Whether a row's status cells make a valid ticket. A word that is not known is never taken for a yes.
+import { keyword, orBlank } from './cells.js'
+import { looksLikeDate } from './dates.js'
+import { quoted } from './questions.js'
+
+const set = (text) => new Set(text.split(',').map((word) => word.trim()))
+
+const YES = set('yes, y, true, 1, x, ja, wahr, oui, vrai, si, sim, waar')
+const NO = set('no, n, false, 0, nein, falsch, non, faux, nao, nee, onwaar')
+const VALID = set(`valid, ok, active, attending, going, coming, approved, accepted, confirmed, registered, booked, paid,
+  p, complete, completed, processing, success, successful, succeeded, issued, sold, purchased, free, comp, comped,
+  complimentary, fully paid, paid in full, payment received, no payment required, checked in, not checked in,
+  checked out, attended, no show, present, used, unused, scanned, assigned, unassigned, guest attending, gultig,
+  bezahlt, bestatigt, angemeldet, zugesagt, abgeschlossen, nimmt teil, eingecheckt, valide, paye, payee, confirme,
+  confirmee, inscrit, termine, terminee, valido, valida, pagado, pagada, confirmado, confirmada, aprobado, completado,
+  inscrito, pago, aprovado, concluido, geldig, betaald, bevestigd, aangemeld, afgerond, pagato, confermato, completato,
+  approvato, iscritto`)
+const NOT_VALID = set(`c, e, not attending, not going, not coming, not paid, not approved, not confirmed, not valid,
+  unpaid, unconfirmed, invalid, inactive, void, voided, declined, denied, rejected, revoked, deleted, removed, expired,
+  failed, abandoned, incomplete, withdrawn, transferred, chargeback, charged back, disputed, blocked, invited, maybe,
+  tentative, no response, regrets, reserved, draft, on hold, overdue, payment pending, payment failed, fully refunded,
+  order cancelled, order canceled, order refunded, ticket cancelled, ticket refunded, wait list, waiting list,
+  abgesagt, abgelehnt, abgelaufen, erstattet, offen, unbezahlt, ausstehend, warteliste, nimmt nicht teil, refuse,
+  impaye, en attente, liste dattente, expire, rechazado, pendiente, lista de espera, recusado, pendente, geannuleerd,
+  terugbetaald, afgemeld, afgewezen, verlopen, wachtlijst, onbetaald, in afwachting, rifiutato, in attesa, scaduto`)
+const NOT_VALID_START =
+  /^(?:cancel+(?:ed|ad[oa])|refunded|refund$|cancel$|waitlist|pending|awaiting|storniert|annul+(?:e|ato)|anulad|rembourse|reembolsad|rimborsat|sorry)/
+// It says that something of the order was refunded, and not whether this ticket was.
+const PARTLY = /^(?:partial(?:ly)? refund|teilweise erstattet)/
+const NOT_REFUNDED = set('none, not refunded, no refund, not cancelled, not void')
+
+const wordOf = (text) => (/^[✓✔✅☑]/u.test(text) ? 'yes' : keyword(text).replace(/^wc /, '') || text)
+
+function verdictOfStatus(text) {
+  const word = wordOf(text)
+  if (YES.has(word) || VALID.has(word)) return 'valid'
+  if (PARTLY.test(word)) return 'partly'
+  if (NO.has(word) || NOT_VALID.has(word) || NOT_VALID_START.test(word)) return 'cancelled'
+  // A form's answers, such as "Yes, I'll be there".
+  const [, answer] = /^(yes|no)\s*[,!.–-]/i.exec(text) ?? []
+  return answer ? verdictOfStatus(answer) : 'unknown'
+}
+
+function verdictOfRefund(text, price) {
+  const word = wordOf(text)
+  const digits = (amount) => amount.replace(/[.,]0{1,2}\b|\D/g, '')
+  if (NO.has(word) || VALID.has(word) || NOT_REFUNDED.has(word) || /^\D*0[0.,]*\D*$/.test(text)) return null
+  if (YES.has(word) || NOT_VALID.has(word) || NOT_VALID_START.test(word)) return 'cancelled'
+  if (!/\d/.test(text)) return PARTLY.test(word) ? 'partly' : 'unknown'
+  return digits(text) === digits(price) || (/\d\D+\d+\D+\d/.test(text) && looksLikeDate(text)) ? 'cancelled' : 'partly'
+}
+
+/** Whether the text says yes or no. */
+export const isYesOrNo = (text) => YES.has(wordOf(text)) || NO.has(wordOf(text))
+
+/** Whether the text is a status that we know. */
+export const isStatusWord = (text) => verdictOfStatus(text) !== 'unknown'
+
+/** A function from a row and its price cell to `{ status }` or `{ problem }`. No status column gives no status. */
+export function createStatusReader({ status = [], confirmed = [], refunded = [] }) {
+  const columns = [...status, ...confirmed, ...refunded]
+  if (columns.length === 0) return () => ({})
+
+  function verdictOf({ field, slot, index, sample }, { cells, width }, price) {
+    const text = cells[slot]
+    if (field === 'refunded') return orBlank(text) ? verdictOfRefund(text, price) : null
+    if (text && (field === 'confirmed' || !/^-+$/.test(text))) return verdictOfStatus(text)
+    // Where others have a tick, a blank is no yes. Nor is a line that was cut off well before its status.
+    return (field === 'confirmed' && sample) || (width > 1 && index > width) ? 'blank' : null
+  }
+
+  return (row, price) => {
+    const verdicts = columns.map((column) => verdictOf(column, row, price))
+    if (verdicts.includes('cancelled')) return { status: 'cancelled' }
+    const doubts = verdicts.includes('valid') ? ['unknown'] : ['unknown', 'partly', 'blank']
+    const column = columns[verdicts.findIndex((verdict) => doubts.includes(verdict))]
+    if (!column) return { status: 'valid' }
+    const cell = row.cells[column.slot] ? quoted(row.cells[column.slot]) : 'An empty cell'
+    return {
+      problem: `${cell} under ${quoted(column.header)} does not say whether the ticket is valid. Write ${column.field === 'status' ? 'valid or cancelled' : 'yes or no'}.`,
+    }
+  }
+}

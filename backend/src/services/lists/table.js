@@ -1,0 +1,142 @@
+// Reads a CSV file into rows of the cells that may matter, a piece at a time so that other requests keep running.
+import { finished } from 'node:stream/promises'
+import { setImmediate as nextTurn } from 'node:timers/promises'
+import { CsvError, parse } from 'csv-parse'
+import { LIMITS } from '../../../../shared/src/limits.js'
+import { conflict, invalid } from '../../utils/apiError.js'
+import { TOO_MANY_TICKETS } from '../ticketWriter.js'
+import { keyword, readCell } from './cells.js'
+import { meaningsOf } from './headings.js'
+import { CSV_OPTIONS, findLayout, firstLineOf, hasAddress, headingScore } from './layout.js'
+
+const PIECE_BYTES = 64 * 1024
+const PIECES_PER_ROW = 16
+const MOST_KEPT_COLUMNS = 60
+// Some rows become no ticket, so the exact limit is applied later.
+const MOST_ROWS = LIMITS.ticketsPerEvent * 1.2
+const [CR, LF] = [13, 10]
+
+const notUtf8 = () =>
+  invalid('This file is not CSV text in UTF-8. Open it in your spreadsheet, save it as “CSV UTF-8” and import that.')
+const openQuote = (line) =>
+  invalid(
+    `Line ${line} opens a quote (") that it does not close. Remove or close the quote, and import the file again.`,
+  )
+
+function* textPieces(bytes) {
+  const decoder = new TextDecoder('utf-8', { fatal: true })
+  for (let start = 0, end, text; start < bytes.length; start = end) {
+    end = start + PIECE_BYTES
+    if (bytes[end - 1] === CR && bytes[end] === LF) end++
+    try {
+      text = decoder.decode(bytes.subarray(start, end), { stream: end < bytes.length })
+    } catch {
+      throw notUtf8()
+    }
+    yield text.replace(/\r\n?/g, '\n')
+  }
+}
+
+async function parsePieces(first, rest, { delimiter, line }, onRecord) {
+  let lastLine = line - 1
+  let blanks = 0
+  const parser = parse({
+    ...CSV_OPTIONS,
+    delimiter,
+    on_record(cells, info) {
+      lastLine = line - 1 + info.lines
+      blanks = info.empty_lines
+      onRecord(cells, firstLineOf(cells, lastLine))
+    },
+  })
+  const unfinishedLine = () => lastLine + 1 + parser.info.empty_lines - blanks
+  const failure = finished(parser.resume()).catch((error) => error)
+  // Starting at the table spares the parser a complaint about each row that is wider than a title.
+  parser.write(
+    first
+      .split('\n')
+      .slice(line - 1)
+      .join('\n'),
+  )
+  let sameLine = 0
+  for (const piece of rest) {
+    await nextTurn()
+    if (parser.errored) break
+    const before = unfinishedLine()
+    parser.write(piece)
+    sameLine = unfinishedLine() === before ? sameLine + 1 : 0
+    if (sameLine > PIECES_PER_ROW)
+      throw invalid(`Line ${before} does not end. Look for a quote (") that is not closed.`)
+  }
+  parser.end()
+  const error = await failure
+  if (error) throw error instanceof CsvError ? openQuote(unfinishedLine()) : error
+}
+
+function describeColumns({ headings }, chosen = {}) {
+  const columns = headings.map((header, index) => ({ index, header, sample: '', meanings: meaningsOf(header) }))
+  if (columns.length === 1 && columns[0].meanings.length === 0) columns[0].meanings = [{ field: 'fullName', rank: 0 }]
+  for (const column of columns) if (!column.header) column.meanings.push({ field: 'email', rank: 500, vague: true })
+  const rank = (column) => (chosen[column.index] ? -1 : (column.meanings[0]?.rank ?? Infinity))
+  const kept = columns
+    .filter((column) => rank(column) < Infinity)
+    .sort((a, b) => rank(a) - rank(b))
+    .slice(0, MOST_KEPT_COLUMNS)
+  kept.forEach((column, slot) => (column.slot = slot))
+  return { columns, kept }
+}
+
+/**
+ * Gives `{ columns, rows }`. A column is `{ index, header, sample, meanings, slot? }`, and a row is
+ * `{ line, cells, width, problem? }` with the cell of each column that has a `slot` at that place.
+ */
+export async function readTable(bytes, options) {
+  const pieces = textPieces(bytes)
+  const first = pieces.next().value ?? ''
+  if (first.slice(0, 8).includes('\0')) throw notUtf8()
+  const layout = findLayout(first, options)
+  const { delimiter, headings } = layout
+  const { columns, kept } = describeColumns(layout, options.columns)
+  const rows = layout.above.map(({ line, cells }) => ({ line, cells, problem: 'This line is above the headings' }))
+  const ownHeadings = keyword(headings.join(' '))
+  let unsampled = columns
+  let otherTable = null
+
+  // Two stray quotes make one cell of all the rows between them.
+  const holdsRows = (cell, index) =>
+    cell.includes('\n') &&
+    cell.split(delimiter).length >= columns.length &&
+    (columns[index]?.slot !== undefined || cell.startsWith('"') || hasAddress([cell]))
+
+  function isHeadings(record, line) {
+    if (hasAddress(record)) return false
+    if (record[0].length < 200 && ownHeadings.startsWith(keyword(record[0]))) {
+      if (ownHeadings && keyword(record.join(' ')) === ownHeadings) {
+        otherTable = null
+        return true
+      }
+    }
+    if (record.length < 2 || record.length > 100 || record.some((cell) => /\d/.test(cell))) return false
+    const isNameHeading = (cell) => /\bna(am|me)|no(m|me|mbre)\b/i.test(cell) && meaningsOf(cell).length > 0
+    if (!record.some(isNameHeading) || headingScore(record) < 2) return false
+    otherTable = `This line is in another table, whose headings on line ${line} differ. Import it as a file of its own.`
+    return true
+  }
+
+  await parsePieces(first, pieces, layout, (record, line) => {
+    if ((layout.headed && line === layout.line) || !record.some((cell) => /\S/.test(cell))) return
+    if (record.some(holdsRows)) throw openQuote(line)
+    if (isHeadings(record, line)) return
+    if (rows.length >= MOST_ROWS) throw conflict('too_many_tickets', TOO_MANY_TICKETS)
+    const spills = record.length > columns.length && record.slice(columns.length).some((cell) => /\S/.test(cell))
+    if (otherTable || spills) {
+      const problem =
+        otherTable ?? `This line has more cells than the headings. Put quotes around text with “${delimiter}”.`
+      rows.push({ line, cells: record.slice(0, MOST_KEPT_COLUMNS).map(readCell), problem })
+      return
+    }
+    rows.push({ line, cells: kept.map(({ index }) => readCell(record[index] ?? '')), width: record.length })
+    unsampled = unsampled.filter((column) => !(column.sample = readCell(record[column.index] ?? '').slice(0, 100)))
+  })
+  return { columns, rows }
+}

@@ -1,0 +1,16 @@
+// Long loops that let other requests run in between.
+import { setImmediate as nextTurn } from 'node:timers/promises'
+
+const TURN_MS = 10
+
+/** Calls `visit` with each item of an iterable, pausing whenever it has run for a while. */
+export async function eachInTurns(items, visit) {
+  let pauseAt = performance.now() + TURN_MS
+  let count = 0
+  for (const item of items) {
+    visit(item)
+    if (++count % 64 > 0 || performance.now() < pauseAt) continue
+    await nextTurn()
+    pauseAt = performance.now() + TURN_MS
+  }
+}
