@@ -3,22 +3,20 @@ import assert from 'node:assert/strict'
 import { once } from 'node:events'
 import net from 'node:net'
 import { test } from 'node:test'
-import pino from 'pino'
 import { HOUR, MINUTE } from '../../shared/src/times.js'
 import { startLinkMails } from '../src/services/linkMails.js'
 import { claimMails } from '../src/services/linkMails/queue.js'
 import { eventually } from './support/eventually.js'
-import { recipients, startMailing } from './support/mailing.js'
+import { isLinkMail, recipients, startMailing } from './support/mailing.js'
 import { ONLINE } from './support/ticketPage.js'
 
-const log = pino({ enabled: false })
 const addressesOf = (tickets) => tickets.map((ticket) => ticket.email).sort()
 
 // Makes the SMTP server keep link mails waiting until `release()`.
 function createHold() {
   const hold = { held: [] }
   const released = new Promise((resolve) => (hold.release = resolve))
-  hold.beforeAccept = (mail) => !/sign-in/.test(mail.subject) && hold.held.push(mail) && released
+  hold.beforeAccept = (mail) => isLinkMail(mail) && hold.held.push(mail) && released
   hold.untilFull = () => eventually(() => assert.equal(hold.held.length, 4))
   return hold
 }
@@ -114,7 +112,7 @@ test('a new note to everyone also reaches those whose last mail was just going o
 
 test('an outage delays the queue and fails nobody', async (t) => {
   const relay = createRelay(t)
-  const { tickets, ask, progress, mails, finished } = await startMailing(t, 40, { via: relay.via, log })
+  const { tickets, ask, progress, mails, finished } = await startMailing(t, 40, { via: relay.via })
   relay.down = true
   await ask('all')
   await eventually(async () => assert.ok((await progress()).delayed >= 8))
@@ -127,7 +125,7 @@ test('an outage delays the queue and fails nobody', async (t) => {
 
 test('an address that is put off holds up no other, and is tried again later', async (t) => {
   const busy = new Set(['busy@guests.example'])
-  const options = { via: createRelay(t).via, smtpOptions: { refuses: (address) => busy.has(address) }, log }
+  const options = { via: createRelay(t).via, smtpOptions: { refuses: (address) => busy.has(address) } }
   const list = [{ email: 'busy@guests.example' }, ...Array(9).fill({})]
   const { server, ask, progress, finished } = await startMailing(t, list, options)
   await ask('all')

@@ -8,8 +8,9 @@ import { PALETTE, TONES } from '../../../shared/src/palette.js'
 import { html, trusted } from './html.js'
 
 const { resolve } = createRequire(import.meta.url)
-const readBeside = (name) => fs.readFileSync(new URL(name, import.meta.url), 'utf8')
-const LAYOUT = readBeside('page.css')
+// Browsers hash inline code without the carriage returns that a checkout on Windows may add.
+const readBeside = (name) => fs.readFileSync(new URL(name, import.meta.url), 'utf8').replaceAll('\r', '')
+const LAYOUT = readBeside('page.css') + readBeside('ticket.css')
 const SCRIPT = readBeside('viewerTime.browser.js')
 
 /** The fonts that the server hands out, each with its `path` here and its `file` on disk. */

@@ -89,7 +89,7 @@ export async function ticketPage(view) {
         <section class="card">${holder(view)}${await ticketStub(view)}</section>
       </div>
       <div class="stack">${facts(view)}${news(view)}</div>
-      <footer class="quiet">This page is yours alone, so keep its link to yourself.</footer>
+      <footer class="quiet">This link is personal. Keep it to yourself.</footer>
     </main>`
   return { title: event.name, className: `wide ${event.format}`, refresh: refreshOf(view), body }
 }

@@ -40,7 +40,7 @@ const STUBS = {
       'clock',
       'Joining opens',
       timeBlock(event, joinOpensAt(event)),
-      hint('You are early. Keep this page open or come back then, and the Join button will be here.'),
+      hint('You are early. The Join button will appear here by itself.'),
     ),
   no_url: () =>
     statusStub(
@@ -69,8 +69,7 @@ const STUBS = {
       joinForm(view),
       hint('You can still join if the meeting is running late.'),
     ),
-  ended: () =>
-    statusStub('grey', 'flag', 'This event has ended', hint('There is nothing more to do with this ticket.')),
+  ended: () => statusStub('grey', 'flag', 'This event has ended', hint('This ticket can no longer be used.')),
   cancelled: () =>
     statusStub(
       'red',
