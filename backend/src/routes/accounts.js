@@ -1,5 +1,6 @@
-// Routes for sign-in and the profile.
+// Routes for sign-in, the profile and Delete Account.
 import * as accounts from '../controllers/accounts.js'
+import { deleteAccount } from '../controllers/deleteAccount.js'
 import { signedIn } from '../middleware/access.js'
 import { json } from '../middleware/bodies.js'
 import { createSignInLimit } from '../middleware/signInLimit.js'
@@ -12,4 +13,5 @@ export function addAccountRoutes(app) {
   app.post('/auth/sign-out', signedIn, accounts.signOut)
   app.get('/me', signedIn, accounts.showProfile)
   app.patch('/me', signedIn, json, accounts.updateProfile)
+  app.delete('/me', signedIn, deleteAccount)
 }

@@ -9,7 +9,11 @@ export function createFiles(root) {
       await fs.mkdir(path.join(root, eventId), { recursive: true, mode: 0o700 })
       await fs.writeFile(path.join(root, eventId, name), bytes, { mode: 0o600, flush: true })
     },
-    read: (eventId, name) => fs.readFile(path.join(root, eventId, name)),
+    /** Gives undefined for a file that is gone. */
+    read: (eventId, name) =>
+      fs.readFile(path.join(root, eventId, name)).catch((error) => {
+        if (error.code !== 'ENOENT') throw error
+      }),
     remove: (eventId, name) => fs.rm(path.join(root, eventId, name), { force: true }),
     removeEvent: (eventId) => fs.rm(path.join(root, eventId), { recursive: true, force: true }),
   }

@@ -44,20 +44,8 @@ export async function sell(owner, event, wanted) {
 /** Signs a new user in as an active member, and gives their client with `memberId`. */
 export async function addMember(server, owner, event, role, displayName) {
   const client = await server.signIn(undefined, displayName)
-  const { id: userId, email } = client.user
-  const id = randomUUID()
-  await server.app.locals
-    .db('memberships')
-    .insert({
-      id,
-      eventId: event.id,
-      userId,
-      inviteEmail: email,
-      role,
-      state: 'active',
-      invitedAt: Date.now(),
-      invitedBy: owner.user.id,
-    })
+  const { id } = await owner.ok.post(`${event.path}/members`, { email: client.user.email, role })
+  await client.ok.post(`/invites/${id}/accept`)
   return { ...client, memberId: id }
 }
 

@@ -1,0 +1,141 @@
+// The gallery's photos: paging, posting, files, likes, hiding and deleting.
+import { v7 as newId } from 'uuid'
+import { z } from 'zod'
+import { hidingSchema, photoSchema } from '../../../shared/src/schemas/gallery.js'
+import {
+  assertAuthor,
+  assertModerates,
+  changeGallery,
+  loadPhoto,
+  presentComments,
+  presentPhotos,
+  viewerOf,
+  visibleTo,
+} from '../services/gallery.js'
+import { decodePhoto, removePhotoFiles, thumbnailKey, writePhotoFiles } from '../services/photoFiles.js'
+import { notFound, validate } from '../utils/apiError.js'
+
+const PAGE_PHOTOS = 60
+const UNREADABLE = 'This cursor cannot be read'
+
+const pageQuery = z.object({
+  cursor: z
+    .string(UNREADABLE)
+    .regex(/^(\d{1,15}_[\da-f-]{36})?$/, UNREADABLE)
+    .optional(),
+})
+
+async function presentPhoto(req, row) {
+  const [photo] = await presentPhotos(req.app.locals.db, viewerOf(req), [row])
+  return photo
+}
+
+/** A page of photos, newest first. */
+export async function list(req, res) {
+  const { db } = req.app.locals
+  const { cursor } = validate(pageQuery, req.query)
+  const viewer = viewerOf(req)
+  const query = visibleTo(viewer, db('photos').where({ eventId: req.event.id }))
+  if (cursor) {
+    const [createdAt, id] = cursor.split('_')
+    query
+      .where('createdAt', '<=', Number(createdAt))
+      .where((older) => older.where('createdAt', '<', Number(createdAt)).orWhere('id', '<', id))
+  }
+  const rows = await query
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(PAGE_PHOTOS + 1)
+  const page = rows.slice(0, PAGE_PHOTOS)
+  const last = page.at(-1)
+  res.json({
+    photos: await presentPhotos(db, viewer, page),
+    cursor: last ? `${last.createdAt}_${last.id}` : cursor || null,
+    more: rows.length > PAGE_PHOTOS,
+  })
+}
+
+/** Posts a photo. An `uploadId` that the caller has used before gives that photo again. */
+export async function create(req, res) {
+  const parts = req.app.locals
+  const { caption = null, uploadId } = validate(photoSchema, req.body)
+  const { width, height, ...images } = await decodePhoto(req.file.path)
+  const [id, viewer] = [newId(), viewerOf(req)]
+  const upload = { uploaderId: viewer.id, eventId: req.event.id, uploadId: uploadId ?? id }
+  const fresh = { ...upload, id, uploaderKind: viewer.kind, fileKey: `${id}.jpg`, width, height, caption }
+  let photo
+  try {
+    // The files go first, so that no listed photo lacks them.
+    await writePhotoFiles(parts, fresh, images)
+    photo = await changeGallery(req, async ({ trx, now }) => {
+      const earlier = await trx('photos').where(upload).first()
+      if (earlier) return earlier
+      const row = { ...fresh, likeCount: 0, hidden: false, createdAt: now }
+      await trx('photos').insert(row)
+      return row
+    })
+  } finally {
+    if (photo?.id !== id) await removePhotoFiles(parts, fresh)
+  }
+  res.status(photo.id === id ? 201 : 200).json(await presentPhoto(req, photo))
+}
+
+/** One photo with its comments, oldest first. */
+export async function show(req, res) {
+  const { db } = req.app.locals
+  const viewer = viewerOf(req)
+  const photo = await loadPhoto(db, req)
+  const comments = await visibleTo(viewer, db('comments').where({ photoId: photo.id })).orderBy(['createdAt', 'id'])
+  res.json({ ...(await presentPhoto(req, photo)), comments: await presentComments(db, viewer, comments) })
+}
+
+const sendImage = (nameFor) => async (req, res) => {
+  const { db, files } = req.app.locals
+  const { eventId, fileKey } = await loadPhoto(db, req)
+  const bytes = await files.read(eventId, nameFor(fileKey))
+  if (!bytes) throw notFound('Photo')
+  res.type('jpeg').send(bytes)
+}
+
+export const file = sendImage((fileKey) => fileKey)
+export const thumbnail = sendImage(thumbnailKey)
+
+const setLiked = (liked) => async (req, res) => {
+  const likeCount = await changeGallery(req, async ({ trx }) => {
+    const photo = await loadPhoto(trx, req)
+    const pair = { photoId: photo.id, likerId: viewerOf(req).id }
+    if (liked === Boolean(await trx('likes').where(pair).first())) return photo.likeCount
+    await (liked ? trx('likes').insert(pair) : trx('likes').where(pair).delete())
+    const count = photo.likeCount + (liked ? 1 : -1)
+    await trx('photos').where({ id: photo.id }).update({ likeCount: count })
+    return count
+  })
+  res.json({ likeCount })
+}
+
+export const like = setLiked(true)
+export const unlike = setLiked(false)
+
+/** Hides a photo from all but Owners and Admins, or shows it again. */
+export async function hide(req, res) {
+  const photo = await changeGallery(req, async ({ trx }) => {
+    const stored = await loadPhoto(trx, req)
+    assertModerates(viewerOf(req))
+    const fields = validate(hidingSchema, req.body)
+    await trx('photos').where({ id: stored.id }).update(fields)
+    return { ...stored, ...fields }
+  })
+  res.json(await presentPhoto(req, photo))
+}
+
+/** Deletes the caller's own photo, with its likes, comments and files. */
+export async function remove(req, res) {
+  const photo = await changeGallery(req, async ({ trx }) => {
+    const stored = await loadPhoto(trx, req)
+    assertAuthor(viewerOf(req), stored.uploaderId)
+    await trx('photos').where({ id: stored.id }).delete()
+    return stored
+  })
+  await removePhotoFiles(req.app.locals, photo)
+  res.sendStatus(204)
+}
