@@ -1,7 +1,6 @@
 // Joining an online event from its ticket page.
 import assert from 'node:assert/strict'
 import { after, test } from 'node:test'
-import pino from 'pino'
 import { DAY, HOUR, MINUTE, toIso } from '../../shared/src/times.js'
 import { createEvent, operation, scan, sell, send } from './support/fixtures.js'
 import { startTestServer } from './support/server.js'
@@ -148,7 +147,8 @@ test('a cancelled ticket, an event in person and one ended early are turned away
 
 test('a failure is logged without the link’s token', async (t) => {
   const lines = []
-  const broken = await startTestServer({ log: pino({}, { write: (line) => lines.push(line) }) })
+  t.mock.method(process.stderr, 'write', (line) => lines.push(line))
+  const broken = await startTestServer()
   t.after(broken.stop)
   const host = await broken.signIn()
   const path = pathOf((await sell(host, await createEvent(host, ONLINE), 1))[0])
