@@ -23,15 +23,18 @@ export function createDoorCache({ storage, userId, newId }) {
     }
     opened.set(eventId, giveUp)
 
+    const write = (work) =>
+      inTurn(() => {
+        if (closed) throw new Error('The cache is closed')
+        return kept ? work().catch(giveUp) : list.clear()
+      })
+
     return {
       loadList: () => inTurn(() => list.load().catch(() => list.clear())),
       clearList: () => inTurn(list.clear),
       /** Resolves once no stored list lacks these tickets. */
-      saveList: (...change) =>
-        inTurn(() => {
-          if (closed) throw new Error('The cache is closed')
-          return kept ? list.save(...change).catch(giveUp) : list.clear()
-        }),
+      saveList: (...change) => write(() => list.save(...change)),
+      replaceList: (...whole) => write(() => list.replace(...whole)),
       loadHistory: () =>
         storage
           .getItem(`${key}history`)

@@ -57,8 +57,19 @@ export function createListStore({ storage, key, newId }) {
     await removeUnusedChunks()
   }
 
+  async function writeHead(next, progress) {
+    await storage.setItem(key, JSON.stringify({ ...next, progress }))
+    head = next
+  }
+
+  async function replace(progress, list) {
+    await writeHead(await withChunks(EMPTY, list.all().map(toRow)), progress)
+    await removeUnusedChunks()
+  }
+
   return {
     clear,
+    replace,
 
     /** `{ tickets, progress }`, or null with no whole list. A ticket may be there at several revisions. */
     async load() {
@@ -76,14 +87,9 @@ export function createListStore({ storage, key, newId }) {
 
     /** Adds changed tickets. Once outdated rows outnumber the list, it is written anew from `list.all()`. */
     async save(changed, progress, list) {
+      if (head.rowCount > 2 * list.size() + SPARE_ROWS) return replace(progress, list)
       const recent = head.recent.concat(changed.map(toRow))
-      const rewrite = head.rowCount > 2 * list.size() + SPARE_ROWS
-      let next = { ...head, recent }
-      if (rewrite) next = await withChunks(EMPTY, list.all().map(toRow))
-      else if (recent.length > HEAD_ROWS) next = await withChunks(head, recent)
-      await storage.setItem(key, JSON.stringify({ ...next, progress }))
-      head = next
-      if (rewrite) await removeUnusedChunks()
+      await writeHead(recent.length > HEAD_ROWS ? await withChunks(head, recent) : { ...head, recent }, progress)
     },
   }
 }

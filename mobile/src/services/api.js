@@ -13,11 +13,12 @@ export class CallError extends Error {
   }
 }
 
-function isOurs({ status, data, headers }, { responseType, accepts = () => true }) {
-  if (status === 204) return true
+function isOurs({ status, data, headers }, { responseType, accepts }) {
+  // A caller that says what the body looks like expects one.
+  if (status === 204) return !accepts
   if (status < 300 && responseType) return !String(headers['content-type']).includes('html')
   if (typeof data !== 'object' || data === null) return false
-  return status < 300 ? accepts(data) : typeof data.reason === 'string' && typeof data.message === 'string'
+  return status < 300 ? (accepts?.(data) ?? true) : typeof data.reason === 'string' && typeof data.message === 'string'
 }
 
 /**

@@ -24,7 +24,6 @@ export function watchFigures({ fetch, api, eventId, onFigures, onAlive, onDrop }
     const parser = createParser({
       onEvent({ data }) {
         failures = 0
-        api.connection.set({ online: true })
         onFigures(JSON.parse(data))
       },
       onComment: onAlive,
@@ -33,6 +32,7 @@ export function watchFigures({ fetch, api, eventId, onFigures, onAlive, onDrop }
     const reader = reply.body.getReader()
     for (let part = await reader.read(); !part.done && !stopped; part = await reader.read()) {
       expectWithin(SILENCE_MS)
+      api.connection.set({ online: true })
       parser.feed(decoder.decode(part.value, { stream: true }))
     }
   }

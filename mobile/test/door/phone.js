@@ -42,6 +42,7 @@ export const NETWORKS = {
   losingReplies: (deliver) => deliver().then(NETWORKS.down),
   hanging: (_deliver, { timeout }) =>
     new Promise((resolve) => setTimeout(resolve, Math.min(timeout, 800))).then(NETWORKS.down),
+  emptyReply: async () => ({ status: 204, headers: {}, data: '' }),
   loginPage: async () => ({ status: 200, headers: { 'content-type': 'text/html' }, data: '<h1>Accept our terms</h1>' }),
 }
 

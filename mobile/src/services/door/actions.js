@@ -28,6 +28,13 @@ export function createActions({ api, clock, newId, randomBytes, ready, list, que
     return operation
   }
 
+  // While a walk-in is queued, all that follows names it by its temporary code, which holds even without the list.
+  function enqueueOn(ticket, type, fields) {
+    const { code, tempCode } = ticket
+    const isQueued = tempCode && queue.all().some(({ operation }) => operation.tempCode === tempCode)
+    return enqueue(type, ticket, { ...fields, code: isQueued ? tempCode : code })
+  }
+
   function refuseEntry(kind, text, ticket, details) {
     const code = ticket?.code ?? text.slice(0, SHOWN_CODE_LENGTH)
     history.add([
@@ -47,7 +54,7 @@ export function createActions({ api, clock, newId, randomBytes, ready, list, que
     if (ticket.status === 'cancelled') return refuseEntry('cancelled', text, ticket)
     if (ticket.checkedInAt) return refuseEntry('duplicate', text, ticket)
     try {
-      const { id } = await enqueue('check_in', ticket, { code: ticket.code, method })
+      const { id } = await enqueueOn(ticket, 'check_in', { method })
       return { kind: 'checked_in', ticket: find(ticket.code) ?? ticket, operationId: id }
     } catch {
       return refuseEntry('not_saved', text, ticket)
@@ -66,6 +73,12 @@ export function createActions({ api, clock, newId, randomBytes, ready, list, que
     if (holder) return { refusal: 'email_exists', ticket: holder }
     const sold = list.roster().soldByType()[ticketType.id] ?? 0
     return sold >= ticketType.capacity ? { refusal: 'ticket_type_full' } : null
+  }
+
+  // The temporary code of a walk-in that is on its way or has arrived.
+  function codeOfSent(id) {
+    const entry = queue.find(id)
+    return entry ? !entry.problem && entry.operation.tempCode : history.all().find((row) => row.id === id)?.code
   }
 
   async function settleProblem(id, work) {
@@ -95,23 +108,26 @@ export function createActions({ api, clock, newId, randomBytes, ready, list, que
      */
     walkIn: (person, ticketType, correctedId) =>
       inTurn(async () => {
+        // A correction that is saved twice must not become a second walk-in.
+        const corrected = codeOfSent(correctedId)
+        if (corrected) return { ticket: find(corrected), operationId: correctedId }
         const objection = objectionTo(person, ticketType)
         if (objection) return objection
         const fields = { ...person, ticketTypeId: ticketType.id }
         const refused = queue.find(correctedId)
-        let operation = refused?.problem && { ...refused.operation, ...fields }
+        let operation = refused && { ...refused.operation, ...fields }
         if (operation) await queue.retry(refused, { operation, name: fullName(person) }).finally(changed)
         else operation = await enqueue('walk_in', person, { ...fields, tempCode: newTempCode(randomBytes) })
         return { ticket: find(operation.tempCode), operationId: operation.id }
       }),
 
     /** Undoes the check-ins of `ticket` as it was shown. */
-    undo: (ticket) => inTurn(() => enqueue('undo', ticket, { code: ticket.code, seenRevision: ticket.revision })),
+    undo: (ticket) => inTurn(() => enqueueOn(ticket, 'undo', { seenRevision: ticket.revision })),
 
     /** Changes the given contact fields. */
-    edit: (ticket, fields) => inTurn(() => enqueue('edit', ticket, { ...fields, code: ticket.code })),
+    edit: (ticket, fields) => inTurn(() => enqueueOn(ticket, 'edit', fields)),
 
-    recordPrint: (ticket, printResult) => inTurn(() => enqueue('print', ticket, { code: ticket.code, printResult })),
+    recordPrint: (ticket, printResult) => inTurn(() => enqueueOn(ticket, 'print', { printResult })),
 
     /** Sends an operation under "Needs attention" again, with any corrected fields. */
     resend: (id, fields) =>

@@ -74,9 +74,8 @@ export function createDoor({ eventId, entries, queueStore, doorCache, getUser, r
     pull: pulling.run,
 
     /** Downloads the list anew, as is needed after the server was restored from a backup. */
-    async downloadAgain() {
-      if (!(await pulling.run())) return false
-      await list.reset()
+    downloadAgain() {
+      list.wantRenewal()
       return pulling.run()
     },
 

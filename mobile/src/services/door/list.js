@@ -13,12 +13,53 @@ export function createList({ eventId, api, clock, cache, onChange }) {
   const path = `/events/${eventId}/roster`
   let roster = createRoster()
   let progress = NOT_STARTED
+  let renewalWanted = false
+  let renewed = null
 
   function take(tickets, reached = progress) {
+    renewed?.merge(tickets)
     const newer = roster.merge(tickets)
     progress = reached
     onChange()
     return cache.saveList(newer, progress, roster)
+  }
+
+  const pageAfter = (cursor) =>
+    clock.measure(() => api.get(path, { params: { cursor }, accepts, timeout: PAGE_TIMEOUT_MS }))
+
+  async function pullChanges() {
+    for (let more = true; more;) {
+      const page = await pageAfter(progress.cursor)
+      more = page.more
+      // While pages are missing, an unknown code may be on one of them.
+      await take(page.tickets, {
+        cursor: page.cursor,
+        complete: !more,
+        syncedAt: more ? progress.syncedAt : page.serverTime,
+      })
+    }
+  }
+
+  // The old list serves the door until the new one is whole, and what arrives meanwhile goes into both.
+  async function renew() {
+    renewalWanted = false
+    renewed = createRoster()
+    try {
+      let page = { cursor: NOT_STARTED.cursor, more: true }
+      while (page.more) {
+        page = await pageAfter(page.cursor)
+        renewed.merge(page.tickets)
+      }
+      roster = renewed
+      progress = { cursor: page.cursor, complete: true, syncedAt: page.serverTime }
+    } catch (error) {
+      renewalWanted = true
+      throw error
+    } finally {
+      renewed = null
+    }
+    onChange()
+    await cache.replaceList(progress, roster)
   }
 
   return {
@@ -33,20 +74,12 @@ export function createList({ eventId, api, clock, cache, onChange }) {
       progress = stored.progress
     },
 
-    /** Pulls what changed after the cursor: at first, everything. */
-    async pull() {
-      for (let more = true; more;) {
-        const params = { cursor: progress.cursor }
-        const page = await clock.measure(() => api.get(path, { params, accepts, timeout: PAGE_TIMEOUT_MS }))
-        if (params.cursor !== progress.cursor) continue
-        more = page.more
-        // While pages are missing, an unknown code may be on one of them.
-        await take(page.tickets, {
-          cursor: page.cursor,
-          complete: !more,
-          syncedAt: more ? progress.syncedAt : page.serverTime,
-        })
-      }
+    /** Pulls what changed after the cursor: at first, everything. Calls must not overlap. */
+    pull: () => (renewalWanted ? renew() : pullChanges()),
+
+    /** Makes the next pull replace the whole list. */
+    wantRenewal() {
+      renewalWanted = true
     },
 
     /** Asks the server about a code that the list lacks, briefly. Gives whether it answered in time. */

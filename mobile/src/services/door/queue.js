@@ -40,9 +40,9 @@ export function createQueue({ eventId, store, entries: loaded }) {
       entries = [...entries, entry]
     },
 
-    /** Moves an entry to "Needs attention", unless it only failed along with its walk-in. */
+    /** Moves an entry to "Needs attention", unless it only failed along with its walk-in or was dismissed with it. */
     async turnDown(entry, problem) {
-      if (!refusedWalkIns().has(entry.operation.code)) await replace(entry, { problem })
+      if (entries.includes(entry) && !refusedWalkIns().has(entry.operation.code)) await replace(entry, { problem })
     },
 
     /** Puts a turned-down entry back in its place in the queue, with corrections. */

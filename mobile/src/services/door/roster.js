@@ -97,7 +97,7 @@ export function createRoster() {
       for (const operation of operations) {
         const row = findRow(operation.code ?? operation.tempCode)
         if (row) {
-          show(row, withOperation(row.shown, operation, user))
+          show(row, withOperation(row.shown, operation, user, row.ticket))
           if (row.ticket) overlaid.add(row)
         } else if (operation.type === 'walk_in') {
           walkIns.set(
