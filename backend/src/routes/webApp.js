@@ -13,5 +13,5 @@ function setHeaders(res, file) {
 export function addWebAppRoutes(app) {
   app.get('/health', (_req, res) => res.json({ ok: true }))
   app.get('/', (_req, res) => res.redirect('/app/'))
-  app.use('/app', express.static(WEB_BUILD, { setHeaders }))
+  app.use('/app', express.static(app.locals.webBuild ?? WEB_BUILD, { setHeaders }))
 }

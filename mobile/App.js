@@ -1,0 +1,41 @@
+// The app's root: loads the fonts and sets up the providers around the navigator.
+import { useFonts } from 'expo-font'
+import * as SplashScreen from 'expo-splash-screen'
+import { StatusBar } from 'expo-status-bar'
+import { StyleSheet } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { PaperProvider } from 'react-native-paper'
+import { SafeAreaProvider } from 'react-native-safe-area-context'
+import Icon from './src/components/Icon.jsx'
+import { FONT_FILES, paperTheme } from './src/constants/themes.js'
+import ConfirmProvider from './src/context/ConfirmContext.jsx'
+import NoticeProvider from './src/context/NoticeContext.jsx'
+import SessionProvider from './src/context/SessionContext.jsx'
+import RootNavigator from './src/navigation/RootNavigator.jsx'
+
+SplashScreen.preventAutoHideAsync()
+
+const PAPER_SETTINGS = { icon: Icon }
+
+export default function App() {
+  const [fontsReady, fontFailure] = useFonts(FONT_FILES)
+  if (!fontsReady && !fontFailure) return null
+  return (
+    <GestureHandlerRootView style={styles.fill}>
+      <SafeAreaProvider>
+        <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+          <StatusBar style="dark" />
+          <NoticeProvider>
+            <ConfirmProvider>
+              <SessionProvider>
+                <RootNavigator onReady={SplashScreen.hide} />
+              </SessionProvider>
+            </ConfirmProvider>
+          </NoticeProvider>
+        </PaperProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  )
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } })

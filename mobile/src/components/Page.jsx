@@ -1,0 +1,21 @@
+// A scrolling screen. `top` runs edge to edge above the padded content.
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { SPACE } from '../constants/tokens.js'
+import Frame from './Frame.jsx'
+import PullToRefresh from './PullToRefresh.jsx'
+
+export default function Page({ top, footer, onRefresh, children }) {
+  return (
+    <Frame footer={footer}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
+      >
+        {top}
+        <View style={styles.content}>{children}</View>
+      </ScrollView>
+    </Frame>
+  )
+}
+
+const styles = StyleSheet.create({ content: { padding: SPACE.md, paddingBottom: SPACE.lg, gap: SPACE.md } })

@@ -1,0 +1,62 @@
+// Questions that need an answer before something happens.
+import { createContext, useCallback, useContext, useState } from 'react'
+import { Keyboard, ScrollView, StyleSheet } from 'react-native'
+import { Dialog } from 'react-native-paper'
+import Copy from '../components/Copy.jsx'
+import Row from '../components/Row.jsx'
+import SoftButton from '../components/SoftButton.jsx'
+import { RADIUS, SPACE } from '../constants/tokens.js'
+
+const ConfirmContext = createContext(null)
+
+/**
+ * Gives `confirm({ title, text, yes, no, other, danger })`, where `yes`, `no` and `other` label the buttons.
+ * It resolves with true for `yes`, `'other'` for `other`, and false for `no` or a tap outside.
+ */
+export const useConfirm = () => useContext(ConfirmContext)
+
+export default function ConfirmProvider({ children }) {
+  const [question, setQuestion] = useState(null)
+  const confirm = useCallback((asked) => {
+    Keyboard.dismiss()
+    return new Promise((resolve) => setQuestion({ ...asked, resolve }))
+  }, [])
+  const answer = (value) => () => {
+    setQuestion(null)
+    question.resolve(value)
+  }
+  return (
+    <ConfirmContext value={confirm}>
+      {children}
+      {question && (
+        <Dialog visible onDismiss={answer(false)} style={styles.dialog}>
+          <ScrollView role="alertdialog" aria-label={question.title} contentContainerStyle={styles.content}>
+            <Copy variant="title" role="heading">
+              {question.title}
+            </Copy>
+            {question.text && <Copy quiet>{question.text}</Copy>}
+            <Row wrap style={styles.answers}>
+              <SoftButton label={question.no ?? 'Cancel'} tone="grey" onPress={answer(false)} style={styles.answer} />
+              {question.other && (
+                <SoftButton label={question.other} tone="grey" onPress={answer('other')} style={styles.answer} />
+              )}
+              <SoftButton
+                label={question.yes}
+                tone={question.danger ? 'red' : 'indigo'}
+                onPress={answer(true)}
+                style={styles.answer}
+              />
+            </Row>
+          </ScrollView>
+        </Dialog>
+      )}
+    </ConfirmContext>
+  )
+}
+
+const styles = StyleSheet.create({
+  dialog: { borderRadius: RADIUS.xl, width: '88%', maxWidth: 420, maxHeight: '85%', alignSelf: 'center' },
+  content: { padding: SPACE.lg, paddingTop: 0, gap: SPACE.sm },
+  answers: { marginTop: SPACE.md },
+  answer: { flexGrow: 1 },
+})

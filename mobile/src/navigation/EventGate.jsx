@@ -1,0 +1,39 @@
+// Gives a screen its event, or says why the user can no longer open it.
+import { useNavigation } from '@react-navigation/native'
+import { SafeAreaView } from 'react-native-safe-area-context'
+import { can } from '@organizer/shared/permissions.js'
+import BlankSlate from '../components/BlankSlate.jsx'
+import Page from '../components/Page.jsx'
+import SoftButton from '../components/SoftButton.jsx'
+import EventProvider from '../context/EventContext.jsx'
+import { useEvents } from '../hooks/useEvents.js'
+import { useNow } from '../hooks/useNow.js'
+
+const GONE = {
+  title: 'This event is no longer open to you',
+  text: 'It was deleted, or you were removed from its team.',
+}
+const NOT_ALLOWED = { title: 'Your role does not allow this', text: 'Ask the event’s Owner if you need it.' }
+
+export default function EventGate({ eventId, needs = 'viewEvent', children }) {
+  const navigation = useNavigation()
+  const now = useNow()
+  const { data: event } = useEvents({
+    select: ({ events }) => events.find(({ id }) => id === eventId),
+    refetchOnMount: false,
+  })
+  if (event && can(event.role, needs)) {
+    return (
+      <EventProvider event={event} now={now}>
+        {children}
+      </EventProvider>
+    )
+  }
+  return (
+    <Page top={<SafeAreaView edges={['top']} />}>
+      <BlankSlate icon="lock" {...(event ? NOT_ALLOWED : GONE)}>
+        <SoftButton label="Back to your events" onPress={() => navigation.popToTop()} />
+      </BlankSlate>
+    </Page>
+  )
+}

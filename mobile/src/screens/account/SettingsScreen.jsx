@@ -1,0 +1,5 @@
+// The Settings screen.
+
+export default function SettingsScreen() {
+  return null
+}

@@ -1,0 +1,5 @@
+// The AddPhoto screen.
+
+export default function AddPhotoScreen() {
+  return null
+}

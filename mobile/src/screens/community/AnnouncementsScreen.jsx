@@ -1,0 +1,5 @@
+// The Announcements screen.
+
+export default function AnnouncementsScreen() {
+  return null
+}

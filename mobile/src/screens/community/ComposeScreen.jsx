@@ -1,0 +1,5 @@
+// The Compose screen.
+
+export default function ComposeScreen() {
+  return null
+}

@@ -1,0 +1,5 @@
+// The Gallery screen.
+
+export default function GalleryScreen() {
+  return null
+}

@@ -1,0 +1,5 @@
+// The Invite screen.
+
+export default function InviteScreen() {
+  return null
+}

@@ -1,0 +1,5 @@
+// The Photo screen.
+
+export default function PhotoScreen() {
+  return null
+}

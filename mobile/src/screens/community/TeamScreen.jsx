@@ -1,0 +1,5 @@
+// The Team screen.
+
+export default function TeamScreen() {
+  return null
+}

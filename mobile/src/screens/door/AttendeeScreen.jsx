@@ -1,0 +1,5 @@
+// The Attendee screen.
+
+export default function AttendeeScreen() {
+  return null
+}

@@ -1,0 +1,5 @@
+// The Badge screen.
+
+export default function BadgeScreen() {
+  return null
+}

@@ -1,0 +1,5 @@
+// The CheckIn screen.
+
+export default function CheckInScreen() {
+  return null
+}

@@ -1,0 +1,5 @@
+// The DoorHistory screen.
+
+export default function DoorHistoryScreen() {
+  return null
+}

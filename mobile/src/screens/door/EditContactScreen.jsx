@@ -1,0 +1,5 @@
+// The EditContact screen.
+
+export default function EditContactScreen() {
+  return null
+}

@@ -1,0 +1,38 @@
+// The count of this phone's unsent operations, always in the header. It opens the phone's history.
+import { useNavigation } from '@react-navigation/native'
+import { StyleSheet } from 'react-native'
+import Tag from '../../components/Tag.jsx'
+import Tap from '../../components/Tap.jsx'
+import { SIZE, SPACE } from '../../constants/tokens.js'
+import { useQueueCounts } from '../../hooks/useQueueCounts.js'
+
+function describe({ unsent, attention, online }) {
+  if (attention > 0)
+    return {
+      label: unsent > 0 ? `${attention} to fix, ${unsent} unsent` : `${attention} to fix`,
+      tone: 'red',
+      icon: 'alert-circle',
+    }
+  if (unsent > 0) return { label: `${unsent} unsent`, tone: 'amber', icon: online ? 'upload-cloud' : 'wifi-off' }
+  return online
+    ? { label: 'All sent', tone: 'green', icon: 'check' }
+    : { label: '0 unsent', tone: 'grey', icon: 'wifi-off' }
+}
+
+export default function QueuePill({ eventId }) {
+  const navigation = useNavigation()
+  const tag = describe(useQueueCounts(eventId))
+  return (
+    <Tap
+      label={`This phone: ${tag.label}`}
+      onPress={() => navigation.navigate('DoorHistory', { eventId })}
+      style={styles.pill}
+    >
+      <Tag {...tag} />
+    </Tap>
+  )
+}
+
+const styles = StyleSheet.create({
+  pill: { minHeight: SIZE.target, justifyContent: 'center', paddingHorizontal: SPACE.sm },
+})

@@ -1,0 +1,5 @@
+// The TicketScanner screen.
+
+export default function TicketScannerScreen() {
+  return null
+}

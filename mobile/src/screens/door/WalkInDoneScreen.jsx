@@ -1,0 +1,5 @@
+// The WalkInDone screen.
+
+export default function WalkInDoneScreen() {
+  return null
+}

@@ -1,0 +1,5 @@
+// The WalkIn screen.
+
+export default function WalkInScreen() {
+  return null
+}

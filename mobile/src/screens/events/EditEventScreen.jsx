@@ -1,0 +1,5 @@
+// The EditEvent screen.
+
+export default function EditEventScreen() {
+  return null
+}

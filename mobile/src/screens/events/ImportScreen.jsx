@@ -1,0 +1,5 @@
+// The Import screen.
+
+export default function ImportScreen() {
+  return null
+}

@@ -1,0 +1,5 @@
+// The LinkMails screen.
+
+export default function LinkMailsScreen() {
+  return null
+}

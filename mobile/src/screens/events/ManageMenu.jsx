@@ -1,0 +1,53 @@
+// The dashboard's ways to get lists in and out, and to the event's settings.
+import { useNavigation } from '@react-navigation/native'
+import Card from '../../components/Card.jsx'
+import MenuRow from '../../components/MenuRow.jsx'
+import Section from '../../components/Section.jsx'
+import { useEvent } from '../../context/EventContext.jsx'
+import { useListExport } from '../../hooks/useListExport.js'
+
+export default function ManageMenu() {
+  const navigation = useNavigation()
+  const { event, format, ended, may } = useEvent()
+  const exportList = useListExport()
+  const open = (screen) => () => navigation.navigate(screen, { eventId: event.id })
+  return (
+    <Section title="Manage">
+      <Card>
+        {!ended && (
+          <MenuRow
+            icon="upload"
+            label="Import a list"
+            detail="A CSV file from any ticket shop"
+            onPress={open('Import')}
+          />
+        )}
+        {!ended && may('connectShop') && (
+          <MenuRow
+            icon="shopping-bag"
+            label="Connect a shop"
+            detail="Sales arrive as they happen"
+            onPress={open('Shop')}
+          />
+        )}
+        {!ended && (
+          <MenuRow
+            icon="mail"
+            label="E-mail everyone their link"
+            detail={`Each ticket has its own ${format.words.link}`}
+            onPress={open('LinkMails')}
+          />
+        )}
+        <MenuRow icon="download" label="Export the list" detail="With check-in times and links" {...exportList} />
+        {may('editEvent') && (
+          <MenuRow
+            icon="edit-2"
+            label="Edit event"
+            detail={ended ? 'Reopen or delete it' : 'Details and ticket types; end or delete it'}
+            onPress={open('EditEvent')}
+          />
+        )}
+      </Card>
+    </Section>
+  )
+}

@@ -1,0 +1,5 @@
+// The NewEvent screen.
+
+export default function NewEventScreen() {
+  return null
+}

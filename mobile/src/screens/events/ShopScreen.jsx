@@ -1,0 +1,5 @@
+// The Shop screen.
+
+export default function ShopScreen() {
+  return null
+}

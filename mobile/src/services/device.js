@@ -1,0 +1,20 @@
+// What the door's services need from this phone: storage, a clock, randomness and a name.
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { getRandomBytes } from 'expo-crypto'
+import { modelName, osName } from 'expo-device'
+import { v4 } from 'uuid'
+
+const KEY = 'device/id'
+
+/** A random UUID. A browser offers its own only over https. */
+export const newId = () => v4({ random: getRandomBytes(16) })
+
+/** The parts that `openDoors` is handed. The id is the model's name and a random part, since phones have none. */
+export async function loadDevice() {
+  let deviceId = await AsyncStorage.getItem(KEY)
+  if (!deviceId) {
+    deviceId = `${modelName ?? osName} ${newId().slice(-12)}`
+    await AsyncStorage.setItem(KEY, deviceId)
+  }
+  return { storage: AsyncStorage, phoneNow: Date.now, newId, randomBytes: getRandomBytes, deviceId }
+}
