@@ -30,6 +30,17 @@ function createClock() {
   }
 }
 
+// Puts a delay and a failure switch in front of the API. The web app's own files are spared.
+function withFaults(running, faults) {
+  running.server.removeAllListeners('request').on('request', (req, res) => {
+    if (req.url.startsWith('/app')) running.app(req, res)
+    else if (faults.failing) res.destroy()
+    else if (faults.delayMs) setTimeout(running.app, faults.delayMs, req, res)
+    else running.app(req, res)
+  })
+  return running
+}
+
 /**
  * Starts a server with the settings in `env`. `smtp` is a local SMTP server to mail through, `onDisk` keeps
  * SQLite in a file so that `restart()` finds it again, and other options replace the server's parts.
@@ -48,7 +59,8 @@ export async function startTestServer({ env, smtp, onDisk = false, ...given } = 
     ...(!onDisk && { sqliteFile: ':memory:' }),
     ...given,
   }
-  let running = await startServer(settings, parts)
+  const faults = { delayMs: 0, failing: false }
+  let running = withFaults(await startServer(settings, parts), faults)
   const url = `http://127.0.0.1:${running.port}`
   const nobody = createClient(url)
 
@@ -62,6 +74,8 @@ export async function startTestServer({ env, smtp, onDisk = false, ...given } = 
   return {
     url,
     clock,
+    /** Set `delayMs` or `failing` at any time. */
+    faults,
     printed,
     nobody,
     codeFor,
@@ -79,7 +93,7 @@ export async function startTestServer({ env, smtp, onDisk = false, ...given } = 
 
     async restart() {
       await running.stop()
-      running = await startServer({ ...settings, port: running.port }, parts)
+      running = withFaults(await startServer({ ...settings, port: running.port }, parts), faults)
     },
 
     async stop() {

@@ -1,0 +1,2 @@
+// Stops the screen tests' server.
+module.exports = () => globalThis.testServer.disconnect()
