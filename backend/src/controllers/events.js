@@ -13,6 +13,7 @@ import { INVITE_LIFETIME } from '../services/invites.js'
 import { emptyTally } from '../services/tally.js'
 import { saveTicketTypes } from '../services/ticketTypes.js'
 import { linksReachOthers } from '../services/tickets.js'
+import { lockUser } from '../services/users.js'
 import { conflict, validate } from '../utils/apiError.js'
 
 const anyObject = z.looseObject({}, 'The body is not a JSON object')
@@ -72,6 +73,7 @@ export async function list(req, res) {
   const invites = await joined()
     .where({ inviteEmail: req.user.email, state: 'invited' })
     .where('invitedAt', '>', parts.now() - INVITE_LIFETIME)
+    .where('closesAt', '>', parts.now())
     .select('memberships.id', { eventName: 'name' }, 'role')
   res.json({ events: rows.map((row) => presentEvent(parts, readEvent(row), typesOf[row.id], row.role)), invites })
 }
@@ -91,6 +93,8 @@ export async function create(req, res) {
     tally: emptyTally(),
   }
   const types = await parts.db.transaction(async (trx) => {
+    // Or an account that is being deleted could leave this event without an Owner.
+    await lockUser(trx, userId)
     await trx('events').insert({ ...event, tally: JSON.stringify(event.tally) })
     await trx('memberships').insert({
       id: newId(),
