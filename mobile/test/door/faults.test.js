@@ -132,6 +132,17 @@ test('a scan that syncs while the list is downloaded again stays in it', async (
   assert.deepEqual([queued(phone), await kindOf(phone, codes[0])], [[], 'duplicate'])
 })
 
+test('a late copy of a ticket does not take back a barcode that has moved', async (t) => {
+  const { event, phone } = await setUp(t, 0)
+  const [late] = await sell(owner, event, [{ externalId: 'first', altCode: 'bar-1' }])
+  const [changed] = await sell(owner, event, [{ externalId: 'first', altCode: 'bar-2' }])
+  const [holder] = await sell(owner, event, [{ altCode: 'bar-1' }])
+  for (const copy of [holder, late, changed]) {
+    await phone.door.takeTickets([copy])
+    assert.equal(phone.door.find('bar-1')?.id, holder.id)
+  }
+})
+
 test('a long queue drains over a link too slow to carry it in one request', async (t) => {
   const { event, codes, phone } = await setUp(t, 200)
   phone.network = NETWORKS.down

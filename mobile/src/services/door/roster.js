@@ -81,7 +81,9 @@ export function createRoster() {
           rows.push(row)
         }
         row.ticket = ticket
-        byCode.add(ticket, row)
+        // A shop's barcode can move, and a late copy of its old ticket must not take it back.
+        const moved = ticket.altCode && byCode.find(ticket.altCode)?.ticket.revision > ticket.revision
+        byCode.add(moved ? { ...ticket, altCode: null } : ticket, row)
         show(row, ticket)
         newer.push(ticket)
       }
