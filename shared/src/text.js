@@ -8,17 +8,22 @@ const PLAIN_LETTERS = {
 const UNSPLIT_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g')
 // Latin, Greek and Cyrillic accents; Hebrew and Arabic vowel marks; invisible characters; apostrophes.
 const ACCENT = /[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]/g
-const SILENT = /[\u0640\u00ad\u200b-\u200f\u202a-\u202e'`\u2018\u2019\u02bb\u02bc]/g
+const SILENT = /[\u0640\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff'`\u2018\u2019\u02bb\u02bc\u2032]/g
+// An acute accent that was typed as an apostrophe. Normalizing would make it a space.
+const LONE_ACUTE = /\u00b4/g
+const DASH = /[\u2010-\u2015\u2212]/g
 const ASCII = /^[ -~]*$/
 
 /** Text without letter case, accents or apostrophes, so that `obrien` equals `O’Brien`. */
 export function fold(text) {
   if (ASCII.test(text)) return text.toLowerCase().replace(SILENT, '')
   return text
+    .replace(LONE_ACUTE, '')
     .normalize('NFKD')
     .toLowerCase()
     .replace(ACCENT, '')
     .replace(SILENT, '')
+    .replace(DASH, '-')
     .replace(UNSPLIT_LETTER, (letter) => PLAIN_LETTERS[letter])
 }
 

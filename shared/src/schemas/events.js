@@ -4,19 +4,23 @@ import { FORMATS } from '../formats.js'
 import { LIMITS } from '../limits.js'
 import { isCurrency } from '../money.js'
 import { isTimeZone } from '../times.js'
-import { blankable, instant, line, priceMinor, ticketTypeId } from './fields.js'
+import { blankable, instant, line, priceMinor, ticketTypeId, withoutInvisibles } from './fields.js'
 
 const URL_LENGTH = 2000
 // A colon before digits is a port, as in `meet.example:8443/room`.
 const SCHEME = /^[a-z][a-z\d+.-]*:(?!\d+(?:[/?#]|$))/i
 const HTTPS_URL = /^https:\/\/[^\s/?#@\\]+(?:[/?#]\S*)?$/i
+// The host as typed is a name or a whole IP address. A URL parser would also take a meeting's number for one.
+const HOST =
+  /^https:\/\/(?:localhost|(?:[^./?#:]+\.)+[^./?#:\d][^./?#:]+\.?|\d{1,3}(?:\.\d{1,3}){3}|\[[^\]]+\])(?:[:/?#]|$)/i
 const NOT_A_LINK = 'Enter the meeting’s link, such as zoom.us/j/123'
 
 const meetingUrl = line(NOT_A_LINK, URL_LENGTH)
+  .transform(withoutInvisibles)
   .transform((text) => (SCHEME.test(text) ? text : `https://${text.replace(/^\/\//, '')}`))
   .refine((url) => /^https:/i.test(url), { error: 'Use a link that starts with https://', abort: true })
-  .refine((url) => HTTPS_URL.test(url), { error: NOT_A_LINK, abort: true })
-  .pipe(z.url({ hostname: /^localhost$|[.:]/, error: NOT_A_LINK }))
+  .refine((url) => HTTPS_URL.test(url) && HOST.test(url), { error: NOT_A_LINK, abort: true })
+  .pipe(z.url(NOT_A_LINK).max(URL_LENGTH, `Use at most ${URL_LENGTH} characters`))
 
 export const capacity = z
   .int('Enter the capacity as a whole number')

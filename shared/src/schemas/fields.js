@@ -9,6 +9,10 @@ const EMAIL =
 const CONTROL = /\p{Cc}+/gu
 const CONTROL_BUT_NEWLINE = /[^\P{Cc}\n]/gu
 const HALF_CHARACTER = /\p{Cs}/gu
+const INVISIBLE = /\p{Cf}/gu
+
+/** An address without the invisible marks that copying from a chat or a contact card adds. */
+export const withoutInvisibles = (text) => text.replace(INVISIBLE, '').trim()
 
 const tooLong = (max) => `Use at most ${max} characters`
 
@@ -35,8 +39,7 @@ export const blankable = (field) =>
 
 export const email = z
   .string('Enter an e-mail address')
-  .trim()
-  .toLowerCase()
+  .overwrite((text) => withoutInvisibles(text).toLowerCase().normalize())
   .min(1, { error: 'Enter an e-mail address', abort: true })
   .max(254, { error: 'Enter a valid e-mail address', abort: true })
   .regex(EMAIL, 'Enter a valid e-mail address')
