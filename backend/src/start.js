@@ -1,10 +1,9 @@
 // Opens the database, starts the background jobs and listens.
 import { once } from 'node:events'
-import fs from 'node:fs'
 import http from 'node:http'
-import path from 'node:path'
 import pino from 'pino'
 import { buildApp } from './app.js'
+import { prepareDataDir } from './config/dataDir.js'
 import { loadSigningKey } from './config/signingKey.js'
 import { openDatabase } from './db/connection.js'
 import { startAnnouncer } from './services/announcer.js'
@@ -20,18 +19,31 @@ const GRACE_MS = 3000
 // A driver's error object carries the statement's values, so only its text is logged.
 const createLog = () => pino({ serializers: { err: ({ message, stack }) => ({ message, stack }) } }, process.stderr)
 
-async function openParts(settings, { sqliteFile = path.join(settings.dataDir, 'events.sqlite'), ...given }) {
-  fs.mkdirSync(settings.dataDir, { recursive: true, mode: 0o700 })
-  const db = await openDatabase({ databaseUrl: settings.databaseUrl, sqliteFile })
+// Names the setting that an operator should look at when `work` fails.
+async function using(setting, work) {
+  try {
+    return await work()
+  } catch (error) {
+    throw new Error(`${setting}: ${error.message || error.code}`, { cause: error })
+  }
+}
+
+async function openParts(settings, { sqliteFile, ...given }) {
+  const { dataDir, databaseUrl } = settings
+  const paths = await using('DATA_DIR', () => prepareDataDir(dataDir))
+  const signingKey = await using('DATA_DIR', () => loadSigningKey(paths.keyFile))
+  const db = await using(databaseUrl ? 'DATABASE_URL' : 'DATA_DIR', () =>
+    openDatabase({ databaseUrl, sqliteFile: sqliteFile ?? paths.sqliteFile }),
+  )
   const parts = {
     settings,
     db,
     now: Date.now,
     log: createLog(),
     print: console.log,
-    signingKey: loadSigningKey(settings.dataDir),
+    signingKey,
     mailer: createMailer(settings),
-    files: createFiles(path.join(settings.dataDir, 'photos')),
+    files: createFiles(paths.photosDir),
     figuresOf: createFigures(db),
     ...given,
   }
@@ -60,7 +72,7 @@ export async function startServer(settings, given = {}) {
   try {
     parts.live = startLive(parts)
     parts.announcer = await startAnnouncer(parts)
-    await once(server.listen(settings.port, settings.host), 'listening')
+    await using('HOST and PORT', () => once(server.listen(settings.port, settings.host), 'listening'))
     const { port } = server.address()
     parts.settings.publicUrl ??= `http://localhost:${port}`
     parts.linkMails = startLinkMails(parts)

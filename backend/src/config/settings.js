@@ -15,17 +15,34 @@ function proxySetting(text) {
   return /^\d+$/.test(text) ? Number(text) : text
 }
 
+const proxyAddress = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+])
+const isProxySetting = (value) =>
+  typeof value !== 'string' || value.split(',').every((address) => proxyAddress.safeParse(address.trim()).success)
+
 const schema = z.object({
   PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(8080),
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z.string().default('./data'),
   DATABASE_URL: z.url({ protocol: /^(mysql|mariadb)$/, error: 'must start with mysql://' }).optional(),
-  PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must start with https:// or http://' }).optional(),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, error: 'must start with https:// or http://' })
+    .regex(/^[^?#@]*$/, 'must have no ?, # or @, since links are added to it')
+    .optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' }).optional(),
   MAIL_FROM: z.string().optional(),
   BULK_MAIL_OWNERS: z.string().transform(list).default([]),
   PUSH_SENDER: z.string().optional(),
-  TRUST_PROXY: z.string().transform(proxySetting).default(false),
+  TRUST_PROXY: z
+    .string()
+    .transform(proxySetting)
+    .refine(isProxySetting, 'must be off, the number of proxies, or their addresses')
+    .default(false),
 })
 
 /** The settings in `env`. Throws an error that names each wrong one. */

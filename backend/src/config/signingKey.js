@@ -1,14 +1,14 @@
 // The secret that signs sessions and hashes sign-in codes, made once and kept in the data folder.
 import { createSecretKey, randomBytes, randomUUID } from 'node:crypto'
 import fs from 'node:fs'
-import path from 'node:path'
 
-/** The key in `dataDir`. Processes that start together end up with the same one. */
-export function loadSigningKey(dataDir) {
-  const file = path.join(dataDir, 'signing.key')
+const KEY_BYTES = 32
+
+/** The key in `file`. Processes that start together end up with the same one. */
+export function loadSigningKey(file) {
   if (!fs.existsSync(file)) {
     const draft = `${file}.${randomUUID()}`
-    fs.writeFileSync(draft, randomBytes(32), { mode: 0o600, flush: true })
+    fs.writeFileSync(draft, randomBytes(KEY_BYTES), { mode: 0o600, flush: true })
     try {
       // Unlike a rename, a link fails when another process got there first.
       fs.linkSync(draft, file)
@@ -18,5 +18,7 @@ export function loadSigningKey(dataDir) {
       fs.rmSync(draft)
     }
   }
-  return createSecretKey(fs.readFileSync(file))
+  const key = fs.readFileSync(file)
+  if (key.length < KEY_BYTES) throw new Error(`${file} is cut short. Restore it, or delete it to sign everyone out.`)
+  return createSecretKey(key)
 }
