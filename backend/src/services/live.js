@@ -17,7 +17,9 @@ export function startLive({ db, figuresOf, log }) {
 
   function end(stream) {
     streams.delete(stream)
-    stream.res.end()
+    // An orderly end would wait for a reader that has stopped, and hold its connection for good.
+    if (stream.res.writableNeedDrain) stream.res.destroy()
+    else stream.res.end()
   }
 
   // Nothing is written to a reader that is behind. It gets the latest figures when it catches up.
