@@ -1,0 +1,126 @@
+// What staff do on a phone, and the record of what the phone promised them.
+import assert from 'node:assert/strict'
+
+const EMAILS = 12
+
+/** The staff of one phone. `promised` holds each operation that the phone confirmed and nobody dismissed, by id. */
+export function createStaff(phone, { server, event, oracle, random, note, fail, busyCodes }) {
+  const promised = new Map()
+  const lastGreen = new Map()
+  const keyOf = (ticket) => ticket.tempCode ?? ticket.code
+  const door = () => phone.app.door
+  const anyTicket = () => door().find(random.pick(busyCodes))
+  const anyProblem = () =>
+    random.pick(
+      door()
+        .state.get()
+        .entries.filter((entry) => entry.problem),
+    )
+
+  // With storage full an action rejects, and then it has promised nothing.
+  function act(started, confirmed) {
+    const notSaved = (error) => (/disk is full/.test(error.message) ? note('action not saved', phone) : fail(error))
+    return started.then(confirmed, notSaved).catch(fail)
+  }
+
+  function promise(type, id, ticket) {
+    note(type, phone)
+    promised.set(id, { type, key: keyOf(ticket), clockJumped: phone.clockJumped, at: server.clock.now() })
+  }
+
+  function green(id, ticket) {
+    const earlier = lastGreen.get(keyOf(ticket))
+    const mayRepeat = !earlier || oracle.isVoided(earlier) || phone.turnedDown.has(earlier)
+    assert.ok(mayRepeat, `${phone.name} gave green twice for one ticket: ${earlier}, then ${id}`)
+    lastGreen.set(keyOf(ticket), id)
+    promise('green', id, ticket)
+  }
+
+  // After an undo the ticket may be green again. An app that is killed meanwhile may have stored the undo.
+  function undoing(key, started, confirmed) {
+    const { unfinished } = phone.app
+    const forget = () => lastGreen.delete(key)
+    unfinished.add(forget)
+    act(started, (value) => {
+      forget()
+      confirmed(value)
+    }).then(() => unfinished.delete(forget))
+  }
+
+  const person = () => ({
+    firstName: `Walker${random.below(1000)}`,
+    lastName: 'Late',
+    email: `guest${random.below(EMAILS)}@example.com`,
+    countryCode: 'NZ',
+    allowDuplicateEmail: random.chance(0.3),
+  })
+
+  function walkIn(correctedId) {
+    act(door().walkIn(person(), random.pick(event.ticketTypes), correctedId), ({ refusal, ticket, operationId }) => {
+      if (refusal) return note(`walk-in stopped: ${refusal}`, phone)
+      if (operationId === correctedId) return note('corrected', phone)
+      // Its badge can be scanned at any door.
+      busyCodes.push(ticket.tempCode)
+      green(operationId, ticket)
+    })
+  }
+
+  const onTicket = (work) => () => {
+    const ticket = anyTicket()
+    if (ticket) work(ticket)
+  }
+
+  const actions = {
+    scan() {
+      const code = random.chance(0.05) ? 'junk' : random.pick(busyCodes)
+      const text = random.chance(0.2) ? ` ${code.toLowerCase()}\n` : code
+      const { app } = phone
+      act(door().checkIn(text, random.pick(['scan', 'manual'])), ({ kind, ticket, operationId }) => {
+        // Taps that come before the verdict share it.
+        if (app.killed || promised.has(operationId)) return
+        return kind === 'checked_in' ? green(operationId, ticket) : note(`verdict ${kind}`, phone)
+      })
+    },
+
+    undo: onTicket((ticket) => {
+      if (!ticket.checkedInAt) return
+      undoing(keyOf(ticket), door().undo(ticket), ({ id }) => promise('undo', id, ticket))
+    }),
+
+    edit: onTicket((ticket) =>
+      act(door().edit(ticket, { company: `Firm${random.below(1000)}` }), ({ id }) => promise('edit', id, ticket)),
+    ),
+
+    print: onTicket((ticket) => act(door().recordPrint(ticket, 'ok'), ({ id }) => promise('print', id, ticket))),
+
+    walkIn: () => walkIn(),
+
+    attend() {
+      const operation = anyProblem()?.operation
+      if (!operation) return
+      const choice = random.pick(['resend', 'dismiss', 'correct'])
+      if (choice === 'correct' && operation.type === 'walk_in') return walkIn(operation.id)
+      if (choice !== 'dismiss') {
+        const undone = operation.type === 'undo' && keyOf(oracle.named(operation.code) ?? operation)
+        return undoing(undone, door().resend(operation.id), () => note('resent', phone))
+      }
+      // A walk-in takes the operations on its ticket with it, also when the app is killed halfway.
+      const dismissed = () => {
+        lastGreen.delete(operation.tempCode)
+        for (const [id, { key }] of promised) if (id === operation.id || key === operation.tempCode) promised.delete(id)
+      }
+      dismissed()
+      act(door().dismiss(operation.id), () => {
+        dismissed()
+        note('dismissed', phone)
+      })
+    },
+
+    send: () => door().send(),
+    pull: () => door().pull(),
+    downloadAgain: () => act(door().downloadAgain(), (done) => done && note('downloaded again', phone)),
+  }
+
+  const WEIGHTS = { scan: 10, undo: 5, edit: 1, print: 1, walkIn: 2, attend: 3, send: 3, pull: 3, downloadAgain: 0.4 }
+  return { promised, doSomething: () => void (door() && actions[random.weighted(WEIGHTS)]()) }
+}
