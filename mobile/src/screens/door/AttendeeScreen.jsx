@@ -1,5 +1,106 @@
-// The Attendee screen.
+// Attendee Detail: the ticket, its history, and what the user's role may do to it.
+import { formatMoney } from '@organizer/shared/money.js'
+import { fullName } from '@organizer/shared/text.js'
+import { formatDateTime } from '@organizer/shared/times.js'
+import Callout from '../../components/Callout.jsx'
+import Card from '../../components/Card.jsx'
+import Copy from '../../components/Copy.jsx'
+import Detail from '../../components/Detail.jsx'
+import MainButton from '../../components/MainButton.jsx'
+import MenuRow from '../../components/MenuRow.jsx'
+import Page from '../../components/Page.jsx'
+import Row from '../../components/Row.jsx'
+import Tag from '../../components/Tag.jsx'
+import { useEvent } from '../../context/EventContext.jsx'
+import { useSession } from '../../context/SessionContext.jsx'
+import { useAttendee } from '../../hooks/useAttendee.js'
+import { useVerdict } from '../../hooks/useVerdict.js'
+import { countryName } from '../../utils/countries.js'
+import { arrivalText, statusTag, typeNameOf } from '../../utils/doorWords.js'
+import LinkCard from './LinkCard.jsx'
+import TicketHistory from './TicketHistory.jsx'
+import WithTicket from './WithTicket.jsx'
 
-export default function AttendeeScreen() {
-  return null
+function Heading({ ticket }) {
+  const { event, format, zone } = useEvent()
+  const { doors } = useSession()
+  return (
+    <Card>
+      <Copy variant="figure" role="heading">
+        {fullName(ticket)}
+      </Copy>
+      <Row wrap>
+        <Tag {...statusTag(ticket, format)} />
+        <Tag label={typeNameOf(event, ticket)} tone="indigo" />
+        {ticket.source === 'walk_in' && <Tag label="Walk-in" tone="cyan" />}
+      </Row>
+      {ticket.checkedInAt && <Copy quiet>{`Checked in ${arrivalText(ticket, zone, doors.now())}`}</Copy>}
+    </Card>
+  )
+}
+
+function TicketData({ ticket, sale }) {
+  const { event, zone } = useEvent()
+  const currency = event.ticketTypes.find((type) => type.id === sale?.ticketTypeId)?.currency
+  return (
+    <Card title="Ticket">
+      <Detail label="E-mail" value={ticket.email} />
+      <Detail label="Company" value={ticket.company} />
+      <Detail label="Country" value={countryName(ticket.countryCode)} />
+      <Detail label={ticket.provisional ? 'Temporary code' : 'Code'} value={ticket.code} />
+      <Detail label="Shop’s barcode" value={ticket.altCode} />
+      {sale?.soldAt && currency && (
+        <>
+          <Detail label="Paid" value={formatMoney(sale.pricePaidMinor, currency)} />
+          <Detail label="Sold" value={formatDateTime(sale.soldAt, zone)} />
+        </>
+      )}
+    </Card>
+  )
+}
+
+function Attendee({ ticket, navigation }) {
+  const { event, format, ended, may } = useEvent()
+  const { details, queued, link, undo, cancel, restore, replaceLink } = useAttendee(ticket)
+  const { verdict, check } = useVerdict()
+  const open = (screen) => () => navigation.navigate(screen, { eventId: event.id, code: ticket.code })
+  const valid = ticket.status === 'valid'
+  const print = { label: 'Print badge', icon: 'printer', onPress: open('Badge') }
+  const printsFirst = valid && ticket.checkedInAt && format.handout === 'badge'
+  const main = printsFirst
+    ? print
+    : valid &&
+      !ticket.checkedInAt && { label: format.words.checkIn, icon: 'check', onPress: () => check(ticket.code, 'manual') }
+  const mayChangeStatus = may('manageTickets') && !ticket.provisional
+  const linkCard = valid && <LinkCard link={link} replaceLink={replaceLink} />
+
+  return (
+    <Page footer={!ended && main && <MainButton key={main.label} {...main} />}>
+      <Heading ticket={ticket} />
+      {verdict?.kind === 'not_saved' && <Callout tone="red" title={verdict.title} text={verdict.note} />}
+      {format.handout === 'link' && linkCard}
+      <TicketData ticket={ticket} sale={details.data} />
+      <TicketHistory details={details} queued={queued} />
+      {format.handout !== 'link' && linkCard}
+      {!ended && (
+        <Card>
+          <MenuRow icon="edit-2" label="Edit contact" onPress={open('EditContact')} />
+          {valid && !printsFirst && <MenuRow {...print} />}
+          {ticket.checkedInAt && may('undoCheckIn') && (
+            <MenuRow icon="rotate-ccw" tone="amber" label="Undo check-in" {...undo} />
+          )}
+          {mayChangeStatus && valid && <MenuRow icon="slash" tone="red" label="Cancel ticket" {...cancel} />}
+          {mayChangeStatus && !valid && (
+            <MenuRow icon="check-circle" tone="green" label="Restore ticket" {...restore} />
+          )}
+        </Card>
+      )}
+    </Page>
+  )
+}
+
+export default function AttendeeScreen({ route, navigation }) {
+  return (
+    <WithTicket code={route.params.code}>{(ticket) => <Attendee ticket={ticket} navigation={navigation} />}</WithTicket>
+  )
 }

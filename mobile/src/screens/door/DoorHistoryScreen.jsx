@@ -1,5 +1,112 @@
-// The DoorHistory screen.
+// This phone's door: its copy of the list, what needs attention, what is unsent, and what it did lately.
+import { SectionList, StyleSheet, View } from 'react-native'
+import { displayZone } from '@organizer/shared/formats.js'
+import { counted } from '@organizer/shared/text.js'
+import BlankSlate from '../../components/BlankSlate.jsx'
+import Card from '../../components/Card.jsx'
+import Detail from '../../components/Detail.jsx'
+import Frame from '../../components/Frame.jsx'
+import HistoryRow from '../../components/HistoryRow.jsx'
+import Row from '../../components/Row.jsx'
+import Section from '../../components/Section.jsx'
+import SoftButton from '../../components/SoftButton.jsx'
+import { SPACE } from '../../constants/tokens.js'
+import { useNotice } from '../../context/NoticeContext.jsx'
+import { useSession } from '../../context/SessionContext.jsx'
+import { useAction } from '../../hooks/useAction.js'
+import { useEvents } from '../../hooks/useEvents.js'
+import { useQueueCounts } from '../../hooks/useQueueCounts.js'
+import { useStore } from '../../hooks/useStore.js'
+import { historyRow } from '../../services/door/history.js'
+import { whenText } from '../../utils/doorWords.js'
+import { PHONE_ZONE } from '../../utils/phoneZone.js'
+import ListNotes from './ListNotes.jsx'
+import ProblemCard from './ProblemCard.jsx'
 
-export default function DoorHistoryScreen() {
-  return null
+const NO_ANSWER = 'The server did not answer. This phone keeps trying by itself.'
+
+function Summary({ eventId, door, state, when }) {
+  const notify = useNotice()
+  const { unsent, online } = useQueueCounts(eventId)
+  const send = useAction(async () =>
+    notify((await door.send()) && (await door.pull()) ? 'This phone is up to date.' : NO_ANSWER),
+  )
+  const download = useAction(async () =>
+    notify((await door.downloadAgain()) ? 'The list was downloaded again.' : NO_ANSWER),
+  )
+  const size = counted(state.counts.valid + state.counts.cancelled, 'ticket')
+  return (
+    <View style={styles.list}>
+      <Card>
+        <Detail label="Server" value={online ? 'Connected' : 'No network'} />
+        <Detail label="List" value={state.syncedAt ? `${size}, from ${when(state.syncedAt)}` : size} />
+        <Detail label="Unsent" value={unsent > 0 ? counted(unsent, 'operation') : 'Nothing'} />
+        <Row wrap>
+          <SoftButton label="Sync now" icon="upload-cloud" style={styles.button} {...send} />
+          <SoftButton label="Reload list" icon="download-cloud" tone="grey" style={styles.button} {...download} />
+        </Row>
+      </Card>
+      <ListNotes state={state} />
+    </View>
+  )
 }
+
+export default function DoorHistoryScreen({ route, navigation }) {
+  const { eventId } = route.params
+  const { doors } = useSession()
+  const door = doors.forEvent(eventId)
+  const state = useStore(door.state)
+  const { data: event } = useEvents({
+    select: ({ events }) => events.find(({ id }) => id === eventId),
+    refetchOnMount: false,
+  })
+  const zone = event ? displayZone(event, PHONE_ZONE) : PHONE_ZONE
+  const when = (instant) => whenText(instant, zone, doors.now())
+
+  const unsent = state.entries
+    .filter((entry) => !entry.problem)
+    .map((entry) => ({ ...historyRow(entry), unsent: true }))
+  const sections = [
+    { title: 'Needs attention', data: state.entries.filter((entry) => entry.problem) },
+    { title: 'Waiting to be sent', data: unsent.reverse() },
+    { title: 'Recent', data: state.history },
+  ]
+    .filter((section) => section.data.length > 0)
+    .map((section) => ({ ...section, key: section.title }))
+
+  function renderItem({ item }) {
+    if (item.problem) return <ProblemCard entry={item} door={door} zone={zone} open={event && navigation.navigate} />
+    const screen = item.outcome === 'print_failed' ? 'Badge' : 'Attendee'
+    const onPress = event && item.name ? () => navigation.navigate(screen, { eventId, code: item.code }) : undefined
+    return <HistoryRow row={item} time={when(item.at)} onPress={onPress} />
+  }
+
+  return (
+    <Frame>
+      <SectionList
+        sections={sections}
+        keyExtractor={(item) => item.id ?? item.operation.id}
+        renderItem={renderItem}
+        renderSectionHeader={({ section }) => (
+          <Section title={section.title} note={section.data.length.toLocaleString()} />
+        )}
+        stickySectionHeadersEnabled={false}
+        contentContainerStyle={[styles.list, styles.padded]}
+        ListHeaderComponent={<Summary eventId={eventId} door={door} state={state} when={when} />}
+        ListEmptyComponent={
+          <BlankSlate
+            icon="clock"
+            title="Nothing done here yet"
+            text="Scans, walk-ins and badge prints from this phone show here, sent or not."
+          />
+        }
+      />
+    </Frame>
+  )
+}
+
+const styles = StyleSheet.create({
+  list: { gap: SPACE.sm },
+  padded: { padding: SPACE.md },
+  button: { flexGrow: 1 },
+})

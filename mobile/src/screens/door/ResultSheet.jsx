@@ -1,0 +1,54 @@
+// The scanner's sheet. It stays up, so a verdict shows without waiting for an animation and never blocks the next scan.
+import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet'
+import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import Bar from '../../components/Bar.jsx'
+import Copy from '../../components/Copy.jsx'
+import Fact from '../../components/Fact.jsx'
+import { COLOR, RADIUS, SIZE, SPACE } from '../../constants/tokens.js'
+import { useEvent } from '../../context/EventContext.jsx'
+import { useDoorState } from '../../hooks/useDoor.js'
+import DoorVerdict from './DoorVerdict.jsx'
+
+const VERDICT_HEIGHT = 196
+export const SHEET_HEIGHT = VERDICT_HEIGHT + 2 * SPACE.md
+
+function Waiting({ prompt }) {
+  const { format } = useEvent()
+  const { counts, complete } = useDoorState()
+  return (
+    <View style={[styles.verdict, styles.waiting]}>
+      <View>
+        <Copy variant="title">Ready for the next ticket</Copy>
+        <Copy quiet>{prompt}</Copy>
+      </View>
+      <Bar label={format.words.present} part={counts.present} whole={counts.valid} color={COLOR.green} />
+      {!complete && <Fact icon="download-cloud">The list is still downloading.</Fact>}
+    </View>
+  )
+}
+
+/** Until there is a `verdict` it shows `prompt`. */
+export default function ResultSheet({ verdict, prompt }) {
+  const { bottom } = useSafeAreaInsets()
+  return (
+    <BottomSheet
+      accessible={false}
+      animateOnMount={false}
+      handleComponent={null}
+      enableContentPanningGesture={false}
+      backgroundStyle={styles.sheet}
+    >
+      <BottomSheetView style={[styles.content, { paddingBottom: SPACE.md + bottom }]}>
+        {verdict ? <DoorVerdict verdict={verdict} style={styles.verdict} /> : <Waiting prompt={prompt} />}
+      </BottomSheetView>
+    </BottomSheet>
+  )
+}
+
+const styles = StyleSheet.create({
+  sheet: { borderRadius: 0, borderTopLeftRadius: RADIUS.xl + SPACE.sm, borderTopRightRadius: RADIUS.xl + SPACE.sm },
+  content: { padding: SPACE.md, alignItems: 'center' },
+  verdict: { minHeight: VERDICT_HEIGHT, width: '100%', maxWidth: SIZE.column },
+  waiting: { justifyContent: 'center', gap: SPACE.md, paddingHorizontal: SPACE.sm },
+})

@@ -1,0 +1,30 @@
+// Sends a page to the system's print dialog.
+import { printAsync, selectPrinterAsync } from 'expo-print'
+import { Platform } from 'react-native'
+
+const NO_MARGINS = { left: 0, top: 0, right: 0, bottom: 0 }
+
+/** Only iOS lets an app keep a printer. Elsewhere the dialog picks it. */
+export const keepsPrinter = Platform.OS === 'ios'
+
+/** Lets the user pick a printer, and gives `{ name, url }`, or null when they close the list. */
+export function choosePrinter() {
+  return selectPrinterAsync().catch((error) => (error.code === 'ERR_PICKER_CANCELED' ? null : Promise.reject(error)))
+}
+
+/** Gives whether the page went out, which is false when the user cancels. Android only tells that its dialog opened. */
+export async function printPage({ html, width, height, printer }) {
+  try {
+    await printAsync({
+      html,
+      width: Math.round(width),
+      height: Math.round(height),
+      margins: NO_MARGINS,
+      printerUrl: printer?.url,
+    })
+    return true
+  } catch (error) {
+    if (error.code === 'ERR_PRINT_INCOMPLETE') return false
+    throw error
+  }
+}
