@@ -93,6 +93,30 @@ test('a queued walk-in keeps its later scan when the list has given way', async 
   assert.equal(await kindOf(phone, ticket.tempCode), 'duplicate')
 })
 
+test('a walk-in that was turned down after the server had made it holds up nothing on its ticket', async (t) => {
+  const { event, phone } = await setUp(t, 0)
+  const staff = await addMember(server, owner, event, 'admin')
+  const setState = (state) => server.app.locals.db('memberships').where({ id: staff.memberId }).update({ state })
+  await phone.restart(staff)
+  phone.network = NETWORKS.losingReplies
+  const { ticket, operationId } = await phone.door.walkIn(ADA, event.ticketTypes[0])
+  await phone.door.send()
+  await setState('removed')
+  await phone.door.undo(ticket)
+  phone.network = NETWORKS.working
+  await phone.door.send()
+  await setState('active')
+  await phone.door.pull()
+  await eventually(() => assert.equal(queued(phone).length, 1), 5000)
+
+  phone.network = NETWORKS.down
+  assert.deepEqual([await kindOf(phone, ticket.code), await kindOf(phone, ticket.code)], ['checked_in', 'duplicate'])
+  await phone.door.dismiss(operationId)
+  phone.network = NETWORKS.working
+  await phone.sync()
+  assert.equal((await owner.ok.get(`${event.path}/figures`)).attendance.checkedIn, 1)
+})
+
 test('an unsent undo does not hide another door’s later scan', async (t) => {
   const { event, codes, phone } = await setUp(t, 1)
   await phone.door.checkIn(codes[0])

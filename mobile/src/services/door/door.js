@@ -20,7 +20,7 @@ export function createDoor({ eventId, entries, queueStore, doorCache, getUser, r
     history: [],
   })
   const cache = doorCache.forEvent(eventId, () => state.set({ stored: false }))
-  const queue = createQueue({ eventId, store: queueStore, entries })
+  const queue = createQueue({ eventId, store: queueStore, entries, isListed: (code) => list.roster().isListed(code) })
   const history = createHistory(cache)
   const parts = { ...given, eventId, cache, queue, history, onChange }
   const list = createList(parts)
@@ -45,6 +45,8 @@ export function createDoor({ eventId, entries, queueStore, doorCache, getUser, r
   async function pullList() {
     try {
       await list.pull()
+      // The server answers, and the list may have freed operations that waited with a walk-in.
+      sending.run()
     } catch (error) {
       // Someone who is no longer a member keeps their queue, but not the attendees' details.
       if (error.status === 403 || error.status === 404) await list.reset()

@@ -1,13 +1,19 @@
 // One event's unsent operations. Each change is stored before it shows.
 
-/** The queue, starting from stored `entries`: `{ eventId, position, operation, name, offline, problem }`. */
-export function createQueue({ eventId, store, entries: loaded }) {
+/**
+ * The queue, starting from stored `entries`: `{ eventId, position, operation, name, offline, problem }`.
+ * `isListed(code)` says whether the server's list has that ticket.
+ */
+export function createQueue({ eventId, store, entries: loaded, isListed }) {
   let entries = loaded
   let nextPosition = (entries.at(-1)?.position ?? 0) + 1
 
+  // A walk-in can be turned down after the server made its ticket, if that reply was lost. Then it holds nothing up.
   const refusedWalkIns = () =>
     new Set(
-      entries.flatMap(({ problem, operation }) => (problem && operation.type === 'walk_in' ? operation.tempCode : [])),
+      entries.flatMap(({ problem, operation: { tempCode } }) =>
+        problem && tempCode && !isListed(tempCode) ? tempCode : [],
+      ),
     )
   const find = (id) => entries.find((entry) => entry.operation.id === id)
 
@@ -50,8 +56,8 @@ export function createQueue({ eventId, store, entries: loaded }) {
 
     /** Drops a turned-down entry, after those that wait with it. */
     async dismiss(entry) {
-      const { type, tempCode } = entry.operation
-      if (type === 'walk_in') await remove(entries.filter((other) => other.operation.code === tempCode))
+      const { tempCode } = entry.operation
+      if (refusedWalkIns().has(tempCode)) await remove(entries.filter((other) => other.operation.code === tempCode))
       await remove([entry])
     },
   }

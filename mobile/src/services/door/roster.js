@@ -55,6 +55,8 @@ export function createRoster() {
     /** The ticket that a scanned or typed text names. */
     find: (text) => findRow(text)?.shown,
 
+    isListed: (code) => byCode.find(code) !== undefined,
+
     search: (query, filter = 'all') => searchRows(searchableRows(), query, filter),
 
     /** The valid ticket that has this e-mail, if any. */
