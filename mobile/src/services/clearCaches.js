@@ -1,8 +1,15 @@
 // Removes what the phone holds of a user's events, at sign-out. Unsent door operations stay.
 import AsyncStorage from '@react-native-async-storage/async-storage'
+import { Image } from 'expo-image'
 import { CACHE, removeKeys } from '../database/cacheKeys.js'
+import { photoFiles } from '../database/photoFiles'
 
-/** Clears the cached events and lists. */
+/** Clears the cached events and lists, the gallery's images and the copies made of picked photos. */
 export async function clearCaches() {
-  await removeKeys(AsyncStorage, (key) => key.startsWith(CACHE))
+  await Promise.all([
+    removeKeys(AsyncStorage, (key) => key.startsWith(CACHE)),
+    Image.clearMemoryCache(),
+    Image.clearDiskCache(),
+    photoFiles.removeWorkCopies(),
+  ])
 }

@@ -1,0 +1,97 @@
+// One member or invite, with its role and state. For the Owner it opens to show what can be changed.
+import { StyleSheet, View } from 'react-native'
+import { ROLE_LABELS } from '@organizer/shared/permissions.js'
+import { formatTime } from '@organizer/shared/times.js'
+import Callout from '../../components/Callout.jsx'
+import Card from '../../components/Card.jsx'
+import Choices from '../../components/Choices.jsx'
+import Copy from '../../components/Copy.jsx'
+import Field from '../../components/Field.jsx'
+import Icon from '../../components/Icon.jsx'
+import IconTile from '../../components/IconTile.jsx'
+import Row from '../../components/Row.jsx'
+import SoftButton from '../../components/SoftButton.jsx'
+import Tag from '../../components/Tag.jsx'
+import Tap from '../../components/Tap.jsx'
+import { ROLE_OPTIONS } from '../../constants/roles.js'
+import { COLOR, SPACE } from '../../constants/tokens.js'
+import { memberName, useMemberChanges } from '../../hooks/useTeam.js'
+import { PHONE_ZONE } from '../../utils/phoneZone.js'
+
+function stateOf({ state, expired, expiresAt }) {
+  if (state === 'active') return { label: 'Active', tone: 'green', icon: 'user' }
+  if (state === 'removed') return { label: 'Removed', tone: 'grey', icon: 'user-x' }
+  if (expired) return { label: 'Invite expired', tone: 'red', icon: 'mail' }
+  return { label: `Invited until ${formatTime(expiresAt, PHONE_ZONE, 'day')}`, tone: 'amber', icon: 'mail' }
+}
+
+function MemberActions({ member, changes }) {
+  const { isSelf, changeRole, remove, inviteAgain, busy, failure } = changes
+  const removal = isSelf ? 'Leave the team' : member.state === 'invited' ? 'Withdraw invite' : 'Remove from team'
+  return (
+    <View style={styles.actions}>
+      {member.state !== 'removed' && (
+        <Field label="Role">
+          <Choices label="Role" options={ROLE_OPTIONS} value={member.role} onChange={changeRole} />
+        </Field>
+      )}
+      <Callout tone="red" text={failure} />
+      <Row wrap>
+        {member.state !== 'active' && (
+          <SoftButton label="Invite again" icon="send" disabled={busy} onPress={inviteAgain} style={styles.action} />
+        )}
+        {member.state !== 'removed' && (
+          <SoftButton label={removal} tone="red" disabled={busy} onPress={remove} style={styles.action} />
+        )}
+      </Row>
+    </View>
+  )
+}
+
+/** Without `onToggle` it is read-only. */
+export default function MemberCard({ member, open, onToggle }) {
+  const changes = useMemberChanges(member)
+  const { label, tone, icon } = stateOf(member)
+  const name = `${memberName(member)}${changes.isSelf ? ' (you)' : ''}`
+  const spoken = `${name}, ${ROLE_LABELS[member.role]}, ${label}`
+  const summary = (
+    <Row gap={12}>
+      <IconTile icon={icon} tone={tone} />
+      <View style={styles.words}>
+        <Copy variant="strong">{name}</Copy>
+        {member.displayName && (
+          <Copy variant="small" quiet>
+            {member.inviteEmail}
+          </Copy>
+        )}
+        <Row wrap gap={6} style={styles.tags}>
+          <Tag label={ROLE_LABELS[member.role]} tone="indigo" />
+          <Tag label={label} tone={tone} />
+        </Row>
+      </View>
+      {onToggle && <Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} color={COLOR.secondary} />}
+    </Row>
+  )
+  if (!onToggle) {
+    return (
+      <Card accessible aria-label={spoken}>
+        {summary}
+      </Card>
+    )
+  }
+  return (
+    <Card>
+      <Tap label={spoken} aria-expanded={open} onPress={onToggle}>
+        {summary}
+      </Tap>
+      {open && <MemberActions member={member} changes={changes} />}
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  words: { flex: 1 },
+  tags: { marginTop: SPACE.xs },
+  actions: { gap: 12, paddingTop: 12, borderTopWidth: 1, borderTopColor: COLOR.border },
+  action: { flexGrow: 1 },
+})
