@@ -19,7 +19,7 @@ async function openAttendee(t, person) {
   await openCheckIn(app, event, 1)
   await app.tap(/, Yet to arrive$/)
   const prints = async () =>
-    (await owner.ok.get(`${event.path}/tickets/${ticket.id}`)).prints.map((print) => print.result)
+    (await owner.ok.get(`${event.path}/tickets/${ticket.id}`)).prints.map(({ result }) => result)
   return { app, ticket, printer, prints }
 }
 

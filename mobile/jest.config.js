@@ -4,8 +4,12 @@ const project = (platform) => ({
   testMatch: ['<rootDir>/test/screens/*.test.jsx'],
   testEnvironment: '<rootDir>/test/screens/support/environment.cjs',
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/screens/support/setup.js'],
-  // Node's build of axios, since there is no XMLHttpRequest here.
-  moduleNameMapper: { '^axios$': '<rootDir>/../node_modules/axios/dist/node/axios.cjs' },
+  moduleNameMapper: {
+    // Node's build, since there is no XMLHttpRequest here.
+    '^axios$': '<rootDir>/../node_modules/axios/dist/node/axios.cjs',
+    // The source that Metro bundles. The worklets of its CommonJS build capture all of React Native.
+    '^@gorhom/bottom-sheet$': '<rootDir>/../node_modules/@gorhom/bottom-sheet/src/index.ts',
+  },
   transformIgnorePatterns: [
     '/node_modules/(?!(.*react-native|@?expo|@react-navigation|@gorhom|standard-navigation|uuid))',
   ],

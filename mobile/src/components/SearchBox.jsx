@@ -37,7 +37,7 @@ export default function SearchBox({ label, value, onChangeText, ...props }) {
 
 const styles = StyleSheet.create({
   box: { justifyContent: 'center' },
-  text: { paddingLeft: SIZE.target, paddingRight: SIZE.target },
+  text: { paddingHorizontal: SIZE.target },
   glass: { position: 'absolute', left: SPACE.md, pointerEvents: 'none' },
   clear: { position: 'absolute', right: SPACE.xs },
 })

@@ -1,7 +1,8 @@
-// Brief notices at the foot of the screen.
+// Brief notices below the header.
 import { createContext, useCallback, useContext, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { Snackbar } from 'react-native-paper'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { RADIUS, SIZE } from '../constants/tokens.js'
 
 const NoticeContext = createContext(null)
@@ -12,6 +13,7 @@ const MS_PER_CHARACTER = 40
 export const useNotice = () => useContext(NoticeContext)
 
 export default function NoticeProvider({ children }) {
+  const { top } = useSafeAreaInsets()
   const [notice, setNotice] = useState(null)
   const notify = useCallback((text) => setNotice((last) => ({ text, key: (last?.key ?? 0) + 1 })), [])
   return (
@@ -24,7 +26,7 @@ export default function NoticeProvider({ children }) {
           duration={BASE_MS + notice.text.length * MS_PER_CHARACTER}
           onDismiss={() => setNotice(null)}
           style={styles.notice}
-          wrapperStyle={styles.place}
+          wrapperStyle={[styles.place, { top: top + SIZE.control }]}
         >
           {notice.text}
         </Snackbar>
@@ -34,7 +36,7 @@ export default function NoticeProvider({ children }) {
 }
 
 const styles = StyleSheet.create({
-  // Above the tabs and a footer's button, and never in a finger's way.
-  place: { bottom: 2.5 * SIZE.control, maxWidth: SIZE.column, alignSelf: 'center' },
+  // At the foot it would cover the scanner's verdict and the main button.
+  place: { bottom: 'auto', maxWidth: SIZE.column, alignSelf: 'center' },
   notice: { borderRadius: RADIUS.lg, pointerEvents: 'none' },
 })

@@ -1,5 +1,6 @@
 // One attendee's details from the server, and what can be done to their ticket.
-import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query'
+import { useQuery, useQueryClient } from '@tanstack/react-query'
+import { useEffect } from 'react'
 import { fullName } from '@organizer/shared/text.js'
 import { useConfirm } from '../context/ConfirmContext.jsx'
 import { useEvent } from '../context/EventContext.jsx'
@@ -7,6 +8,7 @@ import { useNotice } from '../context/NoticeContext.jsx'
 import { useSession } from '../context/SessionContext.jsx'
 import { useAction } from './useAction.js'
 import { useDoorState } from './useDoor.js'
+import { useStore } from './useStore.js'
 
 /** Gives the `details` query, the operations still `queued` for the ticket, its `link` if known, and its actions. */
 export function useAttendee(ticket) {
@@ -22,15 +24,15 @@ export function useAttendee(ticket) {
     !problem && isAbout(operation.code ?? operation.tempCode) ? operation : [],
   )
 
-  // A print raises no revision, so the queue's length is part of the key.
-  const queryKey = ['ticket', ticket.id, event.role, ticket.revision, queued.length]
-  const details = useQuery({
-    queryKey,
-    queryFn: ({ signal }) => api.get(ticketPath, { signal, accepts: (reply) => 'history' in reply }),
-    enabled: !ticket.provisional,
-    placeholderData: keepPreviousData,
-    gcTime: 0,
-  })
+  const queryKey = ['ticket', ticket.id, event.role]
+  const queryFn = ({ signal }) => api.get(ticketPath, { signal, accepts: (reply) => 'history' in reply })
+  const details = useQuery({ queryKey, queryFn, enabled: false })
+  const { refetch } = details
+  const { online } = useStore(api.connection)
+  // A print raises no revision, so a change in the queue's length counts too.
+  useEffect(() => {
+    if (!ticket.provisional) refetch()
+  }, [refetch, ticket.provisional, ticket.revision, queued.length, event.role, online])
   const walkInLink = history.find((row) => row.link && isAbout(row.code))?.link
 
   const changeStatus = async (verb) => door.takeTickets([await api.post(`${ticketPath}/${verb}`)])
@@ -49,7 +51,7 @@ export function useAttendee(ticket) {
     const text = 'The old link stops working at once. Share the new one with its holder.'
     if (!(await confirm({ title: 'Replace this link?', text, yes: 'Replace link', danger: true }))) return
     const { link } = await api.post(`${ticketPath}/link`)
-    queryClient.setQueriesData({ queryKey: ['ticket', ticket.id] }, (last) => last && { ...last, link })
+    queryClient.setQueryData(queryKey, (last) => last && { ...last, link })
     notify('The link was replaced.')
   })
 

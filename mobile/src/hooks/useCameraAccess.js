@@ -1,7 +1,7 @@
 // Asks for the camera, and keeps the screen awake while the scanner is open.
 import { Camera } from 'expo-camera'
 import { useKeepAwake } from 'expo-keep-awake'
-import { useEffect, useState } from 'react'
+import { useCallback, useEffect, useState } from 'react'
 import { AppState } from 'react-native'
 import { openCameraSettings } from '../services/camera'
 import { useAction } from './useAction.js'
@@ -28,5 +28,6 @@ export function useCameraAccess() {
     return () => subscription.remove()
   }, [access])
 
-  return { access, onMountError: () => setAccess('failed'), openSettings: useAction(openCameraSettings) }
+  const onMountError = useCallback(() => setAccess('failed'), [])
+  return { access, onMountError, openSettings: useAction(openCameraSettings) }
 }

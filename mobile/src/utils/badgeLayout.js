@@ -85,10 +85,12 @@ export function layOutBadge(ticket, typeName, size) {
     { text: typeName, share: 1.6, scale: 0.058, bold: true },
   ].filter((part) => part.text)
   const heightPerShare = (words.height - gap * (parts.length - 1)) / sum(parts.map((part) => part.share))
-  const lines = parts.map(({ text, share, scale, bold }) => {
-    const largest = scale * Math.sqrt(size.width * size.height)
-    return { text, bold, fontSize: fit(text, { width: words.width, height: share * heightPerShare, largest }) }
-  })
+  const lines = []
+  for (const { text, share, scale, bold } of parts) {
+    // However long the name is, it stays the largest line.
+    const largest = Math.min(scale * Math.sqrt(size.width * size.height), (lines[0]?.fontSize ?? Infinity) * 0.85)
+    lines.push({ text, bold, fontSize: fit(text, { width: words.width, height: share * heightPerShare, largest }) })
+  }
   const caption = {
     left: qr.left - qr.side * QUIET_ZONE,
     top: qr.top + qr.side * (1 + QUIET_ZONE),

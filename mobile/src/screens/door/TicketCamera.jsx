@@ -2,12 +2,11 @@
 import { useIsFocused } from '@react-navigation/native'
 import { CameraView } from 'expo-camera'
 import { memo, useEffect, useRef, useState } from 'react'
-import { StyleSheet } from 'react-native'
 import { createSightings } from '../../utils/sightings.js'
 
 const QR_ONLY = { barcodeTypes: ['qr'] }
 
-export default memo(function TicketCamera({ torch, onCode, onMountError }) {
+export default memo(function TicketCamera({ torch, onCode, onMountError, style }) {
   const focused = useIsFocused()
   const latest = useRef(null)
   useEffect(() => {
@@ -21,7 +20,7 @@ export default memo(function TicketCamera({ torch, onCode, onMountError }) {
   if (!focused) return null
   return (
     <CameraView
-      style={StyleSheet.absoluteFill}
+      style={style}
       facing="back"
       enableTorch={torch}
       barcodeScannerSettings={QR_ONLY}

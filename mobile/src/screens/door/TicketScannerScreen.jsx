@@ -60,7 +60,9 @@ function Scanner() {
 
   return (
     <View style={styles.screen}>
-      {access === 'granted' && <TicketCamera torch={torch} onCode={check} onMountError={onMountError} />}
+      {access === 'granted' && (
+        <TicketCamera torch={torch} onCode={check} onMountError={onMountError} style={styles.camera} />
+      )}
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.stage, { paddingBottom: SHEET_HEIGHT + bottom + SPACE.md }]}
@@ -106,13 +108,15 @@ export default function TicketScannerScreen() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: COLOR.ink },
+  // It ends under the sheet's round corners, so that the picture's centre is the frame's.
+  camera: { ...StyleSheet.absoluteFill, bottom: SHEET_HEIGHT - SPACE.xl },
   stage: { flexGrow: 1, width: '100%', maxWidth: SIZE.column, alignSelf: 'center', padding: SPACE.md, gap: SPACE.sm },
   code: { flex: 1, minWidth: 0 },
   check: { alignSelf: 'stretch', borderRadius: RADIUS.lg },
   pill: { borderRadius: RADIUS.pill },
   torch: { backgroundColor: COLOR.card },
   torchOn: { backgroundColor: COLOR.indigo },
-  aim: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  aim: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingBottom: SPACE.md },
   frame: {
     flex: 1,
     maxHeight: SIZE.scanFrame,

@@ -10,7 +10,6 @@ globalThis.fetch = globalThis.nodeFetch
 
 jest.mock('expo/fetch', () => ({ fetch: globalThis.nodeFetch }))
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'))
-jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'))
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
