@@ -12,12 +12,27 @@ export async function selectIn(query, column, values) {
   return rows.flat()
 }
 
+// SQLite takes longer to compile a statement of 500 rows than to run one of a single row 500 times, and it holds
+// each such statement's megabytes until the next garbage collection.
+async function runForEach(trx, rows, build) {
+  const columns = Object.keys(rows[0])
+  const { sql, bindings: order } = build(Object.fromEntries(columns.map((column) => [column, column]))).toSQL()
+  const statement = (await trx.client.acquireConnection()).prepare(sql)
+  const bindable = (value) => (typeof value === 'boolean' ? Number(value) : (value ?? null))
+  for (const row of rows) statement.run(order.map((column) => bindable(row[column])))
+}
+
+async function writeAll(db, rows, build) {
+  if (rows.length > 1 && db.isTransaction && db.client.dialect === 'sqlite3') return runForEach(db, rows, build)
+  for (const part of chunk(rows, ROWS_PER_STATEMENT)) await build(part)
+}
+
 /** Inserts rows that all have the same columns. */
-export async function insertAll(db, table, rows) {
-  for (const part of chunk(rows, ROWS_PER_STATEMENT)) await db(table).insert(part)
+export function insertAll(db, table, rows) {
+  return writeAll(db, rows, (part) => db(table).insert(part))
 }
 
 /** Writes the given columns of whole rows that already exist. */
-export async function updateAll(db, table, rows, columns) {
-  for (const part of chunk(rows, ROWS_PER_STATEMENT)) await db(table).insert(part).onConflict('id').merge(columns)
+export function updateAll(db, table, rows, columns) {
+  return writeAll(db, rows, (part) => db(table).insert(part).onConflict('id').merge(columns))
 }
