@@ -1,7 +1,11 @@
 // Long loops that let other requests run in between.
-import { setImmediate as nextTurn } from 'node:timers/promises'
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises'
 
 const TURN_MS = 10
+const REST_MS = 3
+
+/** A pause between two transactions. A request takes several turns, and would wait for a transaction in each. */
+export const rest = () => sleep(REST_MS)
 
 /** Calls `visit` with each item of an iterable, pausing whenever it has run for a while. */
 export async function eachInTurns(items, visit) {

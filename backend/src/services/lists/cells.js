@@ -6,7 +6,7 @@ import { tidy } from '../sales/saleChanges.js'
 const FORMULA_START = /(^|;)(?=['"\s]{0,200}[=+\-@＝＋－＠])/g
 const DEFUSED_START = /(^|;)'(?=['"\s]{0,200}[=+\-@＝＋－＠])/g
 const PLAIN = /^[\w@.,:/+-]+(?: [\w@.,:/+-]+)*$/
-const NOTHING = /^(?:[-–—?.]+|#?n\/a|n\.a\.|none|null|nil|unknown|tb[acd])$/i
+const NOTHING = /^(?:[-–—?.]+|#?n\/a|n\.a\.|none|null|nil|unknown|tb[acd]|info requested)$/i
 // Longer than any field may be, so that the field's own rule reports it.
 const LONGEST_CELL = 2000
 

@@ -25,7 +25,6 @@ const FITS = {
   barcode: (value) => /^\S{6,}$/.test(value),
   ticketId: (value) => /^\S{6,}$/.test(value),
   status: (value) => value.length > 2 && isStatusWord(value),
-  confirmed: (value) => isStatusWord(value) && !/^0[.,]0+$/.test(value),
   price: looksLikeAmount,
   quantity: (value) => /^\d{1,3}$/.test(value),
   soldAt: looksLikeDate,
@@ -60,11 +59,14 @@ function namesOneTicket(rows, column, chosen) {
   })
 }
 
+// `Paid` holds amounts when a value is more than a 0 or 1, or when all are 0.
+const areAnswers = (values) =>
+  values.some((value) => value !== '0' && isStatusWord(value)) && !values.some((value) => /[2-9]|\d\D?\d/.test(value))
+
 function suits({ column, field, vague }, rows, chosen) {
   const values = sampleOf(rows, column)
-  if (vague && values.filter(FITS[field]).length <= values.length * (field === 'confirmed' ? 0.9 : 0.5)) return false
-  // `Paid` is an amount as soon as one value is more than a 0 or 1.
-  if (vague && field === 'confirmed' && values.some((value) => /[2-9]|\d\d/.test(value))) return false
+  if (vague && field === 'confirmed') return areAnswers(values)
+  if (vague && values.filter(FITS[field]).length * 2 <= values.length) return false
   if (field === 'ticketId' && values.some(isRounded)) return false
   return field === 'ticketId' || (vague && field === 'barcode') ? namesOneTicket(rows, column, chosen) : true
 }

@@ -89,7 +89,7 @@ export function currencyInHeading(heading) {
 
 /** Each `{ field, rank, vague?, scopes? }` that a heading may stand for. */
 export function meaningsOf(heading) {
-  if (heading.length > LONGEST_HEADING || heading.includes('@')) return []
+  if (heading.length > LONGEST_HEADING || heading.includes('@') || words.OTHER_PERSON.test(heading)) return []
   const currency = currencyInHeading(heading)
   const readings = new Set([heading, heading.replace(/\(.*\)|\[.*\]/, '')])
   if (currency) readings.add(heading.slice(0, heading.lastIndexOf(currency)).replace(/\bin\W*$/i, ''))

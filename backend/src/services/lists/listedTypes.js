@@ -6,6 +6,7 @@ import { invalid } from '../../utils/apiError.js'
 import { eachInTurns } from '../../utils/turns.js'
 import { assertOpen, loadTicketTypes } from '../events.js'
 import { tidy } from '../sales/saleChanges.js'
+import { ticketPages } from '../tickets.js'
 import { saveTicketTypes } from '../ticketTypes.js'
 import { currencyOf } from './prices.js'
 import { quoted } from './questions.js'
@@ -16,21 +17,27 @@ const tooManyTypes = () =>
   invalid(`This list would give the event more than ${LIMITS.ticketTypesPerEvent} ticket types. Check its type column.`)
 
 // The types that earlier lists meant by each name, which the Owner may have renamed since.
-async function formerNames(types, tickets) {
+async function formerNames(db, eventId, types) {
   const byId = new Map(types.map((type) => [type.id, type]))
   const former = new Map()
-  await eachInTurns(tickets, ({ shopCopy }) => {
-    const { typeName, ticketTypeId } = JSON.parse(shopCopy) ?? {}
-    if (typeName && byId.has(ticketTypeId)) former.set(typeName, byId.get(ticketTypeId))
-  })
+  for await (const page of ticketPages(db, eventId, ['code', 'shopCopy'])) {
+    for (const { shopCopy } of page) {
+      const { typeName, ticketTypeId } = JSON.parse(shopCopy) ?? {}
+      if (typeName && byId.has(ticketTypeId)) former.set(typeName, byId.get(ticketTypeId))
+    }
+  }
   return Array.from(former, ([name, type]) => [nameKey(name), type])
 }
 
 /** Sets each entry's `type`. One that the event lacks has no `id` yet, and only a valid ticket calls for it. */
-export async function findTypes(entries, { types, tickets }, mayAddTypes) {
+export async function findTypes(db, eventId, entries, mayAddTypes) {
+  const types = await loadTicketTypes(db, eventId)
   const exact = new Map(types.map((type) => [tidy(type.name), type]))
-  const loose = new Map([...(await formerNames(types, tickets)), ...types.map((type) => [nameKey(type.name), type])])
+  const loose = new Map(types.map((type) => [nameKey(type.name), type]))
   const find = ({ typeName }) => (typeName ? (exact.get(typeName) ?? loose.get(fold(typeName))) : types[0])
+  if (!entries.every(find)) {
+    for (const [key, type] of await formerNames(db, eventId, types)) if (!loose.has(key)) loose.set(key, type)
+  }
   let count = types.length
   await eachInTurns(entries, (entry) => {
     if (entry.problem || entry.status === 'cancelled' || find(entry)) return

@@ -1,9 +1,8 @@
 // The people whom an earlier list had and this one has not.
-import { setImmediate as nextTurn } from 'node:timers/promises'
 import { chunk } from 'es-toolkit'
 import { fullName } from '../../../../shared/src/text.js'
 import { selectIn } from '../../db/bulk.js'
-import { eachInTurns } from '../../utils/turns.js'
+import { eachInTurns, rest } from '../../utils/turns.js'
 import { assertOpen, changeEvent } from '../events.js'
 import { missingFields } from '../sales/saleChanges.js'
 import { createTicketWriter } from '../ticketWriter.js'
@@ -62,6 +61,6 @@ export async function cancelMissing(parts, eventId, tickets) {
       }
       await writer.save()
     })
-    await nextTurn()
+    await rest()
   }
 }

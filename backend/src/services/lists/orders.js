@@ -2,6 +2,7 @@
 import { sum, sumBy } from 'es-toolkit'
 import { eachInTurns } from '../../utils/turns.js'
 import { question } from './questions.js'
+import { assertMayFit } from './size.js'
 
 // Fees and discounts move what was paid this far from the list price.
 const NEAR = 0.25
@@ -102,6 +103,7 @@ export async function priceTickets(entries, scopes, { priceIs, quantityIs }) {
     const [{ type, minor }] = order
     if (ticketsIn(order) === 1 && minor > 0) paidAlone.set(type, Math.max(minor, paidAlone.get(type) ?? 0))
   })
+  assertMayFit(ticketsIn(entries))
   const usual = ({ type }) => paidAlone.get(type) ?? type?.priceMinor ?? NaN
   const scope = await scopeOf(orders, allowed, usual)
   await eachInTurns(orders, (order) => {

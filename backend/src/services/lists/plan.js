@@ -1,17 +1,12 @@
 // Reads a list against an event, and gives all that an import of it would send. Nothing is saved here.
-import { LIMITS } from '../../../../shared/src/limits.js'
 import { fullName } from '../../../../shared/src/text.js'
-import { conflict } from '../../utils/apiError.js'
 import { eachInTurns } from '../../utils/turns.js'
-import { TOO_MANY_TICKETS } from '../ticketWriter.js'
 import { readDates } from './dates.js'
 import { readEntries } from './entries.js'
 import { draftNewTypes, findTypes } from './listedTypes.js'
 import { priceTickets } from './orders.js'
 import { readPrices } from './prices.js'
 import { quoted } from './questions.js'
-
-const MOST_TICKETS = LIMITS.ticketsPerEvent * 1.2
 
 /** The skipped line of a sale or an entry, with what may tell whose ticket it is about. */
 export function skippedLine(source, message) {
@@ -63,18 +58,15 @@ function createNoteTaker() {
   }
 }
 
-/** Gives `{ sales, newTypes, skipped, notes }` for a table, its `chosen` columns and what is `loaded` of the event. */
-export async function planImport(table, chosen, loaded, options) {
+/** Gives `{ sales, newTypes, skipped, notes }` for a table and its `chosen` columns. */
+export async function planImport(db, event, table, chosen, options) {
   const entries = await readEntries(table, chosen)
   const distinct = entries.filter((entry) => !entry.isRepeat)
-  if (distinct.reduce((count, entry) => count + entry.quantity, 0) > MOST_TICKETS * 10) {
-    throw conflict('too_many_tickets', TOO_MANY_TICKETS)
-  }
-  await findTypes(distinct, loaded, options.mayAddTypes)
+  await findTypes(db, event.id, distinct, options.mayAddTypes)
   await readPrices(distinct, options.decimalMark)
   const scopes = chosen.price?.[0].meanings.find(({ field }) => field === 'price')?.scopes ?? ['row', 'order']
   await priceTickets(distinct, scopes, options)
-  await readDates(distinct, loaded.event.timeZone, options.dateOrder)
+  await readDates(distinct, event.timeZone, options.dateOrder)
   const usable = entries.filter((entry) => !entry.problem)
   const newTypes = await draftNewTypes(usable, options.capacities)
 
@@ -84,7 +76,6 @@ export async function planImport(table, chosen, loaded, options) {
   await eachInTurns(entries, (entry) => {
     if (entry.problem) return skipped.push(skippedLine(entry, entry.problem))
     for (let nth = 0; nth < entry.quantity; nth++) sales.push(saleOf(entry, nth))
-    if (sales.length > MOST_TICKETS) throw conflict('too_many_tickets', TOO_MANY_TICKETS)
     notes.push(...notesOn(entry))
   })
   return { sales, newTypes, skipped, notes }

@@ -31,6 +31,9 @@ const NOT_REFUNDED = set('none, not refunded, no refund, not cancelled, not void
 
 const wordOf = (text) => (/^[✓✔✅☑]/u.test(text) ? 'yes' : keyword(text).replace(/^wc /, '') || text)
 
+// A bare number may be an amount as well as a spreadsheet's date.
+const isDate = (text) => /\d\D+\d+\D+\d/.test(text) && looksLikeDate(text)
+
 function verdictOfStatus(text) {
   const word = wordOf(text)
   if (YES.has(word) || VALID.has(word)) return 'valid'
@@ -47,7 +50,7 @@ function verdictOfRefund(text, price) {
   if (NO.has(word) || VALID.has(word) || NOT_REFUNDED.has(word) || /^\D*0[0.,]*\D*$/.test(text)) return null
   if (YES.has(word) || NOT_VALID.has(word) || NOT_VALID_START.test(word)) return 'cancelled'
   if (!/\d/.test(text)) return PARTLY.test(word) ? 'partly' : 'unknown'
-  return digits(text) === digits(price) || (/\d\D+\d+\D+\d/.test(text) && looksLikeDate(text)) ? 'cancelled' : 'partly'
+  return digits(text) === digits(price) || isDate(text) ? 'cancelled' : 'partly'
 }
 
 /** Whether the text says yes or no. */
@@ -64,6 +67,7 @@ export function createStatusReader({ status = [], confirmed = [], refunded = [] 
   function verdictOf({ field, slot, index, sample }, { cells, width }, price) {
     const text = cells[slot]
     if (field === 'refunded') return orBlank(text) ? verdictOfRefund(text, price) : null
+    if (field === 'confirmed' && isDate(text)) return 'valid'
     if (text && (field === 'confirmed' || !/^-+$/.test(text))) return verdictOfStatus(text)
     // Where others have a tick, a blank is no yes. Nor is a line that was cut off well before its status.
     return (field === 'confirmed' && sample) || (width > 1 && index > width) ? 'blank' : null

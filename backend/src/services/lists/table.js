@@ -2,19 +2,16 @@
 import { finished } from 'node:stream/promises'
 import { setImmediate as nextTurn } from 'node:timers/promises'
 import { CsvError, parse } from 'csv-parse'
-import { LIMITS } from '../../../../shared/src/limits.js'
-import { conflict, invalid } from '../../utils/apiError.js'
-import { TOO_MANY_TICKETS } from '../ticketWriter.js'
+import { invalid } from '../../utils/apiError.js'
 import { keyword, readCell } from './cells.js'
 import { meaningsOf } from './headings.js'
 import { CSV_OPTIONS, findLayout, firstLineOf, hasAddress, headingScore } from './layout.js'
+import { assertMayFit } from './size.js'
 
-const PIECE_BYTES = 64 * 1024
+const PIECE_LENGTH = 64 * 1024
 const PIECES_PER_ROW = 16
 const MOST_KEPT_COLUMNS = 60
-// Some rows become no ticket, so the exact limit is applied later.
-const MOST_ROWS = LIMITS.ticketsPerEvent * 1.2
-const [CR, LF] = [13, 10]
+const LINE_END = /\r\n?/g
 
 const notUtf8 = () =>
   invalid('This file is not CSV text in UTF-8. Open it in your spreadsheet, save it as “CSV UTF-8” and import that.')
@@ -23,18 +20,26 @@ const openQuote = (line) =>
     `Line ${line} opens a quote (") that it does not close. Remove or close the quote, and import the file again.`,
   )
 
-function* textPieces(bytes) {
+// Text with plain line ends, in pieces long enough for the first to hold the headings.
+async function* textPieces(chunks) {
   const decoder = new TextDecoder('utf-8', { fatal: true })
-  for (let start = 0, end, text; start < bytes.length; start = end) {
-    end = start + PIECE_BYTES
-    if (bytes[end - 1] === CR && bytes[end] === LF) end++
+  function decode(bytes) {
     try {
-      text = decoder.decode(bytes.subarray(start, end), { stream: end < bytes.length })
+      return decoder.decode(bytes, { stream: bytes !== undefined })
     } catch {
       throw notUtf8()
     }
-    yield text.replace(/\r\n?/g, '\n')
   }
+  let text = ''
+  for await (const bytes of chunks) {
+    text += decode(bytes)
+    while (text.length > PIECE_LENGTH) {
+      const end = PIECE_LENGTH + (/^(?:\r\n|[\ud800-\udbff])/.test(text.slice(PIECE_LENGTH - 1)) ? 1 : 0)
+      yield text.slice(0, end).replace(LINE_END, '\n')
+      text = text.slice(end)
+    }
+  }
+  yield (text + decode()).replace(LINE_END, '\n')
 }
 
 async function parsePieces(first, rest, { delimiter, line }, onRecord) {
@@ -59,7 +64,7 @@ async function parsePieces(first, rest, { delimiter, line }, onRecord) {
       .join('\n'),
   )
   let sameLine = 0
-  for (const piece of rest) {
+  for await (const piece of rest) {
     await nextTurn()
     if (parser.errored) break
     const before = unfinishedLine()
@@ -90,9 +95,9 @@ function describeColumns({ headings }, chosen = {}) {
  * Gives `{ columns, rows }`. A column is `{ index, header, sample, meanings, slot? }`, and a row is
  * `{ line, cells, width, problem? }` with the cell of each column that has a `slot` at that place.
  */
-export async function readTable(bytes, options) {
-  const pieces = textPieces(bytes)
-  const first = pieces.next().value ?? ''
+export async function readTable(chunks, options) {
+  const pieces = textPieces(chunks)
+  const { value: first } = await pieces.next()
   if (first.slice(0, 8).includes('\0')) throw notUtf8()
   const layout = findLayout(first, options)
   const { delimiter, headings } = layout
@@ -118,7 +123,7 @@ export async function readTable(bytes, options) {
     }
     if (record.length < 2 || record.length > 100 || record.some((cell) => /\d/.test(cell))) return false
     const isNameHeading = (cell) => /\bna(am|me)|no(m|me|mbre)\b/i.test(cell) && meaningsOf(cell).length > 0
-    if (!record.some(isNameHeading) || headingScore(record) < 2) return false
+    if (!record.some(isNameHeading) || headingScore(record) <= 1) return false
     otherTable = `This line is in another table, whose headings on line ${line} differ. Import it as a file of its own.`
     return true
   }
@@ -127,7 +132,7 @@ export async function readTable(bytes, options) {
     if ((layout.headed && line === layout.line) || !record.some((cell) => /\S/.test(cell))) return
     if (record.some(holdsRows)) throw openQuote(line)
     if (isHeadings(record, line)) return
-    if (rows.length >= MOST_ROWS) throw conflict('too_many_tickets', TOO_MANY_TICKETS)
+    assertMayFit(rows.length)
     const spills = record.length > columns.length && record.slice(columns.length).some((cell) => /\S/.test(cell))
     if (otherTable || spills) {
       const problem =

@@ -56,17 +56,17 @@ export const TICKET_HEADINGS = {
     bestellstatus, zahlungsstatus, teilnehmerstatus, statut, statut commande, statut paiement, statut participant,
     estado pedido, estado pago, estado pagamento, status pagamento, status pedido, situacao, betaalstatus,
     stato ordine, stato pagamento`),
-  refunded: list(`refunded, is refunded, refunded amount, amount refunded, refund amount, refund status, refund date,
-    cancelled, canceled, is cancelled, is canceled, cancellation date, void, voided, void status, blocked, storniert,
+  refunded: list(`refunded, refunded amount, amount refunded, refund amount, refund status, refund date,
+    cancelled, canceled, cancellation date, void, voided, void status, blocked, storniert,
     erstattet, annule, rembourse, cancelado, reembolsado, geannuleerd, annullato, rimborsato`),
-  confirmed: list(`rsvp, attending, going, coming, confirmed, approved, valid, is valid, is paid, has paid,
+  confirmed: list(`rsvp, attending, going, coming, confirmed, approved, valid, has paid,
     will you attend, will you be attending, can you attend, are you attending, are you coming, zusage, confirme,
     confirmado, bevestigd, confermato`),
   currency: list('currency, currency code, order currency, wahrung, devise, monnaie, moneda, moeda, valuta'),
   quantity: list(`quantity, qty, ticket quantity, number tickets, number of tickets, how many tickets, item quantity,
     line item quantity, party size, anzahl, menge, quantite, cantidad, quantidade, aantal, quantita`),
   soldAt: list(`order date, purchase date, date purchased, purchased, sold, sale date, order created date, ordered,
-    booking date, booked, registration date, registration time, date registered, registered, created, created date,
+    booking date, booked, registration date, registration time, date registered, created, created date,
     ticket created date, payment date, paid date, rsvped, timestamp, submitted, bestelldatum, kaufdatum, anmeldedatum,
     zeitstempel, date commande, date dachat, date achat, date dinscription, horodateur, fecha compra, fecha pedido,
     marca temporal, data compra, data pedido, carimbo data hora, besteldatum, tijdstempel, data ordine,
@@ -98,10 +98,10 @@ export const VAGUE_HEADINGS = {
   barcode: list('code, codigo, codice'),
   ticketId: list('ticket number, ticketnummer, number billet, registration id, id'),
   status: list('state, payment, response, etat, estado, stato'),
-  confirmed: list('paid, bezahlt, paye, pagado, pago, betaald, pagato'),
+  confirmed: list('paid, registered, bezahlt, paye, pagado, pago, betaald, pagato'),
   price: list('paid, fee, bezahlt, paye, pagado, pago, betaald, pagato, tarif'),
   quantity: list('tickets, seats, places'),
-  soldAt: list('date, date time, datum, fecha, data'),
+  soldAt: list('registered, date, date time, datum, fecha, data'),
 }
 
 /** A form's questions, which name a field among other words. These too count only where the values fit. */
@@ -112,6 +112,9 @@ export const QUESTION_WORDS = {
   ticketType: /\b(?:which|what) (?:type of |kind of )?ticket\b/,
 }
 
-/** Words that make such a question about something or someone else. */
+/** Words that make such a question about something else. */
 export const OTHER_TOPIC =
-  /\b(?:emergency|manager|parent|guardian|assistant|partner|organi[sz]er|host|event|venue|size|many|website|url|phone|role|title|position|industry|vat|id|number|address of|company address|company type|birth|shipping)\b/
+  /\b(?:event|venue|size|many|website|url|phone|role|title|position|industry|vat|id|number|company address|company type|birth)\b/
+
+/** Words that make any heading about someone other than the attendee or the buyer. */
+export const OTHER_PERSON = /\b(?:emergency|manager|parent|guardian|assistant|partner|organi[sz]er|host|shipping)\b/i

@@ -31,11 +31,11 @@ export function createSaleMatcher() {
   const lines = new Map()
   const claimed = new Set()
 
-  function isFree(ticket, kind) {
-    if (claimed.has(ticket.id) || kindOf(ticket) !== kind) return false
-    if (kind === 'walkIn' && ticket.status === 'cancelled') return false
-    return !listedIds.has(ticket.externalId) && !listedCodes.has(ticket.altCode) && !listedCodes.has(ticket.code)
-  }
+  const isSpokenFor = ({ id, externalId, altCode, code }) =>
+    claimed.has(id) || listedIds.has(externalId) || listedCodes.has(altCode) || listedCodes.has(code)
+
+  const isFree = (ticket, kind) =>
+    !isSpokenFor(ticket) && kindOf(ticket) === kind && (kind !== 'walkIn' || ticket.status !== 'cancelled')
 
   function firstFree(personKey, kind) {
     const line = lines.get(personKey + kind)
@@ -66,10 +66,10 @@ export function createSaleMatcher() {
       known.set(ticket.id, ticket)
       byCode.add(ticket, ticket.id)
       if (ticket.externalId) byExternalId.set(ticket.externalId, ticket.id)
-      if (claimed.has(ticket.id)) return
+      if (isSpokenFor(ticket)) return
       const key = ticket.personKey + kindOf(ticket)
-      if (!lines.has(key)) lines.set(key, { ids: [], next: 0 })
-      lines.get(key).ids.push(ticket.id)
+      if (lines.has(key)) lines.get(key).ids.push(ticket.id)
+      else lines.set(key, { ids: [ticket.id], next: 0 })
     },
 
     /** Frees a ticket's codes before they change. `learn` it again afterwards. */
@@ -79,6 +79,8 @@ export function createSaleMatcher() {
     match(sale) {
       const sameId = known.get(byExternalId.get(sale.externalId))
       const sameCode = sale.altCode ? known.get(byCode.find(sale.altCode)) : undefined
+      // A shop's call may update a ticket twice, but a list has one line for each.
+      if (sameId && sale.imported && claimed.has(sameId.id)) return { barcodeTaken: true }
       if (sameId) return sameCode && sameCode !== sameId ? { barcodeTaken: true } : { ticket: sameId }
       if (!sameCode) return { ticket: byPerson(sale) }
       const otherId = sale.externalId && sameCode.externalId

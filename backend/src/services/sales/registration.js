@@ -67,7 +67,9 @@ export async function prepareSales({ db }, eventId, sales, loaded) {
       outcome = Object.keys(shown).length > 0 ? 'updated' : 'unchanged'
     }
     matcher.claimed.add(ticket.id)
-    matcher.learn(ticket)
+    // A list never comes back to a ticket, and whole rows of a long one would fill the memory.
+    const { id, code, altCode, tempCode, externalId, personKey } = ticket
+    matcher.learn(sale.imported ? { id, code, altCode, tempCode, externalId, personKey } : ticket)
     return { outcome, ticket }
   }
 

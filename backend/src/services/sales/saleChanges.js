@@ -3,7 +3,8 @@ import { pickBy } from 'es-toolkit'
 import { asOwnCode } from '../../../../shared/src/codes.js'
 import { CONTACT_FIELDS } from '../../../../shared/src/schemas/fields.js'
 
-const SALE_FIELDS = ['ticketTypeId', 'pricePaidMinor', 'soldAt', 'altCode', 'status']
+// A list's `typeName` is only kept, so that its type is still found after the Owner renames it.
+const SALE_FIELDS = ['ticketTypeId', 'typeName', 'pricePaidMinor', 'soldAt', 'altCode', 'status']
 const MISSING = 'missing'
 
 // A blank contact field is a value. Any other blank field was just not sent.
@@ -23,21 +24,14 @@ export const tidy = (text) =>
 
 const same = (a, b) => a === b || (typeof a === 'string' && typeof b === 'string' && tidy(a) === tidy(b))
 
-// The name that a list gave the ticket's type is kept, so that the type is still found after the Owner renames it.
-const copyOf = (sent, { typeName }) => JSON.stringify(typeName ? { ...sent, typeName } : sent)
-
 /** The fields of the ticket for a sale that is new. `type` is its ticket type. */
 export function newSaleFields(sale, type) {
-  const sent = { status: 'valid', ...sentFields(sale) }
-  return {
-    ticketTypeId: type.id,
-    pricePaidMinor: type.priceMinor,
-    ...sent,
-    externalId: sale.externalId,
-    source: 'registration',
-    shopCopy: copyOf(sent, sale),
-    imported: sale.imported,
-  }
+  const fields = sentFields(sale)
+  fields.status ??= 'valid'
+  fields.shopCopy = JSON.stringify(fields)
+  fields.ticketTypeId ??= type.id
+  fields.pricePaidMinor ??= type.priceMinor
+  return Object.assign(fields, { externalId: sale.externalId, source: 'registration', imported: sale.imported })
 }
 
 /** What a known sale changes: `shown` to users, and `kept` for the next sending. `heldType` is the ticket's own. */
@@ -50,13 +44,14 @@ export function saleChanges(ticket, sale, type, heldType) {
   const typed = () => pickBy(sent, (_value, field) => CONTACT_FIELDS.includes(field) && ticket[field] !== null)
   const last = ticket.shopCopy ? JSON.parse(ticket.shopCopy) : { status: 'valid', ...typed() }
   if (last.status === MISSING) sent.status ??= 'valid'
-  const shown = pickBy(sent, (value, field) => !same(value, last[field] ?? null) && !same(value, ticket[field]))
+  const isNew = (value, field) => !same(value, last[field] ?? null) && !same(value, ticket[field])
+  const shown = pickBy(sent, (value, field) => field !== 'typeName' && isNew(value, field))
   if (shown.ticketTypeId && sent.pricePaidMinor === undefined) shown.pricePaidMinor = type.priceMinor
   if (!shown.ticketTypeId && heldType.currency !== type.currency) delete shown.pricePaidMinor
   // An export holds what was done in the app. Taken for the shop's word, the shop's next list would undo that.
   if (isOwnExport) return { shown, kept: {} }
   const kept = {
-    shopCopy: copyOf({ ...last, ...sent }, sale),
+    shopCopy: JSON.stringify(Object.assign(last, sent)),
     externalId: ticket.externalId ?? sale.externalId ?? null,
     imported: sale.imported ? 1 : ticket.imported,
   }
