@@ -88,7 +88,8 @@ async function run(world, failures) {
   await nextTurn()
   for (const phone of phones) await mishaps.mend(phone)
   await rest()
-  for (const job of ['send', 'pull']) {
+  // A pull can free operations that waited with a walk-in. In the app, the stream then makes the others pull again.
+  for (const job of ['send', 'pull', 'pull']) {
     for (const phone of phones) phone.app.door[job]()
     await rest()
   }
