@@ -15,6 +15,7 @@ import Row from '../../components/Row.jsx'
 import Section from '../../components/Section.jsx'
 import SoftButton from '../../components/SoftButton.jsx'
 import { SIZE, SPACE } from '../../constants/tokens.js'
+import { useNotice } from '../../context/NoticeContext.jsx'
 import { useAddComment, usePhoto } from '../../hooks/useGallery.js'
 import { useLeaveGuard } from '../../hooks/useLeaveGuard.js'
 import { useSchemaForm } from '../../hooks/useSchemaForm.js'
@@ -26,6 +27,7 @@ const renderComment = ({ item }) => <CommentCard comment={item} />
 function Thread({ query, navigation }) {
   const photo = query.data
   const addComment = useAddComment(photo.id)
+  const notify = useNotice()
   const list = useRef(null)
   const followsEnd = useRef(false)
   const form = useSchemaForm({
@@ -35,6 +37,7 @@ function Thread({ query, navigation }) {
       await addComment(fields)
       followsEnd.current = true
       form.reset()
+      notify('Comment posted.')
     },
   })
   const leave = useLeaveGuard(form.formState.isDirty)
