@@ -1,5 +1,80 @@
-// The EditEvent screen.
+// Edits, ends or deletes the open event. One that has ended can only be reopened or deleted.
+import BlankSlate from '../../components/BlankSlate.jsx'
+import Card from '../../components/Card.jsx'
+import Copy from '../../components/Copy.jsx'
+import Loaded from '../../components/Loaded.jsx'
+import MainButton from '../../components/MainButton.jsx'
+import MenuRow from '../../components/MenuRow.jsx'
+import Page from '../../components/Page.jsx'
+import Section from '../../components/Section.jsx'
+import { useEvent } from '../../context/EventContext.jsx'
+import { useEventForm } from '../../hooks/useEventForm.js'
+import { useEventLifecycle } from '../../hooks/useEventLifecycle.js'
+import { useEventUpdate, useStoredEvent } from '../../hooks/useEventSaving.js'
+import { useFigures } from '../../hooks/useLiveEvent.js'
+import EventForm from './EventForm.jsx'
+
+// Only the ids are selected, so that a scan or a sale does not draw the whole form again.
+const soldTypes = ({ sales }) => sales?.byType.flatMap((type) => (type.sold > 0 ? type.ticketTypeId : [])) ?? []
+const useSoldTypeIds = () => useFigures({ select: soldTypes, refetchOnMount: false }).data ?? []
+
+function DeleteRow({ remove }) {
+  if (useSoldTypeIds().length === 0) {
+    return (
+      <MenuRow icon="trash-2" tone="red" label="Delete event" detail="Possible until a ticket is sold" {...remove} />
+    )
+  }
+  return (
+    <Copy variant="small" quiet>
+      Tickets have been sold, so this event cannot be deleted.
+    </Copy>
+  )
+}
+
+function StoredEventForm({ stored }) {
+  const { form, leave } = useEventForm({ stored, save: useEventUpdate(stored) })
+  const { end, remove } = useEventLifecycle(leave)
+  return (
+    <EventForm form={form} soldTypeIds={useSoldTypeIds()}>
+      <Section title="End or delete">
+        <Card>
+          <MenuRow icon="lock" tone="amber" label="End event" detail="Check-in stops. You can reopen it." {...end} />
+          <DeleteRow remove={remove} />
+        </Card>
+      </Section>
+    </EventForm>
+  )
+}
+
+function OpenEvent() {
+  const stored = useStoredEvent()
+  if (stored.data) return <StoredEventForm stored={stored.data} />
+  return (
+    <Page>
+      <Loaded query={stored} what="the event" />
+    </Page>
+  )
+}
+
+function EndedEvent() {
+  const { reopen, remove } = useEventLifecycle()
+  return (
+    <Page>
+      <BlankSlate
+        icon="lock"
+        tone="grey"
+        title="This event has ended"
+        text="Reopen it to edit it or to check people in."
+      >
+        <MainButton label="Reopen event" icon="unlock" {...reopen} />
+      </BlankSlate>
+      <Card>
+        <DeleteRow remove={remove} />
+      </Card>
+    </Page>
+  )
+}
 
 export default function EditEventScreen() {
-  return null
+  return useEvent().ended ? <EndedEvent /> : <OpenEvent />
 }

@@ -1,5 +1,9 @@
-// The NewEvent screen.
+// Creates an event, with the user as its Owner.
+import { useEventForm } from '../../hooks/useEventForm.js'
+import { useEventCreation } from '../../hooks/useEventSaving.js'
+import EventForm from './EventForm.jsx'
 
 export default function NewEventScreen() {
-  return null
+  const { form } = useEventForm({ save: useEventCreation() })
+  return <EventForm form={form} />
 }

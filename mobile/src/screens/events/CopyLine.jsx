@@ -1,0 +1,33 @@
+// A labelled value that another program needs, with a button that copies it.
+import { setStringAsync } from 'expo-clipboard'
+import { StyleSheet, View } from 'react-native'
+import Copy from '../../components/Copy.jsx'
+import IconButton from '../../components/IconButton.jsx'
+import Row from '../../components/Row.jsx'
+import { COLOR, RADIUS, SPACE } from '../../constants/tokens.js'
+import { useNotice } from '../../context/NoticeContext.jsx'
+import { useAction } from '../../hooks/useAction.js'
+
+/** `what` names the value in the button's name and in the notice. */
+export default function CopyLine({ label, what = label.toLowerCase(), value }) {
+  const notify = useNotice()
+  const copy = useAction(async () => {
+    notify((await setStringAsync(value)) ? `Copied the ${what}.` : 'Copying failed. Select the text instead.')
+  })
+  return (
+    <Row style={styles.line}>
+      <View style={styles.words}>
+        <Copy variant="label">{label}</Copy>
+        <Copy variant="small" selectable>
+          {value}
+        </Copy>
+      </View>
+      <IconButton icon="copy" label={`Copy ${what}`} color={COLOR.indigo} onPress={copy.onPress} />
+    </Row>
+  )
+}
+
+const styles = StyleSheet.create({
+  line: { backgroundColor: COLOR.tint, borderRadius: RADIUS.md, paddingLeft: 12, paddingVertical: SPACE.sm },
+  words: { flex: 1 },
+})

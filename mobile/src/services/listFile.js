@@ -1,0 +1,33 @@
+// Picks a list's file and sends it to the import call. Its bytes stay untouched, so the server can judge its encoding.
+import { getDocumentAsync } from 'expo-document-picker'
+import { File } from 'expo-file-system'
+import { Platform } from 'react-native'
+import { LIMITS } from '@organizer/shared/limits.js'
+import { importQuery } from '@organizer/shared/lists.js'
+import { MINUTE } from '@organizer/shared/times.js'
+
+const UPLOAD_MS = 10 * MINUTE
+
+/** Gives `{ name, bytes }` of the file that the user picks, or null if they pick none. */
+export async function pickList() {
+  // Any type can be picked, since phones label CSV in many ways. Android's file is read in place, through its content URI.
+  const { assets } = await getDocumentAsync({ base64: false, copyToCacheDirectory: Platform.OS === 'ios' })
+  if (!assets) return null
+  const [{ uri, name, size, file = new File(uri) }] = assets
+  try {
+    if (size > LIMITS.listBytes) throw new Error(`A list can have at most ${LIMITS.listBytes / 1024 / 1024} MB.`)
+    return { name, bytes: await file.arrayBuffer() }
+  } finally {
+    if (Platform.OS === 'ios') file.delete()
+  }
+}
+
+/** Sends the file with the import's `options`, and gives the server's report. */
+export function sendList(api, { path, file, options, signal }) {
+  return api.post(`${path}/imports?${importQuery(options)}`, file.bytes, {
+    headers: { 'Content-Type': 'text/csv' },
+    timeout: UPLOAD_MS,
+    accepts: (report) => Array.isArray(report.columns),
+    signal,
+  })
+}
