@@ -1,4 +1,4 @@
-// The specification's acceptance checks 1 to 8, in order, on one event. Checks 9 to 12 stand with their features.
+// The specification's acceptance checks 1 to 8, in order. Checks 9 to 12 stand with their features.
 import assert from 'node:assert/strict'
 import { after, test } from 'node:test'
 import { eventually } from '../backend/test/support/eventually.js'
@@ -24,6 +24,21 @@ const printer = await installPrinter(door)
 const detail = (ticket) => owner.ok.get(`${event.path}/tickets/${ticket.id}`)
 const colourOf = (verdict) => verdict.evaluate((card) => getComputedStyle(card).backgroundColor)
 const [GREEN, AMBER, RED] = ['rgb(11, 131, 92)', 'rgb(180, 83, 9)', 'rgb(223, 19, 19)']
+
+test('acceptance check 1: a new account has no events, and owns the one that it creates', async (t) => {
+  const app = await phone(t)
+  await app.fill('E-mail', 'new@example.com')
+  await app.tap('Send code')
+  await app.sees(/printed a code for new@example\.com in its terminal/)
+  await app.fill('Sign-in code', server.codeFor('new@example.com'))
+  await app.sees('No events yet')
+  await app.tap('Create Event')
+  await app.fill('Event name', 'Spring Meetup')
+  await app.tap('Save event')
+  await app.sees('No tickets yet')
+  await app.tap('All events')
+  await app.button(/Spring Meetup.*Owner/).waitFor()
+})
 
 test('acceptance check 2: three tickets of 25.00 on the Dashboard', async () => {
   await dashboard.openEvent(event.name)
