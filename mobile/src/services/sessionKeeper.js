@@ -1,7 +1,7 @@
 // Starts and ends sessions on this phone.
 import { createStore } from '../utils/store.js'
 import { clearCaches } from './clearCaches.js'
-import { forgetSession, loadSession, saveSession, saveUser } from './storedSession.js'
+import { forgetSession, loadSession, saveSession, storeProfile } from './storedSession.js'
 import { openWorkspace } from './workspace.js'
 
 const SIGN_OUT_TIMEOUT_MS = 3000
@@ -51,7 +51,7 @@ export function createSessionKeeper() {
 
     setUser(user) {
       state.set({ user })
-      return saveUser(user)
+      return storeProfile(user)
     },
   }
 }

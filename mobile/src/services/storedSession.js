@@ -20,7 +20,7 @@ export async function loadSession() {
 }
 
 /** Stores the signed-in user's record. */
-export function saveUser(user) {
+export function storeProfile(user) {
   return AsyncStorage.setItem(USER, JSON.stringify(user))
 }
 
@@ -29,7 +29,7 @@ export async function saveSession({ serverUrl, user, token }) {
   await removeKeys(AsyncStorage, (key) => key.startsWith(CACHE) && !key.startsWith(cacheOf(user.id)))
   await vault.setItem(TOKEN, token)
   await AsyncStorage.setItem(SERVER, serverUrl)
-  await saveUser(user)
+  await storeProfile(user)
 }
 
 /** Forgets the session. The server's address and the queues stay. */

@@ -22,7 +22,6 @@ jest.mock('expo-camera', () => {
   }
   return { CameraView, Camera: { requestCameraPermissionsAsync: jest.fn() } }
 })
-jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: () => null }))
 jest.mock('expo-keep-awake', () => ({ useKeepAwake() {} }))
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }))
 jest.mock('expo-image-manipulator', () => ({
@@ -62,7 +61,6 @@ function decodesAs(size) {
 
 beforeEach(() => Object.assign(phone, { saved: [], uploadsFail: false }))
 
-// `tap` waits for the button's work, which for these includes the question that it asks.
 async function pressAndAnswer(target, answer) {
   fireEvent.press(target)
   await screen.findByRole('button', { name: /^(Cancel|Stay signed in)$/ })

@@ -33,8 +33,8 @@ export const server = {
 }
 
 export const sees = async (text) => (await screen.findAllByText(text))[0]
-export const tap = async (name) => fireEvent.press((await screen.findAllByRole('button', { name }))[0])
-export const tapLabel = async (label) => fireEvent.press((await screen.findAllByLabelText(label)).at(-1))
+export const tap = async (name) => void fireEvent.press((await screen.findAllByRole('button', { name }))[0])
+export const tapLabel = async (label) => void fireEvent.press((await screen.findAllByLabelText(label)).at(-1))
 export const fill = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text)
 
 /** Starts the app, signed in as `client` if there is one, and opens `event` if there is one. */

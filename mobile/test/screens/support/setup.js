@@ -15,6 +15,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 )
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'))
+jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: () => null }))
 jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }))
 jest.mock('expo-secure-store', () => {
   const kept = new Map()
