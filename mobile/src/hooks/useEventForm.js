@@ -5,6 +5,9 @@ import { PHONE_ZONE } from '../utils/phoneZone.js'
 import { useLeaveGuard } from './useLeaveGuard.js'
 import { useSchemaForm } from './useSchemaForm.js'
 
+// These can put another field right: a zone its times, a currency its price, a format the fields that it hides.
+const AFFECTS_OTHERS = /^(format|timeZone|startAt|ticketTypes(\.\d+\.(name|currency))?)$/
+
 /** Gives `{ form, leave }`. `stored` is the event to edit, if any, and `save(fields, leave)` takes the checked fields. */
 export function useEventForm({ stored, save }) {
   const form = useSchemaForm({
@@ -26,9 +29,8 @@ export function useEventForm({ stored, save }) {
     }).unsubscribe
   }, [watch, getValues, setValue])
 
-  // One field can put another right: a zone its times, a currency its price, a format the fields that it hides.
   useEffect(() => {
-    if (isSubmitted) return watch((_values, { name }) => name && trigger()).unsubscribe
+    if (isSubmitted) return watch((_values, { name }) => AFFECTS_OTHERS.test(name) && trigger()).unsubscribe
   }, [isSubmitted, watch, trigger])
 
   return { form, leave }

@@ -5,6 +5,8 @@ import ZONES from '@vvo/tzdb/raw-time-zones.json'
 export const zoneFacts = (name) =>
   ZONES.find((zone) => zone.name === name) ?? ZONES.find((zone) => zone.group.includes(name))
 
+const city = (name) => name.split('/').pop()
+
 function optionFor(name) {
   const zone = zoneFacts(name)
   if (!zone) return { value: name, label: name, keywords: name === 'UTC' ? 'GMT universal' : '' }
@@ -12,13 +14,14 @@ function optionFor(name) {
   const names = zone.group.join(' ')
   return {
     value: name,
-    label: `${spaced(name.split('/').pop())}, ${zone.countryName}`,
+    label: `${spaced(city(name))}, ${zone.countryName}`,
     detail: [zone.alternativeName, zone.mainCities.join(', ')].filter(Boolean).join(' · '),
     keywords: [name, names, spaced(names), zone.abbreviation, zone.dstAbbreviation].join(' '),
   }
 }
 
-/** The picker's options, from west to east. The `first` zones lead, even where they are aliases such as Asia/Calcutta. */
+/** The picker's options, by city. The `first` zones lead, even where they are aliases such as Asia/Calcutta. */
 export function zoneOptions(first) {
-  return [...new Set([...first, 'UTC', ...ZONES.map((zone) => zone.name)])].map(optionFor)
+  const names = ZONES.map((zone) => zone.name).sort((a, b) => (city(a) < city(b) ? -1 : 1))
+  return [...new Set([...first, 'UTC', ...names])].map(optionFor)
 }

@@ -20,7 +20,7 @@ const LABELS = {
   name: 'Event name',
   venue: 'Venue',
   meetingUrl: 'Meeting link',
-  joinOpensMinutes: 'Joining opens (minutes before the start)',
+  joinOpensMinutes: 'Joining opens',
   startAt: 'Starts',
   endAt: 'Ends',
   timeZone: 'Time zone',
@@ -34,7 +34,7 @@ const OWN_FIELDS = {
     placeholder: 'zoom.us/j/123',
     hint: 'From any provider, and you can add it later. Attendees reach it only by pressing Join.',
   },
-  joinOpensMinutes: { kind: 'number', selectTextOnFocus: true },
+  joinOpensMinutes: { kind: 'number', hint: 'Minutes before the start.', selectTextOnFocus: true },
 }
 
 function problemOf({ failure, formState }) {

@@ -1,6 +1,5 @@
 // E-mails attendees their personal links. After a change of plan it opens with a ready `note` and an announcement's `draft`.
 import { NOTE_LENGTH } from '@organizer/shared/schemas/links.js'
-import { counted } from '@organizer/shared/text.js'
 import BlankSlate from '../../components/BlankSlate.jsx'
 import Callout from '../../components/Callout.jsx'
 import Card from '../../components/Card.jsx'
@@ -27,7 +26,7 @@ function MailSummary({ addresses }) {
         <Copy variant="section" role="heading">{`Send everyone their ${format.mail.item}`}</Copy>
       </Row>
       <Copy variant="small" quiet>
-        {`${counted(addresses, 'address gets', 'addresses get')} one mail with its links, which says: “${format.mail.lead}”`}
+        {`One mail per address, ${addresses.toLocaleString()} in all. It says: “${format.mail.lead}”`}
       </Copy>
     </Card>
   )
@@ -52,7 +51,11 @@ export default function LinkMailsScreen({ navigation, route }) {
 
   const drawCounts = (counts) =>
     counts.addresses + counts.withoutEmail === 0 ? (
-      <BlankSlate icon="mail" title="Nobody to e-mail yet" text={`Each ticket gets its own ${format.words.link}.`}>
+      <BlankSlate
+        icon="mail"
+        title="Nobody to e-mail yet"
+        text={`Once there are tickets, send everyone their ${format.words.link} from here.`}
+      >
         <SoftButton label="Import a list" icon="upload" onPress={() => navigation.replace('Import', { eventId })} />
       </BlankSlate>
     ) : (
@@ -68,7 +71,7 @@ export default function LinkMailsScreen({ navigation, route }) {
       {progress.data?.blocked && (
         <Callout
           tone="amber"
-          title="This server cannot e-mail links yet"
+          title="Links cannot be e-mailed yet"
           text={`${progress.data.blocked.message} Meanwhile, each link is in the exported list.`}
         />
       )}

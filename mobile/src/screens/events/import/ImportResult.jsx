@@ -21,7 +21,7 @@ export default function ImportResult({ report, choose }) {
   )
   return (
     <Page footer={footer}>
-      <BlankSlate icon="check" tone="green" title="List imported" text="Every phone of your team gets it by itself." />
+      <BlankSlate icon="check" tone="green" title="List imported" text="Your team’s phones pick it up on their own." />
       <ImportCounts report={report} />
       {missing.length > 0 && (
         <Fact icon="user-x">{`${counted(missing.length, 'missing ticket')} ${cancelledMissing ? 'cancelled' : 'kept'}.`}</Fact>

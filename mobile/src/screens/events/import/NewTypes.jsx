@@ -14,7 +14,7 @@ export default function NewTypes({ types, onCapacity }) {
     <Section title="New ticket types">
       <Card>
         <Copy variant="small" quiet>
-          How many places has each? Walk-ins are refused once a type is full.
+          How many places does each have? Walk-ins are refused once a type is full.
         </Copy>
         <ShortList items={types} what="ticket types" first={10}>
           {({ name, text, error, tickets, priceMinor, currency }) => (
