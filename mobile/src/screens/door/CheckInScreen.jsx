@@ -36,9 +36,9 @@ function NoRows({ search, showAll }) {
   if (!state.loaded || (size === 0 && !state.complete)) return <Shimmer rows={4} height={66} />
   if (size === 0)
     return <BlankSlate icon="users" title="No tickets yet" text="Import a list from the Dashboard, or add a walk-in." />
-  const text = query ? 'Try part of the name or the e-mail, or add them as a walk-in.' : undefined
+  const advice = filter === 'all' ? 'Try part of the name or the e-mail, or add a walk-in.' : 'A filter is on.'
   return (
-    <BlankSlate icon="search" title={query ? 'Nobody matches' : 'Nobody here'} text={text}>
+    <BlankSlate icon="search" title={query ? 'Nobody matches' : 'Nobody here'} text={query ? advice : undefined}>
       {filter !== 'all' && <SoftButton label="Show everyone" onPress={showAll} />}
     </BlankSlate>
   )

@@ -33,7 +33,7 @@ function EventHero({ overlapped }) {
         <Tag label={format.label} icon={format.icon} onGradient />
         <Tag {...EVENT_STATUS[ended ? 'ended' : event.status]} onGradient />
       </Row>
-      <Copy variant={event.name.length > 32 ? 'figure' : 'hero'} color={COLOR.onAccent} role="heading">
+      <Copy variant={event.name.length > 20 ? 'figure' : 'hero'} color={COLOR.onAccent} role="heading">
         {event.name}
       </Copy>
       <Fact icon="calendar" variant="body" color={COLOR.onAccent} note={times.note}>
