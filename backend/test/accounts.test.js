@@ -69,7 +69,7 @@ test('with SMTP set the code goes by mail alone, and a refused address is named'
   const ask = (email) => mailing.nobody.post('/auth/code', { email })
   assert.deepEqual((await ask('fay@example.com')).body, { delivery: 'email' })
   assert.equal((await mailing.signIn('fay@example.com')).user.email, 'fay@example.com')
-  assert.deepEqual(mailing.printed, [])
+  assert.deepEqual([mailing.printed, smtp.mails[0].headers.get('from').text], [[], 'no-reply@localhost'])
   assertRefused(await ask('gone@example.com'), 422, 'invalid')
   await smtp.stop()
   assertRefused(await ask('fay@example.com'), 503, 'mail_failed')

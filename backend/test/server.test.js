@@ -78,7 +78,7 @@ test('a wrong setting stops the start, and is named', async (t) => {
       /PORT: .*\nDATABASE_URL: .*\nPUBLIC_URL: /,
     ],
     [{ PUBLIC_URL: 'https://door.example/?from=mail' }, /PUBLIC_URL: /],
-    [{ SMTP_URL: `smtp://127.0.0.1:${port}` }, /MAIL_FROM: /],
+    [{ SMTP_URL: `127.0.0.1:${port}` }, /SMTP_URL: /],
     [{ TRUST_PROXY: 'yes' }, /TRUST_PROXY: /],
     [{ PORT: port }, /PORT: .*in use/],
     [{ DATA_DIR: 'a-file' }, /DATA_DIR: /],

@@ -50,7 +50,6 @@ export function readSettings(env) {
   const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value))
   const { data, error } = schema.safeParse(given)
   if (error) throw new Error(error.issues.map((issue) => `${issue.path[0]}: ${issue.message}`).join('\n'))
-  if (data.SMTP_URL && !data.MAIL_FROM) throw new Error('MAIL_FROM: must be set when SMTP_URL is')
   return {
     port: data.PORT,
     host: data.HOST,
@@ -58,7 +57,7 @@ export function readSettings(env) {
     databaseUrl: data.DATABASE_URL,
     publicUrl: data.PUBLIC_URL?.replace(/\/+$/, ''),
     smtpUrl: data.SMTP_URL,
-    mailFrom: data.MAIL_FROM,
+    mailFrom: data.MAIL_FROM ?? `no-reply@${new URL(data.PUBLIC_URL ?? 'http://localhost').hostname}`,
     bulkMailOwners: data.BULK_MAIL_OWNERS,
     pushSender: data.PUSH_SENDER,
     trustProxy: data.TRUST_PROXY,

@@ -1,5 +1,6 @@
 // A small HTTP client for tests.
 import assert from 'node:assert/strict'
+import { randomUUID } from 'node:crypto'
 import { EventSourceParserStream } from 'eventsource-parser/stream'
 
 const isRaw = (body) => typeof body === 'string' || body instanceof Uint8Array || body instanceof FormData
@@ -59,4 +60,15 @@ export function assertRefused(reply, status, reason) {
   assert.deepEqual([reply.status, reply.body.reason], [status, reason], reply.text)
   assert.ok(reply.body.message)
   return reply.body
+}
+
+/** Gives `signIn(email, displayName)`: a client with `user`, signed in as this address or a new one. */
+export function signInAt(url, codeFor) {
+  const nobody = createClient(url)
+  return async (email = `${randomUUID()}@example.com`, displayName) => {
+    await nobody.ok.post('/auth/code', { email })
+    const { token, user } = await nobody.ok.post('/auth/verify', { email, code: await codeFor(email) })
+    const client = createClient(url, token)
+    return { ...client, user: displayName ? await client.ok.patch('/me', { displayName }) : user }
+  }
 }

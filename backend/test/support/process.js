@@ -1,11 +1,10 @@
 // The real server as a child process on a free loopback port, with its data in a folder of its own.
 import { spawn } from 'node:child_process'
-import { randomUUID } from 'node:crypto'
 import { once } from 'node:events'
 import fs from 'node:fs'
 import os from 'node:os'
 import path from 'node:path'
-import { createClient } from './client.js'
+import { createClient, signInAt } from './client.js'
 import { createScratchDatabase } from './database.js'
 import { eventually } from './eventually.js'
 
@@ -88,13 +87,7 @@ export async function startServerProcess({ env, home: given, command = [process.
       return running.child.pid
     },
 
-    /** A client with `user`, signed in as this address or a new one. */
-    async signIn(email = `${randomUUID()}@example.com`, displayName) {
-      await nobody.ok.post('/auth/code', { email })
-      const { token, user } = await nobody.ok.post('/auth/verify', { email, code: await codeFor(email) })
-      const client = createClient(url, token)
-      return { ...client, user: displayName ? await client.ok.patch('/me', { displayName }) : user }
-    },
+    signIn: signInAt(url, codeFor),
 
     /** After `kill`, starts it again on the same port and data. */
     async startAgain() {

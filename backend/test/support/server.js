@@ -1,11 +1,10 @@
 // The real server on a loopback port, with a clock that tests can move and files kept in memory.
-import { randomUUID } from 'node:crypto'
 import fs from 'node:fs'
 import os from 'node:os'
 import path from 'node:path'
 import { readSettings } from '../../src/config/settings.js'
 import { startServer } from '../../src/start.js'
-import { createClient } from './client.js'
+import { createClient, signInAt } from './client.js'
 import { createScratchDatabase } from './database.js'
 
 function createMemoryFiles() {
@@ -48,7 +47,7 @@ function withFaults(running, faults) {
 export async function startTestServer({ env, smtp, onDisk = false, ...given } = {}) {
   const dataDir = fs.mkdtempSync(path.join(os.tmpdir(), 'organizer-test-'))
   const database = await createScratchDatabase()
-  const mail = smtp && { SMTP_URL: smtp.url, MAIL_FROM: 'events@example.com' }
+  const mail = smtp && { SMTP_URL: smtp.url }
   const settings = readSettings({ PORT: '0', DATA_DIR: dataDir, DATABASE_URL: database.url, ...mail, ...env })
   const clock = createClock()
   const printed = []
@@ -83,13 +82,7 @@ export async function startTestServer({ env, smtp, onDisk = false, ...given } = 
       return running.app
     },
 
-    /** A client with `user`, signed in as this address or a new one. */
-    async signIn(email = `${randomUUID()}@example.com`, displayName) {
-      await nobody.ok.post('/auth/code', { email })
-      const { token, user } = await nobody.ok.post('/auth/verify', { email, code: codeFor(email) })
-      const client = createClient(url, token)
-      return { ...client, user: displayName ? await client.ok.patch('/me', { displayName }) : user }
-    },
+    signIn: signInAt(url, codeFor),
 
     async restart() {
       await running.stop()

@@ -3,13 +3,15 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { Image } from 'expo-image'
 import { CACHE, removeKeys } from '../database/cacheKeys.js'
 import { photoFiles } from '../database/photoFiles'
+import { removeSharedFiles } from './sharing'
 
-/** Clears the cached events and lists, the gallery's images and the copies made of picked photos. */
+/** Clears the cached events and lists, the gallery's images, and the copies of picked photos and exported lists. */
 export async function clearCaches() {
   await Promise.all([
     removeKeys(AsyncStorage, (key) => key.startsWith(CACHE)),
     Image.clearMemoryCache(),
     Image.clearDiskCache(),
     photoFiles.removeWorkCopies(),
+    removeSharedFiles(),
   ])
 }

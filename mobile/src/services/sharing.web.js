@@ -13,3 +13,6 @@ export async function shareCsv(name, text) {
   Object.assign(document.createElement('a'), { href, download: name }).click()
   setTimeout(() => URL.revokeObjectURL(href), 60_000)
 }
+
+/** A download leaves no copy behind. */
+export function removeSharedFiles() {}

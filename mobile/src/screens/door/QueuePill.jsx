@@ -15,7 +15,7 @@ function describe({ unsent, attention, online }) {
     }
   if (unsent > 0) return { label: `${unsent} unsent`, tone: 'amber', icon: online ? 'upload-cloud' : 'wifi-off' }
   return online
-    ? { label: 'Synced', tone: 'green', icon: 'check' }
+    ? { label: 'Scans sent', tone: 'green', icon: 'check' }
     : { label: '0 unsent', tone: 'grey', icon: 'wifi-off' }
 }
 

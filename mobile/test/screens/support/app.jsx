@@ -1,8 +1,7 @@
 // Renders the whole app, and drives it as a user would.
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { configure, fireEvent, render, screen } from '@testing-library/react-native'
-import { randomUUID } from 'node:crypto'
-import { createClient } from '../../../../backend/test/support/client.js'
+import { signInAt } from '../../../../backend/test/support/client.js'
 import App from '../../../App.js'
 import { saveSession } from '../../../src/services/storedSession.js'
 
@@ -22,15 +21,7 @@ export async function codeFor(email) {
 }
 
 /** What the backend's fixtures need of a server. */
-export const server = {
-  async signIn(email = `${randomUUID()}@example.com`, displayName) {
-    const nobody = createClient(serverUrl)
-    await nobody.ok.post('/auth/code', { email })
-    const { token, user } = await nobody.ok.post('/auth/verify', { email, code: await codeFor(email) })
-    const client = createClient(serverUrl, token)
-    return { ...client, user: displayName ? await client.ok.patch('/me', { displayName }) : user }
-  },
-}
+export const server = { signIn: signInAt(serverUrl, codeFor) }
 
 export const sees = async (text) => (await screen.findAllByText(text))[0]
 export const tap = async (name) => void fireEvent.press((await screen.findAllByRole('button', { name }))[0])
