@@ -110,7 +110,7 @@ test('the export has each ticket, and importing it again leaves what the app and
   const { bytes, text, headers } = await owner.get(`${event.path}/export`)
   assert.match(headers.get('content-disposition'), /^attachment; filename="?cafe-zurich-2027-tickets\.csv"?$/)
   assert.match(text, /^\ufeffFirst name,.*Link\r\n/)
-  const line = `Anita,López,ana@example.com,"Olmo, S.L.",ES,General,${ana.code},valid,25.00,EUR,2026-01-05 09:00:00,scan,${ana.link}`
+  const line = `Anita,López,ana@example.com,"Olmo, S.L.",ES,General,${ana.code},${ana.altCode},valid,25.00,EUR,2026-01-05 09:00:00,scan,${ana.link}`
   assert.ok(text.split('\r\n').includes(line), text)
   const before = await event.tickets()
   for (const [file, rows] of [

@@ -10,7 +10,7 @@ import { invalid, tooLarge, validate } from '../utils/apiError.js'
 
 export const TOO_LARGE = `A list can have at most ${LIMITS.listBytes / 1024 / 1024} MB`
 
-// The file is parsed as it arrives and never held whole. Clients label CSV in many ways, so any type is read.
+// The file is parsed as it arrives and never held whole. Clients label CSV in many ways, so any type but a form is read.
 async function* bodyChunks(req) {
   let length = 0
   try {
@@ -29,6 +29,7 @@ export async function takeIn(req, res) {
   const options = { ...validate(importOptionsSchema, req.query), mayAddTypes: can(req.role, 'editEvent') }
   const chunks = bodyChunks(req)
   try {
+    if (req.is('multipart')) throw invalid('Send the CSV file itself as the body, and not as a form')
     res.json(await importList(req.app.locals, req.event, chunks, options))
   } finally {
     // A client that is still sending reads a refusal only when the rest of its file has been taken.

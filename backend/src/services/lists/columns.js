@@ -6,13 +6,14 @@ import { isRounded, keyword, orBlank, readCode } from './cells.js'
 import { looksLikeDate } from './dates.js'
 import { countryCodeOf } from './people.js'
 import { looksLikeAmount } from './prices.js'
-import { isStatusWord, isYesOrNo } from './statuses.js'
+import { isRefundWord, isStatusWord, isYesOrNo } from './statuses.js'
 
 const SAMPLE_VALUES = 200
 // Codes are chosen last, since they are checked against the names.
 const LATER = { barcode: 1e4, ticketId: 2e4 }
 
 const isText = (value) => /\p{L}/u.test(value) && !isYesOrNo(value) && !value.includes('@')
+const isNumbering = (value) => /^(?:#\S*\d\S*|\d+)$/.test(value)
 
 // What most values must look like under a vague heading. Short numbers are row numbers, which change between lists.
 const FITS = {
@@ -25,6 +26,7 @@ const FITS = {
   barcode: (value) => /^\S{6,}$/.test(value),
   ticketId: (value) => /^\S{6,}$/.test(value),
   status: (value) => value.length > 2 && isStatusWord(value),
+  refunded: isRefundWord,
   price: looksLikeAmount,
   quantity: (value) => /^\d{1,3}$/.test(value),
   soldAt: looksLikeDate,
@@ -34,6 +36,8 @@ const FITS = {
 const SHOP_HABITS = [
   // Hi.Events: the id of the ticket's type.
   { beside: 'public id', heading: 'ticket id', meanings: [] },
+  // Shopify: the order's number.
+  { beside: 'lineitem name', heading: 'name', meanings: [{ field: 'orderId', rank: 100 }] },
   // Eventbrite's attendee report: each attendee's own share of the order.
   { beside: 'attendee', heading: 'total paid', meanings: [{ field: 'price', scopes: ['row'], rank: 90 }] },
 ]
@@ -67,6 +71,7 @@ function suits({ column, field, vague }, rows, chosen) {
   const values = sampleOf(rows, column)
   if (vague && field === 'confirmed') return areAnswers(values)
   if (vague && values.filter(FITS[field]).length * 2 <= values.length) return false
+  if (field === 'fullName' && values.filter(isNumbering).length * 2 > values.length) return false
   if (field === 'ticketId' && values.some(isRounded)) return false
   return field === 'ticketId' || (vague && field === 'barcode') ? namesOneTicket(rows, column, chosen) : true
 }
@@ -122,6 +127,11 @@ export async function chooseColumns({ columns, rows: allRows }, wanted = {}) {
   }
   settleLoneName(chosen, rows, ['fullName', 'firstName', 'lastName'], byUser)
   settleLoneName(chosen, rows, ['buyerFullName', 'buyerFirstName', 'buyerLastName'], byUser)
+  for (const column of columns) {
+    if (!column.callsOff || used.has(column)) continue
+    column.byWordAlone = true
+    chosen.refunded = [...(chosen.refunded ?? []), column]
+  }
   for (const field in chosen) for (const column of chosen[field]) column.field = field
   return chosen
 }

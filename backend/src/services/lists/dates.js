@@ -77,10 +77,11 @@ function wallMillis(parts, order) {
 export const looksLikeDate = (text) => readParts(text) !== null
 
 /**
- * Sets `soldAt` on each entry from its `dateText`, or NaN where that is no date. A time without a zone is in
- * `timeZone`. Throws a question when neither the column nor `dateOrder` tells the day from the month.
+ * Sets `soldAt` on each entry from its `dateText`, or NaN where that is no date or is after `latest`. A time without
+ * a zone is in `timeZone`.
+ * Throws a question when neither the column nor `dateOrder` tells the day from the month.
  */
-export async function readDates(entries, timeZone, dateOrder) {
+export async function readDates(entries, timeZone, dateOrder, latest) {
   // Asking for an offset is slow, and clocks change on the hour.
   const offsetAtHour = memoize(
     (hour) => DateTime.fromMillis(hour * HOUR, { zone: 'utc' }).setZone(timeZone, { keepLocalTime: true }).offset,
@@ -108,4 +109,5 @@ export async function readDates(entries, timeZone, dateOrder) {
     if (!order) throw question('dateOrder', { line: entry.line, value: entry.dateText }, doubt)
     entry.soldAt = instantOf(parts, order)
   })
+  for (const entry of entries) if (entry.soldAt > latest) entry.soldAt = NaN
 }

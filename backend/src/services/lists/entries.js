@@ -9,6 +9,7 @@ import { currencyInHeading } from './headings.js'
 import { countryCodeOf, readName } from './people.js'
 import { splitAmount } from './prices.js'
 import { quoted } from './questions.js'
+import { sizeOf } from './refunds.js'
 import { createStatusReader } from './statuses.js'
 
 const MOST_PER_ROW = 1000
@@ -18,6 +19,8 @@ const FOOTER = new RegExp(
   `^(?:(?:grand |sub ?)?(?:totals?|summe|gesamt|totaal|totale)${COUNT}*|(?:sum|count|page|\\d+)${COUNT}+|` +
     '(?:report )?(?:exported|generated|printed|downloaded|created|last updated) .*|end of (?:report|list)|[\\d ]*)$',
 )
+// As a mail program copies a recipient.
+const NAME_AND_ADDRESS = /^"?([^<>]*?)"? ?<([^<>]+@[^<>]+)>[,;]?$/
 const RULES = {
   firstName: ['first name', contactSchema.shape.firstName],
   lastName: ['last name', contactSchema.shape.lastName],
@@ -47,7 +50,7 @@ function applyRules(entry) {
 function readQuantity(entry, text) {
   if (!text) return
   const quantity = Number(text.replace(/[.,]0{1,2}$/, ''))
-  if (quantity === 0) entry.status = 'cancelled'
+  if (quantity === 0) Object.assign(entry, { status: 'cancelled', refundsAll: true })
   else if (/^\d+(?:[.,]0{1,2})?$/.test(text) && quantity <= MOST_PER_ROW) entry.quantity = quantity
   else if (entry.status !== 'cancelled') {
     entry.problem ??= `${quoted(text)} is not a quantity. Write a whole number up to ${MOST_PER_ROW}.`
@@ -62,28 +65,31 @@ function assertWhole(code, line, what) {
   )
 }
 
-function createEntryReader(chosen) {
-  const statusOf = createStatusReader(chosen)
+function createEntryReader(chosen, statusOf) {
   const headingCurrency = currencyInHeading(chosen.price?.[0].header ?? '')
   const hasEmail = chosen.email || chosen.buyerEmail
 
   return (row) => {
     const cell = (field) => (chosen[field] ? row.cells[chosen[field][0].slot] : '')
     const address = (field) => orBlank(cell(field)).replace(/^mailto:|^.*<(.+)>$/i, '$1')
+    const [, ownName = cell('fullName'), ownAddress] = NAME_AND_ADDRESS.exec(cell('fullName')) ?? []
     const name =
-      readName(cell('fullName'), cell('firstName'), cell('lastName')) ??
+      readName(ownName, cell('firstName'), cell('lastName')) ??
       readName(cell('buyerFullName'), cell('buyerFirstName'), cell('buyerLastName'))
     const [priceText, countryText, date] = [cell('price'), cell('country'), cell('soldAt')].map(orBlank)
-    const { status, problem } = statusOf(row, priceText)
+    const { status, problem, refundText, note } = statusOf(row)
     const entry = {
       line: row.line,
       row,
       problem,
       status,
+      refundText,
+      note,
+      refundsAll: false,
       firstName: name?.firstName,
       lastName: name?.lastName,
-      email: hasEmail && (address('email') || address('buyerEmail')),
-      company: chosen.company && cell('company'),
+      email: address('email') || ownAddress || (hasEmail && address('buyerEmail')),
+      company: chosen.company && cell('company') && (orBlank(cell('company')) || undefined),
       countryText,
       countryCode: countryText
         ? countryCodeOf(countryText)
@@ -108,6 +114,7 @@ function createEntryReader(chosen) {
     assertWhole(entry.altCode, row.line, 'barcode')
     assertWhole(entry.externalId, row.line, 'ticket id')
     readQuantity(entry, orBlank(cell('quantity')))
+    if (refundText && entry.quantity === 1 && sizeOf(refundText) === sizeOf(priceText)) entry.status = 'cancelled'
     const isBare = !entry.altCode && !entry.externalId && !entry.email?.includes('@')
     if (name && isBare && FOOTER.test(keyword(fullName(name)))) entry.problem = 'This line is not a person'
     applyRules(entry)
@@ -130,8 +137,9 @@ function createRepeatCheck(byPersonToo) {
     }
     const isSame = ids.has(id) || !entry.firstName || !earlier.firstName || fullName(entry) === fullName(earlier)
     entry.isRepeat = isSame
+    const differs = (entry.status === 'cancelled') !== (earlier.status === 'cancelled')
     entry.problem = isSame
-      ? `This ticket is already on line ${earlier.line}`
+      ? `This ticket is already on line ${earlier.line}${differs ? ' with another status, and counts as cancelled' : ''}`
       : `This barcode is already on line ${earlier.line}, under another name`
     if (isSame && entry.status === 'cancelled') earlier.status = 'cancelled'
   }
@@ -143,12 +151,12 @@ export async function readEntries({ columns, rows }, chosen) {
     throw invalid('No column of names was found. Choose the column that holds them, or head it “Name”.')
   }
   if (rows.length === 0) throw invalid('The list has headings, but nobody below them')
-  const readEntry = createEntryReader(chosen)
+  const fitting = rows.filter((row) => !row.problem)
+  const readEntry = createEntryReader(chosen, await createStatusReader(chosen, fitting))
   // A webinar's attendance report has a row for each time that someone joined.
   const checkRepeat = createRepeatCheck(columns.some(({ header }) => keyword(header) === 'join time'))
   const entries = []
-  await eachInTurns(rows, (row) => {
-    if (row.problem) return
+  await eachInTurns(fitting, (row) => {
     const entry = readEntry(row)
     if (!entry.problem) checkRepeat(entry)
     entries.push(entry)

@@ -28,6 +28,7 @@ function columnsFor(settings, { timeZone }) {
     Country: (ticket) => ticket.countryCode,
     'Ticket type': (_ticket, type) => type.name,
     'Ticket code': (ticket) => ticket.code,
+    'Shop barcode': (ticket) => ticket.altCode,
     Status: (ticket) => ticket.status,
     Price: (ticket, type) => moneyText(ticket.pricePaidMinor, type.currency),
     Currency: (_ticket, type) => type.currency,

@@ -16,6 +16,8 @@ const RANK = { attendee: 0, plain: 100, buyer: 200, vague: 300, question: 400 }
 
 const [FILLER, ATTENDEE, BUYER] = [words.FILLER_WORDS, words.ATTENDEE_WORDS, words.BUYER_WORDS].map((w) => new Set(w))
 
+const BOOKING = new Set(words.BOOKING_WORDS)
+
 function spelledOut(heading) {
   const spaced = heading.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2').replace(/#|n[º°]/gi, ' number ')
   return keyword(spaced).replace(/\be mail/g, 'email')
@@ -70,11 +72,20 @@ function personMeanings(parts) {
 function exactMeanings(heading) {
   const parts = wordsOf(heading)
   const meanings = aboutTicket(parts)
-  return meanings.length > 0 ? meanings : personMeanings(parts)
+  return meanings.length > 0 ? meanings : [...personMeanings(parts), ...standingMeanings(parts)]
+}
+
+function standingMeanings(parts) {
+  const [field] =
+    Object.entries(words.STANDING_WORDS).find(
+      ([, own]) => parts.some((word) => own.test(word)) && parts.every((word) => own.test(word) || BOOKING.has(word)),
+    ) ?? []
+  return field ? [{ field, rank: RANK.vague, vague: true }] : []
 }
 
 function questionMeanings(heading) {
   const text = spelledOut(heading)
+  if (words.COMING_QUESTION.test(text)) return [{ field: 'confirmed', rank: RANK.question, vague: true }]
   if (words.OTHER_TOPIC.test(text)) return []
   return Object.entries(words.QUESTION_WORDS)
     .filter(([, pattern]) => pattern.test(text))

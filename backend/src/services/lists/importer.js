@@ -7,14 +7,16 @@ import { changeEvent, loadEvent, loadTicketTypes } from '../events.js'
 import { BARCODE_TAKEN, prepareSales } from '../sales/registration.js'
 import { ticketPages } from '../tickets.js'
 import { chooseColumns } from './columns.js'
+import { fitToTickets } from './earlier.js'
 import { addTypes } from './listedTypes.js'
 import { cancelMissing, findMissing } from './missing.js'
 import { planImport, skippedLine } from './plan.js'
 import { readTable } from './table.js'
 
-const SALES_PER_CHANGE = 500
+const SALES_PER_CHANGE = 1000
 const REFUSALS = {
   barcode_taken: BARCODE_TAKEN,
+  someone_else: 'This ticket id belongs to someone else, who is checked in',
   not_found: 'This line has no name, and refunds no ticket of this event',
 }
 
@@ -38,20 +40,21 @@ async function loadAll(db, eventId) {
 
 async function applyInParts(sales, apply) {
   const counts = { added: 0, updated: 0, unchanged: 0, cancelled: 0, withoutBarcode: 0 }
-  const refused = []
+  const [refused, notes] = [[], []]
   for (const part of chunk(sales, SALES_PER_CHANGE)) {
     for (const sale of part) sale.ticketTypeId = sale.type && (sale.type.id ?? sale.type.name)
     const outcomes = await apply(part)
-    outcomes.forEach(({ outcome, ticket }, index) => {
+    outcomes.forEach(({ outcome, ticket, note }, index) => {
       const sale = part[index]
       if (!ticket) return refused.push(skippedLine(sale, REFUSALS[outcome]))
       counts[outcome]++
+      if (note) notes.push({ line: sale.line, message: note })
       if (sale.status === 'cancelled') counts.cancelled++
       else if (!sale.altCode && !ticket.altCode) counts.withoutBarcode++
     })
     await rest()
   }
-  return { counts, refused }
+  return { counts, refused, notes }
 }
 
 async function rehearse(parts, loaded, { sales, newTypes }) {
@@ -92,9 +95,10 @@ async function readList(db, event, chunks, options) {
 
 /** Imports a CSV file from `chunks` of bytes. `options` are those of `importOptionsSchema`, and `mayAddTypes`. */
 export async function importList(parts, event, chunks, options) {
-  const { plan, columns } = await readList(parts.db, event, chunks, options)
+  const { plan, columns } = await readList(parts.db, event, chunks, { ...options, now: parts.now() })
   const loaded = await loadAll(parts.db, event.id)
-  const { counts, refused, claimed } = await (options.preview ? rehearse : save)(parts, loaded, plan)
+  plan.sales = await fitToTickets(plan.sales, loaded.tickets)
+  const { counts, refused, notes, claimed } = await (options.preview ? rehearse : save)(parts, loaded, plan)
   const skipped = plan.skipped.concat(refused).sort((a, b) => a.line - b.line)
   const missing = await findMissing(loaded.tickets, claimed, skipped)
   if (options.cancelMissing && !options.preview) await cancelMissing(parts, event.id, missing)
@@ -102,7 +106,7 @@ export async function importList(parts, event, chunks, options) {
     ...counts,
     hasBarcodes: plan.sales.some((sale) => sale.altCode),
     skipped: skipped.map(({ line, message }) => ({ line, message })),
-    notes: plan.notes,
+    notes: plan.notes.concat(notes).sort((a, b) => a.line - b.line),
     missing: missing.map(({ id, firstName, lastName, email, checkedInAt }) => ({
       id,
       firstName,

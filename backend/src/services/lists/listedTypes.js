@@ -8,6 +8,7 @@ import { assertOpen, loadTicketTypes } from '../events.js'
 import { tidy } from '../sales/saleChanges.js'
 import { ticketPages } from '../tickets.js'
 import { saveTicketTypes } from '../ticketTypes.js'
+import { orBlank } from './cells.js'
 import { currencyOf } from './prices.js'
 import { quoted } from './questions.js'
 
@@ -35,6 +36,8 @@ export async function findTypes(db, eventId, entries, mayAddTypes) {
   const exact = new Map(types.map((type) => [tidy(type.name), type]))
   const loose = new Map(types.map((type) => [nameKey(type.name), type]))
   const find = ({ typeName }) => (typeName ? (exact.get(typeName) ?? loose.get(fold(typeName))) : types[0])
+  for (const entry of entries)
+    if (entry.typeName && !exact.has(entry.typeName)) entry.typeName = orBlank(entry.typeName) || null
   if (!entries.every(find)) {
     for (const [key, type] of await formerNames(db, eventId, types)) if (!loose.has(key)) loose.set(key, type)
   }

@@ -1,12 +1,15 @@
 // Reads a list against an event, and gives all that an import of it would send. Nothing is saved here.
 import { fullName } from '../../../../shared/src/text.js'
+import { DAY } from '../../../../shared/src/times.js'
 import { eachInTurns } from '../../utils/turns.js'
+import { nthTicketId } from './earlier.js'
 import { readDates } from './dates.js'
 import { readEntries } from './entries.js'
 import { draftNewTypes, findTypes } from './listedTypes.js'
 import { priceTickets } from './orders.js'
 import { readPrices } from './prices.js'
 import { quoted } from './questions.js'
+import { settleRefunds } from './refunds.js'
 
 /** The skipped line of a sale or an entry, with what may tell whose ticket it is about. */
 export function skippedLine(source, message) {
@@ -27,7 +30,7 @@ function saleOf(entry, nth) {
     company,
     countryCode,
     status,
-    externalId: externalId && nth > 0 ? `${externalId.slice(0, 190)}#${nth + 1}` : externalId,
+    externalId: externalId && nth > 0 ? nthTicketId(externalId, nth) : externalId,
     altCode: nth === 0 ? entry.altCode : null,
     // A list that names no type leaves a known ticket's as it is.
     type: typeName ? type : undefined,
@@ -37,6 +40,7 @@ function saleOf(entry, nth) {
     pricePaidMinor: status === 'cancelled' ? price || undefined : price,
     soldAt: entry.soldAt || undefined,
     imported: true,
+    refundsAll: entry.refundsAll,
   }
 }
 
@@ -45,7 +49,7 @@ function createNoteTaker() {
   const people = new Map()
   return (entry) => {
     const { line, countryText, countryCode, dateText, soldAt, quantity } = entry
-    const notes = []
+    const notes = entry.note ? [entry.note] : []
     if (countryText && !countryCode) notes.push(`The country ${quoted(countryText)} is not known, and is left out`)
     if (dateText && !soldAt) notes.push(`The date ${quoted(dateText)} cannot be read, and is left out`)
     if (quantity > 1) notes.push(`This line is ${quantity} tickets under one name`)
@@ -66,7 +70,8 @@ export async function planImport(db, event, table, chosen, options) {
   await readPrices(distinct, options.decimalMark)
   const scopes = chosen.price?.[0].meanings.find(({ field }) => field === 'price')?.scopes ?? ['row', 'order']
   await priceTickets(distinct, scopes, options)
-  await readDates(distinct, event.timeZone, options.dateOrder)
+  await settleRefunds(distinct)
+  await readDates(distinct, event.timeZone, options.dateOrder, options.now + DAY)
   const usable = entries.filter((entry) => !entry.problem)
   const newTypes = await draftNewTypes(usable, options.capacities)
 

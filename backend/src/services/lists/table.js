@@ -7,6 +7,8 @@ import { keyword, readCell } from './cells.js'
 import { meaningsOf } from './headings.js'
 import { CSV_OPTIONS, findLayout, firstLineOf, hasAddress, headingScore } from './layout.js'
 import { assertMayFit } from './size.js'
+import { saysCalledOff } from './statuses.js'
+import { SIDE_TOPIC } from './vocabulary.js'
 
 const PIECE_LENGTH = 64 * 1024
 const PIECES_PER_ROW = 16
@@ -92,7 +94,7 @@ function describeColumns({ headings }, chosen = {}) {
 }
 
 /**
- * Gives `{ columns, rows }`. A column is `{ index, header, sample, meanings, slot? }`, and a row is
+ * Gives `{ columns, rows }`. A column is `{ index, header, sample, meanings, slot?, callsOff? }`, and a row is
  * `{ line, cells, width, problem? }` with the cell of each column that has a `slot` at that place.
  */
 export async function readTable(chunks, options) {
@@ -106,6 +108,16 @@ export async function readTable(chunks, options) {
   const ownHeadings = keyword(headings.join(' '))
   let unsampled = columns
   let otherTable = null
+  const watched = columns.filter(({ header }) => !SIDE_TOPIC.test(header))
+
+  // Whatever its heading, a column is kept from the first cell that calls a ticket off.
+  function watch(record) {
+    for (const column of watched) {
+      if (column.callsOff || !saysCalledOff(record[column.index])) continue
+      if (kept.length < 2 * MOST_KEPT_COLUMNS) column.slot ??= kept.push(column) - 1
+      column.callsOff = column.slot !== undefined
+    }
+  }
 
   // Two stray quotes make one cell of all the rows between them.
   const holdsRows = (cell, index) =>
@@ -140,8 +152,10 @@ export async function readTable(chunks, options) {
       rows.push({ line, cells: record.slice(0, MOST_KEPT_COLUMNS).map(readCell), problem })
       return
     }
+    watch(record)
     rows.push({ line, cells: kept.map(({ index }) => readCell(record[index] ?? '')), width: record.length })
     unsampled = unsampled.filter((column) => !(column.sample = readCell(record[column.index] ?? '').slice(0, 100)))
   })
+  for (const { cells, problem } of rows) while (!problem && cells.length < kept.length) cells.push('')
   return { columns, rows }
 }

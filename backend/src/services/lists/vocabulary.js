@@ -98,7 +98,7 @@ export const VAGUE_HEADINGS = {
   barcode: list('code, codigo, codice'),
   ticketId: list('ticket number, ticketnummer, number billet, registration id, id'),
   status: list('state, payment, response, etat, estado, stato'),
-  confirmed: list('paid, registered, bezahlt, paye, pagado, pago, betaald, pagato'),
+  confirmed: list('paid, registered, active, bezahlt, paye, pagado, pago, betaald, pagato'),
   price: list('paid, fee, bezahlt, paye, pagado, pago, betaald, pagato, tarif'),
   quantity: list('tickets, seats, places'),
   soldAt: list('registered, date, date time, datum, fecha, data'),
@@ -111,6 +111,26 @@ export const QUESTION_WORDS = {
   country: /\bcountry\b/,
   ticketType: /\b(?:which|what) (?:type of |kind of )?ticket\b/,
 }
+
+/** Headings that may say whether a ticket stands, by a word of their own among `BOOKING_WORDS` alone. */
+export const STANDING_WORDS = {
+  refunded: /^(?:refund(?:s|ed)?|cancel(?:l?ed|l?ations?)?|declined?|void(?:ed)?)$/,
+  status: /^(?:status|state)$/,
+}
+
+/** Beside any other word, a status or a refund is about something else: `Visa status`, `Refund policy accepted`. */
+export const BOOKING_WORDS = list(`status, state, ticket, order, line, item, transaction, reservation, invitation,
+  invite, application, attendance, response, reply, rsvp, charge, booking, registration, payment, purchase, sale,
+  approval, confirmation, enrolment, enrollment, attendee, guest, participant, current, date, time, timestamp, amount,
+  total, was, has, been, full, fully`)
+
+/** A form's question whether someone comes at all, and not to a part such as the dinner. */
+export const COMING_QUESTION =
+  /^(?:will|can|are|do) you (?:be |able to |plan(?:ning)? to )*(?:attend|join|com|go|mak|participat|there)\w*(?: us| it)?(?: (?:at |to |for |in )?(?:the|this|our) event)?$/
+
+/** Headings under which “declined” or “cancelled” is about something other than the ticket. */
+export const SIDE_TOPIC =
+  /consent|policy|terms|newsletter|marketing|photo|gender|ethnic|dinner|lunch|meal|hotel|workshop|visa|insurance|donation|subscription|membership/i
 
 /** Words that make such a question about something else. */
 export const OTHER_TOPIC =

@@ -1,6 +1,7 @@
 // Finds the ticket that a sale was sent as before: by the shop's id, else its barcode, else its name and e-mail.
 import { minBy } from 'es-toolkit'
 import { asOwnCode, createCodeIndex } from '../../../../shared/src/codes.js'
+import { fullName } from '../../../../shared/src/text.js'
 import { personKeyOf } from '../ticketWriter.js'
 
 // A person's tickets wait in one line per kind, so a sale never walks past tickets that it cannot be.
@@ -30,6 +31,7 @@ export function createSaleMatcher() {
   const byCode = createCodeIndex()
   const lines = new Map()
   const claimed = new Set()
+  const listedWithoutEmail = new Set()
 
   const isSpokenFor = ({ id, externalId, altCode, code }) =>
     claimed.has(id) || listedIds.has(externalId) || listedCodes.has(altCode) || listedCodes.has(code)
@@ -44,19 +46,44 @@ export function createSaleMatcher() {
     return known.get(line.ids[line.next]) ?? []
   }
 
-  function byPerson(sale) {
-    if (lines.size === 0 || !sale.firstName) return undefined
-    const personKey = personKeyOf(sale)
-    return minBy(
-      kindsFor(sale).flatMap((kind) => firstFree(personKey, kind)),
+  function joinLine(key, id) {
+    if (lines.has(key)) lines.get(key).ids.push(id)
+    else lines.set(key, { ids: [id], next: 0 })
+  }
+
+  const oldestFree = (personKey, kinds) =>
+    minBy(
+      kinds.flatMap((kind) => firstFree(personKey, kind)),
       (ticket) => ticket.position,
     )
+
+  // Tickets that were first listed without an e-mail also wait under the one that a later list gave them, or none.
+  function byNameAlone(sale) {
+    const nameKey = personKeyOf({ firstName: sale.firstName, lastName: sale.lastName })
+    const kinds = kindsFor(sale).filter((kind) => kind !== 'walkIn' && lines.has(nameKey + kind))
+    for (const kind of kinds) {
+      const line = lines.get(nameKey + kind)
+      for (line.sorted ??= 0; line.sorted < line.ids.length; line.sorted++) {
+        const ticket = known.get(line.ids[line.sorted])
+        if (isFree(ticket, kind)) joinLine(`${nameKey} ${JSON.parse(ticket.shopCopy).email ?? ''} ${kind}`, ticket.id)
+      }
+    }
+    const own = oldestFree(`${nameKey} ${sale.email} `, kinds)
+    return own ?? (listedWithoutEmail.has(fullName(sale)) ? undefined : oldestFree(`${nameKey}  `, kinds))
+  }
+
+  function byPerson(sale) {
+    if (lines.size === 0 || !sale.firstName) return undefined
+    const ticket = oldestFree(personKeyOf(sale), kindsFor(sale))
+    return ticket ?? (sale.imported && sale.email ? byNameAlone(sale) : undefined)
   }
 
   return {
     claimed,
 
-    expect({ externalId, altCode }) {
+    expect(sale) {
+      const { externalId, altCode } = sale
+      if (!sale.email) listedWithoutEmail.add(fullName(sale))
       if (externalId) listedIds.add(externalId)
       if (altCode) listedCodes.add(altCode).add(asOwnCode(altCode) ?? altCode)
     },
@@ -66,10 +93,7 @@ export function createSaleMatcher() {
       known.set(ticket.id, ticket)
       byCode.add(ticket, ticket.id)
       if (ticket.externalId) byExternalId.set(ticket.externalId, ticket.id)
-      if (isSpokenFor(ticket)) return
-      const key = ticket.personKey + kindOf(ticket)
-      if (lines.has(key)) lines.get(key).ids.push(ticket.id)
-      else lines.set(key, { ids: [ticket.id], next: 0 })
+      if (!isSpokenFor(ticket)) joinLine(ticket.personKey + kindOf(ticket), ticket.id)
     },
 
     /** Frees a ticket's codes before they change. `learn` it again afterwards. */

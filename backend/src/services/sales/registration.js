@@ -1,15 +1,17 @@
 // Records sales, from the shop's call and from imported lists alike. Sending one again doubles nobody.
 import { setImmediate as nextTurn } from 'node:timers/promises'
 import { chunk, pickBy } from 'es-toolkit'
+import { fullName } from '../../../../shared/src/text.js'
 import { invalidField } from '../../utils/apiError.js'
 import { eachInTurns } from '../../utils/turns.js'
 import { assertOpen, loadEvent } from '../events.js'
 import { ticketsScannedAs, ticketsWith } from '../tickets.js'
 import { createTicketWriter, personKeyOf } from '../ticketWriter.js'
 import { createSaleMatcher } from './matcher.js'
-import { newSaleFields, saleChanges } from './saleChanges.js'
+import { isSomeoneElse, newSaleFields, saleChanges } from './saleChanges.js'
 
 export const BARCODE_TAKEN = 'This barcode belongs to another ticket'
+const HELD_BACK = 'An export changes no status, and nothing that was edited in the app. Change those in the app.'
 const SALES_PER_LOOKUP = 500
 
 async function loadCandidates(db, eventId, sales) {
@@ -57,10 +59,16 @@ export async function prepareSales({ db }, eventId, sales, loaded) {
     const { ticket: known, barcodeTaken } = matcher.match(sale)
     if (barcodeTaken) return { outcome: 'barcode_taken' }
     if (!known && !sale.firstName) return { outcome: 'not_found' }
+    // Two shops may number their tickets alike.
+    const replaces =
+      sale.imported && sale.externalId && known?.externalId === sale.externalId && isSomeoneElse(known, sale)
+    if (replaces && known.checkedInAt !== null) return { outcome: 'someone_else' }
+    let note = replaces && `This line replaces ${fullName(known)}, whose ticket has the same id`
     const ticket = known ?? writer.add(newSaleFields(sale, type))
     let outcome = 'added'
     if (known) {
-      const { shown, kept } = saleChanges(ticket, sale, type, typeById.get(ticket.ticketTypeId))
+      const { shown, kept, heldBack } = saleChanges(ticket, sale, type, typeById.get(ticket.ticketTypeId))
+      if (heldBack) note = HELD_BACK
       const fields = pickBy({ ...shown, ...kept }, (value, field) => value !== ticket[field])
       matcher.forgetCodes(ticket)
       if (Object.keys(fields).length > 0) writer.update(ticket, fields)
@@ -70,7 +78,7 @@ export async function prepareSales({ db }, eventId, sales, loaded) {
     // A list never comes back to a ticket, and whole rows of a long one would fill the memory.
     const { id, code, altCode, tempCode, externalId, personKey } = ticket
     matcher.learn(sale.imported ? { id, code, altCode, tempCode, externalId, personKey } : ticket)
-    return { outcome, ticket }
+    return { outcome, ticket, note }
   }
 
   function applySales(writer, types, part) {
@@ -87,8 +95,9 @@ export async function prepareSales({ db }, eventId, sales, loaded) {
     claimed: matcher.claimed,
 
     /**
-     * Records some of the sales inside `changeEvent`, and gives `{ outcome, ticket }` for each: `added`,
-     * `updated`, `unchanged`, `barcode_taken`, or `not_found` for a nameless refund of no known ticket.
+     * Records some of the sales inside `changeEvent`, and gives `{ outcome, ticket, note }` for each: `added`,
+     * `updated`, `unchanged`, `barcode_taken`, `not_found` for a nameless refund of no known ticket, or
+     * `someone_else` for a list's row under the id of another person who is checked in.
      */
     async record(change, types, part) {
       assertOpen(change.event, change.now)

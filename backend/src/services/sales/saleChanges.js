@@ -2,6 +2,7 @@
 import { pickBy } from 'es-toolkit'
 import { asOwnCode } from '../../../../shared/src/codes.js'
 import { CONTACT_FIELDS } from '../../../../shared/src/schemas/fields.js'
+import { fold, fullName } from '../../../../shared/src/text.js'
 
 // A list's `typeName` is only kept, so that its type is still found after the Owner renames it.
 const SALE_FIELDS = ['ticketTypeId', 'typeName', 'pricePaidMinor', 'soldAt', 'altCode', 'status']
@@ -34,7 +35,19 @@ export function newSaleFields(sale, type) {
   return Object.assign(fields, { externalId: sale.externalId, source: 'registration', imported: sale.imported })
 }
 
-/** What a known sale changes: `shown` to users, and `kept` for the next sending. `heldType` is the ticket's own. */
+/** Whether the sale names a person, and shares no name, e-mail or barcode with the ticket or with its shop's copy. */
+export function isSomeoneElse(ticket, sale) {
+  const agrees = (other) =>
+    (sale.altCode && sale.altCode === other.altCode) ||
+    (sale.email && sale.email === other.email) ||
+    fold(fullName(sale)) === fold(fullName(other))
+  return Boolean(sale.firstName) && !agrees(ticket) && !agrees(JSON.parse(ticket.shopCopy) ?? ticket)
+}
+
+/**
+ * What a known sale changes: `shown` to users, and `kept` for the next sending. `heldType` is the ticket's own.
+ * `heldBack` says that a row of our own export differs where the app's word counts.
+ */
 export function saleChanges(ticket, sale, type, heldType) {
   const sent = sentFields(sale)
   // Our own export lists a ticket's code where a shop lists its barcode.
@@ -49,10 +62,16 @@ export function saleChanges(ticket, sale, type, heldType) {
   if (shown.ticketTypeId && sent.pricePaidMinor === undefined) shown.pricePaidMinor = type.priceMinor
   if (!shown.ticketTypeId && heldType.currency !== type.currency) delete shown.pricePaidMinor
   // An export holds what was done in the app. Taken for the shop's word, the shop's next list would undo that.
-  if (isOwnExport) return { shown, kept: {} }
+  if (isOwnExport) {
+    // The export may be older than an edit. A restored ticket looks untouched, so the status is always the app's.
+    const isApps = (field) =>
+      field === 'status' || (CONTACT_FIELDS.includes(field) && !same(ticket[field], last[field] ?? null))
+    const heldBack = Object.keys(sent).some((field) => isApps(field) && !same(sent[field], ticket[field]))
+    return { shown: pickBy(shown, (_value, field) => !isApps(field)), kept: {}, heldBack }
+  }
   const kept = {
     shopCopy: JSON.stringify(Object.assign(last, sent)),
-    externalId: ticket.externalId ?? sale.externalId ?? null,
+    externalId: sale.externalId ?? ticket.externalId,
     imported: sale.imported ? 1 : ticket.imported,
   }
   return { shown, kept }
