@@ -5,7 +5,7 @@ const TEMP_PREFIX = 'TMP'
 const OWN_CODE = new RegExp(`^[${ALPHABET}]{${LENGTH}}$`, 'i')
 
 // The alphabet has 32 characters, so each byte picks one without bias.
-const spell = (bytes) => Array.from(bytes, (byte) => ALPHABET[byte % ALPHABET.length]).join('')
+const spell = (bytes) => String.fromCharCode(...bytes.map((byte) => ALPHABET.charCodeAt(byte % ALPHABET.length)))
 
 /** A new ticket code. `randomBytes(count)` must be a secure source. */
 export function newTicketCode(randomBytes) {
@@ -42,6 +42,14 @@ export function createCodeIndex() {
       if (own.get(code) === value) own.delete(code)
       if (own.get(tempCode) === value) own.delete(tempCode)
       if (shop.get(altCode) === value) shop.delete(altCode)
+    },
+    /** The values that have a code which starts with this text. */
+    startingWith(text) {
+      const found = new Set()
+      const collect = (codes, prefix) => codes.forEach((value, code) => code.startsWith(prefix) && found.add(value))
+      collect(own, text.toUpperCase())
+      collect(shop, text)
+      return [...found]
     },
     find(scanned) {
       const text = scanned.trim()

@@ -1,6 +1,7 @@
 // Opens SQLite or MySQL/MariaDB and brings its tables up to date.
 import path from 'node:path'
 import knex from 'knex'
+import { LRUCache } from 'lru-cache'
 
 const MIGRATIONS = { directory: path.join(import.meta.dirname, 'migrations') }
 // Values stay out of error messages, and so out of the log.
@@ -8,14 +9,17 @@ const COMMON = { migrations: MIGRATIONS, compileSqlOnError: false }
 
 function sqlite(filename) {
   const afterCreate = (connection, done) => {
-    // Each part of an import touches pages all over the indexes. Larger pages and rarer checkpoints halve its time.
-    connection.pragma('page_size = 16384')
-    connection.pragma('wal_autocheckpoint = 4000')
+    // Scans and imports touch pages all over the indexes, and a rarer checkpoint copies each page fewer times.
+    connection.pragma('wal_autocheckpoint = 20000')
     connection.pragma('journal_mode = WAL')
     // In WAL mode the default is NORMAL, which can lose the last commits in a power cut.
     connection.pragma('synchronous = FULL')
     connection.pragma('foreign_keys = ON')
-    connection.pragma('cache_size = -32000')
+    connection.pragma('cache_size = -64000')
+    // Knex compiles a statement anew for each query, which costs more than running most of them.
+    const prepare = connection.prepare.bind(connection)
+    const statements = new LRUCache({ max: 200, memoMethod: (sql) => prepare(sql) })
+    connection.prepare = (sql) => statements.memo(sql)
     done()
   }
   const pool = { min: 1, max: 1, afterCreate }

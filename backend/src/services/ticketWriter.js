@@ -1,22 +1,14 @@
 // The one way to create and change tickets. It keeps revisions and the event's counts right.
-import { randomInt } from 'node:crypto'
 import { v7 as newId } from 'uuid'
 import { newTicketCode } from '../../../shared/src/codes.js'
 import { LIMITS } from '../../../shared/src/limits.js'
 import { fullName, searchWords } from '../../../shared/src/text.js'
 import { insertAll, updateAll } from '../db/bulk.js'
 import { conflict } from '../utils/apiError.js'
-import { digest, newToken } from '../utils/secrets.js'
+import { digest, newToken, randomBytes } from '../utils/secrets.js'
 import { countTicket } from './tally.js'
 
 export const TOO_MANY_TICKETS = `An event holds at most ${LIMITS.ticketsPerEvent.toLocaleString('en')} tickets`
-
-// As secure as `randomBytes`, and drawn from a cache, which makes a large import's codes several times faster.
-function randomBytes(count) {
-  const bytes = []
-  while (bytes.length < count) bytes.push(randomInt(256))
-  return bytes
-}
 
 /** Stands for a name and e-mail, however they are spaced, cased or accented. */
 export function personKeyOf(person) {

@@ -45,6 +45,11 @@ export function createRoster() {
     return [...walkIns.values()].concat(rows)
   }
 
+  function withCodePrefix(text) {
+    const queued = [...walkIns.values()].filter(({ shown }) => shown.code.startsWith(text.toUpperCase()))
+    return queued.concat(byCode.startingWith(text)).map((row) => row.shown)
+  }
+
   const everyRow = () => rows.concat([...walkIns.values()])
 
   return {
@@ -57,7 +62,7 @@ export function createRoster() {
 
     isListed: (code) => byCode.find(code) !== undefined,
 
-    search: (query, filter = 'all') => searchRows(searchableRows(), query, filter),
+    search: (query, filter = 'all') => searchRows(searchableRows(), query, filter, withCodePrefix),
 
     /** The valid ticket that has this e-mail, if any. */
     holderOf: (email) => everyRow().find(({ shown }) => shown.email === email && shown.status === 'valid')?.shown,
