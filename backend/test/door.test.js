@@ -216,3 +216,14 @@ test('the list comes in pages, and its last cursor later gives only what changed
   )
   assertRefused(await owner.get(`${event.path}/roster?cursor=junk`), 422, 'invalid')
 })
+
+test('a walk-in whose e-mail was corrected is not doubled by their late sale', async () => {
+  const event = await createEvent(owner)
+  const made = walkIn(event, { email: 'wanda@example.con' })
+  const [{ ticket }] = await send(owner, event, [
+    made,
+    operation('edit', { code: made.tempCode, email: 'wanda@example.com' }),
+  ])
+  const [sold] = await sell(owner, event, [{ firstName: 'Wanda', lastName: 'Walker', email: 'wanda@example.com' }])
+  assert.equal(sold.id, ticket.id)
+})

@@ -117,3 +117,8 @@ test('an ended event is read-only, takes earlier scans for seven days, and can b
   assert.equal(edited.status, 'live')
   assert.ok(Date.parse(edited.closesAt) >= reopenedAt + DAY)
 })
+
+test('a body that is not sent as JSON is refused, not taken for an empty change', async () => {
+  const { path } = await createEvent(owner)
+  assert.match(assertRefused(await owner.patch(path, '{"name":"New"}'), 422, 'invalid').message, /Content-Type/)
+})

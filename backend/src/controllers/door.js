@@ -7,17 +7,14 @@ import { toIso } from '../../../shared/src/times.js'
 import { refused } from '../services/door/rules.js'
 import { presentTickets, TICKET_COLUMNS, ticketsScannedAs } from '../services/tickets.js'
 import { tooLarge, validate } from '../utils/apiError.js'
+import { cursorField } from '../utils/cursor.js'
 
 const ROSTER_PAGE = 2500
 const START = '0_0'
-const UNREADABLE = 'This cursor cannot be read'
 
 const rosterQuery = z.object({
   code: scannedText.optional(),
-  cursor: z
-    .string(UNREADABLE)
-    .regex(/^(\d{1,15}_[\da-f-]{1,36})?$/, UNREADABLE)
-    .optional(),
+  cursor: cursorField,
 })
 
 // One transaction's tickets share a revision, so the cursor holds the last id as well.

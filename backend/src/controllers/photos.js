@@ -14,15 +14,12 @@ import {
 } from '../services/gallery.js'
 import { decodePhoto, removePhotoFiles, thumbnailKey, writePhotoFiles } from '../services/photoFiles.js'
 import { notFound, validate } from '../utils/apiError.js'
+import { cursorField } from '../utils/cursor.js'
 
 const PAGE_PHOTOS = 60
-const UNREADABLE = 'This cursor cannot be read'
 
 const pageQuery = z.object({
-  cursor: z
-    .string(UNREADABLE)
-    .regex(/^(\d{1,15}_[\da-f-]{36})?$/, UNREADABLE)
-    .optional(),
+  cursor: cursorField,
 })
 
 async function presentPhoto(req, row) {

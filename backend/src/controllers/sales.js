@@ -3,8 +3,9 @@ import { LIMITS } from '../../../shared/src/limits.js'
 import { registrationsSchema } from '../../../shared/src/schemas/sales.js'
 import { changeEvent, loadTicketTypes } from '../services/events.js'
 import { BARCODE_TAKEN, prepareSales } from '../services/sales/registration.js'
+import { changeAsMember } from '../services/team.js'
 import { presentTickets, ticketLink } from '../services/tickets.js'
-import { conflict, forbidden, tooLarge, validate } from '../utils/apiError.js'
+import { conflict, tooLarge, validate } from '../utils/apiError.js'
 import { digest, newToken } from '../utils/secrets.js'
 
 /** Records all of the registrations or none. */
@@ -29,13 +30,8 @@ export async function register(req, res) {
 /** Makes a sales key in place of the last. Only its hash is kept. */
 export async function createKey(req, res) {
   const key = `sales_${newToken()}`
-  await changeEvent(req.app.locals, req.event.id, async ({ trx, event, touch }) => {
-    // Read again under the lock, or a key could be made just after its maker's demotion revoked the last.
-    const owner = await trx('memberships')
-      .where({ eventId: event.id, userId: req.user.id, role: 'owner', state: 'active' })
-      .first()
-    if (!owner) throw forbidden()
-    touch({ salesKeyHash: digest(key), salesKeyOwnerId: req.user.id })
-  })
+  await changeAsMember(req, 'connectShop', ({ touch }) =>
+    touch({ salesKeyHash: digest(key), salesKeyOwnerId: req.user.id }),
+  )
   res.status(201).json({ key })
 }

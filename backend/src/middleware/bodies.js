@@ -1,15 +1,20 @@
 // Reads request bodies. Routes do so after their guard, so a stranger's body is never read.
 import express from 'express'
-import { tooLarge } from '../utils/apiError.js'
+import { invalid, tooLarge } from '../utils/apiError.js'
 
 /** Refuses at once a body that announces more than `bytes`, where a parser would first read it all. */
 export function atMost(bytes, message) {
   return (req, _res, next) => next(Number(req.headers['content-length']) > bytes ? tooLarge(message) : undefined)
 }
 
+// A body of another type is left unread, and would pass for an empty one.
+function wasJson(req, _res, next) {
+  next(req.body ? undefined : invalid('Send a JSON body, with Content-Type: application/json'))
+}
+
 const jsonUpTo = (megabytes) => {
   const limit = megabytes * 1024 * 1024
-  return [atMost(limit, `Send at most ${megabytes} MB`), express.json({ limit })]
+  return [atMost(limit, `Send at most ${megabytes} MB`), express.json({ limit }), wasJson]
 }
 
 export const json = jsonUpTo(1)

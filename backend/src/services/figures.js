@@ -1,7 +1,6 @@
 // The dashboard's figures, from the event's running counts.
 import { sum, sumBy, uniq } from 'es-toolkit'
 import { LRUCache } from 'lru-cache'
-import { attendanceOf } from '../../../shared/src/attendance.js'
 import { DAY, HOUR, MINUTE, toIso, zoneOffset } from '../../../shared/src/times.js'
 import { loadTicketTypes } from './events.js'
 import { typeTally } from './tally.js'
@@ -64,9 +63,11 @@ export function createFigures(db) {
 
   return async function figuresOf(event, withSales) {
     const { valid, byMethod } = event.tally
+    const checkedIn = sum(Object.values(byMethod))
+    const percent = valid > 0 ? Math.round((checkedIn * 100) / valid) : null
     return {
       revision: event.revision,
-      attendance: { ...attendanceOf(valid, sum(Object.values(byMethod))), byMethod },
+      attendance: { valid, checkedIn, yetToArrive: valid - checkedIn, percent, byMethod },
       sales: withSales ? await salesOf(event) : null,
     }
   }

@@ -27,7 +27,7 @@ export const capacity = z
   .min(0, 'A capacity cannot be negative')
   .max(LIMITS.capacity, `Use at most ${LIMITS.capacity}`)
 
-export const ticketTypeSchema = z.object({
+const ticketTypeSchema = z.object({
   id: ticketTypeId.nullish(),
   name: line('Enter a name'),
   priceMinor,

@@ -7,7 +7,7 @@ export const externalId = z.preprocess(
   line('Give the shop’s id of the ticket'),
 )
 
-export const registrationSchema = contactSchema.extend({
+const registrationSchema = contactSchema.extend({
   externalId,
   ticketTypeId,
   pricePaidMinor: priceMinor.nullish(),

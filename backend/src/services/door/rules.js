@@ -6,7 +6,7 @@ import { can } from '../../../../shared/src/permissions.js'
 import { REFUSALS } from '../../../../shared/src/schemas/door.js'
 import { CONTACT_FIELDS } from '../../../../shared/src/schemas/fields.js'
 import { typeTally } from '../tally.js'
-import { TOO_MANY_TICKETS } from '../ticketWriter.js'
+import { personKeyOf, TOO_MANY_TICKETS } from '../ticketWriter.js'
 
 /** The outcome of an operation that is turned down. */
 export function refused(reason, details) {
@@ -56,10 +56,10 @@ function undo(ledger, operation, actor, ticket) {
 }
 
 function edit(ledger, operation, actor, ticket) {
-  ledger.update(
-    ticket,
-    pickBy(operation, (value, field) => value !== undefined && CONTACT_FIELDS.includes(field)),
-  )
+  const fields = pickBy(operation, (value, field) => value !== undefined && CONTACT_FIELDS.includes(field))
+  // Until the shop has sent this person, a late sale finds them by their corrected name and e-mail.
+  if (ticket.shopCopy === null) fields.personKey = personKeyOf({ ...ticket, ...fields })
+  ledger.update(ticket, fields)
   return ledger.record(operation, actor, ticket, { result: 'recorded' })
 }
 
