@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict'
 import { after, test } from 'node:test'
 import { eventually } from '../backend/test/support/eventually.js'
-import { addMember, createEvent, fullRoster, GENERAL, sell } from '../backend/test/support/fixtures.js'
+import { addMember, createEvent, fullRoster, GENERAL, scan, sell } from '../backend/test/support/fixtures.js'
 import { showCode, showPicture } from './support/camera.js'
 import { fillWalkIn, openCheckIn, openScanner, seesVerdict } from './support/door.js'
 import { startWorld } from './support/world.js'
@@ -73,7 +73,6 @@ test('field cases 4 and 9: one e-mail finds seven tickets, and a hand scanner ch
   await app.fill(SEARCH, 'nobody')
   await app.sees('Nobody matches')
   await app.shot('check-in-no-match')
-  await app.tap('Clear search')
 
   await typeAndEnter(app, SEARCH, ` ${tickets[0].code.toLowerCase()}`)
   await seesVerdict(app, 'Checked in', 'Guest No1')
@@ -239,4 +238,29 @@ test('a lapsed session keeps its scan, and an ended event closes the scanner', a
   await app.tap('Scan')
   await again.ok.post(`${event.path}/end`)
   await app.sees(/^Nobody can be checked in/)
+})
+
+test('a green from an outdated list turns amber or red as soon as the server answers', async (t) => {
+  const { owner, event, tickets, app } = await setUp(t, 2)
+  await openScanner(app, event, 2)
+  await app.context.route('**/roster?*', (route) => route.abort())
+  await scan(owner, event, tickets[0].code, { at: new Date(Date.now() - 60_000).toISOString() })
+  await owner.ok.post(`${event.path}/tickets/${tickets[1].id}/cancel`)
+  await showCode(app.page, tickets[0].code)
+  await seesVerdict(app, /^Already checked in/, 'Guest No1')
+  await showCode(app.page, tickets[1].code)
+  await seesVerdict(app, 'Ticket cancelled', /It is under Needs attention/)
+})
+
+test('a walk-in that is half typed outlasts the event’s end and reopening', async (t) => {
+  const { owner, event, app } = await setUp(t, 0)
+  await openCheckIn(app, event, 0)
+  await app.tap('Walk-in')
+  await fillWalkIn(app, { firstName: 'Mei', country: 'China' })
+  await owner.ok.post(`${event.path}/end`)
+  await app.sees('This event has ended')
+  assert.ok(await app.button('Save and check in').isDisabled())
+  await owner.ok.post(`${event.path}/reopen`)
+  await app.tap('Save and check in')
+  await seesVerdict(app, 'Checked in', 'Mei Walker')
 })

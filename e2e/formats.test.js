@@ -60,7 +60,7 @@ test('an in-person event goes online while a phone has queued scans, and comes b
     async () => {
       await app.choose('Online')
       await app.fill('Meeting link', `${meetings.origin}/hall`)
-      await app.fill('Joining opens (minutes before the start)', '120')
+      await app.fill('Joining opens', '120')
     },
     'Switch format',
     'Not now',

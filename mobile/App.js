@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { PaperProvider } from 'react-native-paper'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
+import CrashGuard from './src/components/CrashGuard.jsx'
 import Icon from './src/components/Icon.jsx'
 import { FONT_FILES, paperTheme } from './src/constants/themes.js'
 import ConfirmProvider from './src/context/ConfirmContext.jsx'
@@ -26,11 +27,14 @@ export default function App() {
         <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
           <StatusBar style="dark" />
           <NoticeProvider>
-            <ConfirmProvider>
-              <SessionProvider>
-                <RootNavigator onReady={SplashScreen.hide} />
-              </SessionProvider>
-            </ConfirmProvider>
+            <SessionProvider>
+              {/* Inside the session, so that no question outlives it. */}
+              <ConfirmProvider>
+                <CrashGuard>
+                  <RootNavigator onReady={SplashScreen.hide} />
+                </CrashGuard>
+              </ConfirmProvider>
+            </SessionProvider>
           </NoticeProvider>
         </PaperProvider>
       </SafeAreaProvider>

@@ -24,18 +24,34 @@ export function toIso(millis) {
   return millis === null ? null : new Date(millis).toISOString()
 }
 
-/** Whether this names an IANA time zone. */
+// Zones that a phone may know only by their other name, since its list comes from its operating system.
+const RENAMED = [
+  ['Europe/Kyiv', 'Europe/Kiev'],
+  ['Asia/Kolkata', 'Asia/Calcutta'],
+  ['Asia/Kathmandu', 'Asia/Katmandu'],
+  ['Asia/Ho_Chi_Minh', 'Asia/Saigon'],
+  ['Asia/Yangon', 'Asia/Rangoon'],
+  ['America/Nuuk', 'America/Godthab'],
+  ['America/Argentina/Buenos_Aires', 'America/Buenos_Aires'],
+]
+
+const knownName = (name) => [name, ...(RENAMED.find((names) => names.includes(name)) ?? [])].find(IANAZone.isValidZone)
+
+// A zone that this engine does not know at all reads as UTC, and is labelled so.
+const usable = memoize((name) => knownName(name) ?? 'UTC')
+
+/** Whether this names an IANA time zone that is known here. */
 export function isTimeZone(name) {
-  return /^[A-Za-z]/.test(name) && IANAZone.isValidZone(name)
+  return /^[A-Za-z]/.test(name) && knownName(name) !== undefined
 }
 
 /** A zone's offset from UTC at an instant, in milliseconds. */
 export function zoneOffset(instant, timeZone) {
-  return IANAZone.create(timeZone).offset(toMillis(instant)) * MINUTE
+  return IANAZone.create(usable(timeZone)).offset(toMillis(instant)) * MINUTE
 }
 
 const formattersFor = memoize((timeZone) =>
-  memoize((style) => new Intl.DateTimeFormat('en-GB', { ...STYLES[style], timeZone })),
+  memoize((style) => new Intl.DateTimeFormat('en-GB', { ...STYLES[style], timeZone: usable(timeZone) })),
 )
 
 /** An instant in a zone, as `clock` (09:00), `day` (12 Jun) or `date` (Sat, 12 Jun 2027). */
@@ -57,6 +73,7 @@ export function formatSpan({ startAt, endAt }, timeZone) {
 
 /** A zone as people say it: `Los Angeles time`, or `UTC`. */
 export function zoneLabel(timeZone) {
+  if (usable(timeZone) === 'UTC') return 'UTC'
   const place = timeZone.split('/').pop().replaceAll('_', ' ')
   if (!timeZone.includes('/')) return place
   return timeZone.startsWith('Etc/') ? timeZone : `${place} time`
@@ -64,11 +81,11 @@ export function zoneLabel(timeZone) {
 
 /** What a clock in the zone shows at an instant, as `2027-06-12T09:00`. */
 export function toWallTime(instant, timeZone) {
-  return DateTime.fromMillis(toMillis(instant), { zone: timeZone }).toFormat(WALL_TIME, { locale: 'en' })
+  return DateTime.fromMillis(toMillis(instant), { zone: usable(timeZone) }).toFormat(WALL_TIME, { locale: 'en' })
 }
 
 /** The instant at which a clock in the zone shows this time, or null when the clocks skip it. */
 export function fromWallTime(wallTime, timeZone) {
-  const time = DateTime.fromISO(wallTime, { zone: timeZone })
+  const time = DateTime.fromISO(wallTime, { zone: usable(timeZone) })
   return time.isValid && toWallTime(time.toMillis(), timeZone) === wallTime ? time.toMillis() : null
 }

@@ -14,11 +14,13 @@ import Tap from './Tap.jsx'
 
 const SEARCH_FROM = 20
 
-// An option's own value comes first (`de`), then names that start with the query, then any other match.
+// The option's own value comes first (`de`), then a whole word (`uk`), then names that start with the query.
 function matching(rows, query) {
   const words = searchWords(query)
   const typed = words.join(' ')
-  const rank = (row) => (row.key === typed ? 0 : row.text.startsWith(typed) ? 1 : 2)
+  const rank = ({ key, text }) =>
+    [key === typed, ` ${text} `.includes(` ${typed} `), text.startsWith(typed), true].indexOf(true)
+  if (!typed) return rows
   return rows.filter((row) => hasWords(row.text, words)).sort((a, b) => rank(a) - rank(b))
 }
 

@@ -1,6 +1,6 @@
 // A scrolling screen. `top` runs edge to edge above the padded content.
 import { ScrollView, StyleSheet, View } from 'react-native'
-import { SPACE } from '../constants/tokens.js'
+import { KEYBOARD_DISMISS, SPACE } from '../constants/tokens.js'
 import Frame from './Frame.jsx'
 import PullToRefresh from './PullToRefresh.jsx'
 
@@ -9,6 +9,7 @@ export default function Page({ top, footer, onRefresh, children }) {
     <Frame footer={footer}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={KEYBOARD_DISMISS}
         refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
       >
         {top}

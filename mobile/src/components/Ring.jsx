@@ -11,7 +11,7 @@ const LENGTH = 2 * Math.PI * RADIUS
 const CIRCLE = { cx: CENTRE, cy: CENTRE, r: RADIUS, fill: 'none', strokeWidth: SIZE.bar }
 
 /** `percent` may be null, for nothing to measure. */
-export default function Ring({ percent, color = COLOR.indigo }) {
+export default function Ring({ percent }) {
   return (
     <View aria-hidden style={styles.ring}>
       <Svg width={DIAMETER} height={DIAMETER} style={styles.drawing}>
@@ -19,7 +19,7 @@ export default function Ring({ percent, color = COLOR.indigo }) {
         {percent > 0 && (
           <Circle
             {...CIRCLE}
-            stroke={color}
+            stroke={COLOR.indigo}
             strokeLinecap="round"
             strokeDasharray={[(LENGTH * percent) / 100, LENGTH]}
           />

@@ -1,4 +1,5 @@
 // Every value of the app's look. LOOK.md says how they are used.
+import { Platform } from 'react-native'
 import { PALETTE, TONES } from '@organizer/shared/palette.js'
 
 export const COLOR = {
@@ -17,6 +18,9 @@ export const RADIUS = { sm: 6, md: 10, lg: 14, xl: 20, pill: 999 }
 export const SIZE = { target: 44, control: 56, bar: 8, scanFrame: 250, column: 640 }
 export const SHADOW = { boxShadow: '0 2px 8px rgba(88, 91, 240, 0.08)' }
 export const RAISED = { boxShadow: '0 6px 18px rgba(88, 91, 240, 0.22)' }
+
+// An iPhone has no back button to close its keyboard with, so dragging a list does.
+export const KEYBOARD_DISMISS = Platform.OS === 'ios' ? 'on-drag' : 'none'
 
 export const FONT = {
   bold: 'Outfit_700Bold',

@@ -11,15 +11,17 @@ export function useBadgePrint({ ticket, layout, printer, onPrinted }) {
   const [failure, setFailure] = useState(null)
   const print = useAction(async () => {
     setFailure(null)
-    try {
-      if (!(await printPage({ html: await badgePage(layout), width: layout.width, height: layout.height, printer })))
-        return
-    } catch (error) {
+    const outcome = await printPage({
+      html: await badgePage(layout),
+      width: layout.width,
+      height: layout.height,
+      printer,
+    }).catch((error) => {
       setFailure(error.message)
-      return door.recordPrint(ticket, 'failed')
-    }
-    await door.recordPrint(ticket, 'ok')
-    onPrinted()
+      return 'failed'
+    })
+    if (outcome !== 'cancelled') await door.recordPrint(ticket, outcome === 'failed' ? 'failed' : 'ok')
+    if (outcome === 'sent') onPrinted()
   })
   return { print, failure }
 }

@@ -15,6 +15,11 @@ export function useEvents(options) {
   return useQuery({ queryKey: EVENTS, queryFn, ...options })
 }
 
+/** The event with this id, or undefined once the user is no longer in it. */
+export function useListedEvent(eventId) {
+  return useEvents({ select: ({ events }) => events.find(({ id }) => id === eventId), refetchOnMount: false }).data
+}
+
 /** Gives `put(event)` and `drop(eventId)`, which show a saved change in the list at once. */
 export function useEventChanges() {
   const queryClient = useQueryClient()

@@ -1,7 +1,7 @@
 // Reads one of the services' stores.
 import { useSyncExternalStore } from 'react'
 
-/** The store's state, or what `select` picks from it, which must be the same value while the state is. */
-export function useStore(store, select = (state) => state) {
-  return useSyncExternalStore(store.subscribe, () => select(store.get()))
+/** The store's state. */
+export function useStore(store) {
+  return useSyncExternalStore(store.subscribe, store.get)
 }

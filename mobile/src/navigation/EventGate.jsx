@@ -6,7 +6,7 @@ import BlankSlate from '../components/BlankSlate.jsx'
 import Page from '../components/Page.jsx'
 import SoftButton from '../components/SoftButton.jsx'
 import EventProvider from '../context/EventContext.jsx'
-import { useEvents } from '../hooks/useEvents.js'
+import { useListedEvent } from '../hooks/useEvents.js'
 import { useNow } from '../hooks/useNow.js'
 
 const GONE = {
@@ -18,10 +18,7 @@ const NOT_ALLOWED = { title: 'Your role does not allow this', text: 'Ask the eve
 export default function EventGate({ eventId, needs = 'viewEvent', children }) {
   const navigation = useNavigation()
   const now = useNow()
-  const { data: event } = useEvents({
-    select: ({ events }) => events.find(({ id }) => id === eventId),
-    refetchOnMount: false,
-  })
+  const event = useListedEvent(eventId)
   if (event && can(event.role, needs)) {
     return (
       <EventProvider event={event} now={now}>

@@ -6,7 +6,7 @@ const TIMEOUT_MS = 10_000
 const NO_NETWORK = 'No network. Check your connection and try again.'
 
 /** A failed call. `status` is 0 and `reason` is `offline` when our server did not answer. */
-export class CallError extends Error {
+class CallError extends Error {
   constructor(status, reply) {
     super(reply.message)
     Object.assign(this, { status, reason: reply.reason, fields: reply.fields ?? {}, reply })

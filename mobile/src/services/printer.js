@@ -12,19 +12,20 @@ export function choosePrinter() {
   return selectPrinterAsync().catch((error) => (error.code === 'ERR_PICKER_CANCELED' ? null : Promise.reject(error)))
 }
 
-/** Gives whether the page went out, which is false when the user cancels. Android only tells that its dialog opened. */
+/** Gives `sent` or `cancelled`. Android only tells that its dialog has `opened`. */
 export async function printPage({ html, width, height, printer }) {
   try {
     await printAsync({
       html,
       width: Math.round(width),
       height: Math.round(height),
+      orientation: width > height ? 'landscape' : 'portrait',
       margins: NO_MARGINS,
       printerUrl: printer?.url,
     })
-    return true
+    return Platform.OS === 'android' ? 'opened' : 'sent'
   } catch (error) {
-    if (error.code === 'ERR_PRINT_INCOMPLETE') return false
+    if (error.code === 'ERR_PRINT_INCOMPLETE') return 'cancelled'
     throw error
   }
 }

@@ -6,7 +6,7 @@ export const keepsPrinter = false
 /** A browser's dialog picks the printer. */
 export const choosePrinter = async () => null
 
-/** Opens the print dialog. A browser does not tell whether anything was printed. */
+/** Opens the print dialog. A browser does not tell a cancelled print from one that was `sent`. */
 export async function printPage({ html }) {
   document.getElementById(FRAME_ID)?.remove()
   const frame = Object.assign(document.createElement('iframe'), {
@@ -18,5 +18,5 @@ export async function printPage({ html }) {
   frame.style.cssText = 'position:fixed;width:0;height:0;border:0'
   await new Promise((resolve) => document.body.append(Object.assign(frame, { onload: resolve })))
   frame.contentWindow.print()
-  return true
+  return 'sent'
 }

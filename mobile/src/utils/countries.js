@@ -2,11 +2,18 @@
 import english from 'i18n-iso-countries/langs/en.json'
 import { fold } from '@organizer/shared/text.js'
 
+// Where the list's first name is not the one that people look for.
+// prettier-ignore
+const COMMON_NAMES = {
+  CN: 'China', GM: 'Gambia', IR: 'Iran', LA: 'Laos', MD: 'Moldova', MK: 'North Macedonia', PS: 'Palestine', RU: 'Russia',
+  SY: 'Syria', TW: 'Taiwan', TZ: 'Tanzania', US: 'United States',
+}
+
 /** The picker's options, which are also found by their other names. */
 export const COUNTRY_OPTIONS = Object.entries(english.countries)
   .map(([value, names]) => {
-    const [label, ...others] = [names].flat()
-    return { value, label, keywords: [value, ...others].join(' ') }
+    const all = [names].flat()
+    return { value, label: COMMON_NAMES[value] ?? all[0], keywords: [value, ...all].join(' ') }
   })
   .sort((a, b) => (fold(a.label) < fold(b.label) ? -1 : 1))
 

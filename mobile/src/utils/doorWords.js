@@ -26,7 +26,7 @@ export function arrivalText({ checkedInAt, checkInMethod, checkedInByName }, zon
 }
 
 /** A verdict's `{ title, tone, icon, note }`. */
-export function describeVerdict({ kind, ticket, listAt }, zone, now) {
+export function describeVerdict({ kind, ticket, listAt, problem }, zone, now) {
   const words = VERDICTS[kind]
   switch (kind) {
     case 'duplicate':
@@ -42,6 +42,12 @@ export function describeVerdict({ kind, ticket, listAt }, zone, now) {
       return {
         ...words,
         note: 'This phone has not downloaded every ticket yet, so this one may be valid. Find a network and scan it again.',
+      }
+    case 'turned_down':
+      return {
+        ...VERDICTS.not_found,
+        title: problem.message,
+        note: 'The server turned this scan down. It is under Needs attention.',
       }
     case 'not_saved':
       return {

@@ -8,6 +8,7 @@ import { layOutBadge } from '../../src/utils/badgeLayout.js'
 import { plotSales } from '../../src/utils/salesPlot.js'
 import { serverAddress } from '../../src/utils/serverAddress.js'
 import { createSightings } from '../../src/utils/sightings.js'
+import { createTypedCode } from '../../src/utils/typedCode.js'
 
 const holds = (...parts) => fc.assert(fc.property(...parts), { seed: 20270106 })
 
@@ -61,4 +62,24 @@ test('a server’s address is read as people type or paste it', () => {
   for (const [typed, address] of Object.entries(read)) assert.equal(serverAddress.parse(typed), address)
   for (const typed of ['', 'ftp://example.org', 'two words'])
     assert.equal(serverAddress.safeParse(typed).success, false)
+})
+
+test('a hand scanner’s code is found after any text that a person left in the search box', () => {
+  const known = ['ABCD2345EFGH', '123456', 'pk=a b']
+  const list = { find: (text) => known.includes(text), search: (text) => ('guest 99123456'.includes(text) ? [{}] : []) }
+  function enter(byHand, scanned) {
+    const box = createTypedCode()
+    let [text, now] = ['', 0]
+    for (const letter of byHand) box.typed((text += letter), (now += 300))
+    now += 300
+    for (const letter of scanned) box.typed((text += letter), (now += 10))
+    return box.codeIn(text, list)
+  }
+  holds(fc.string(), fc.constantFrom(...known, 'a stray code', '54321'), (byHand, scanned) =>
+    assert.equal(enter(byHand, scanned), scanned),
+  )
+  assert.deepEqual(
+    [enter('guest', ''), enter('nobody', ''), enter('99123456', ''), enter('123456', '')],
+    [undefined, undefined, undefined, '123456'],
+  )
 })

@@ -36,7 +36,11 @@ async function openCheckIn(people, fields) {
 
 const camera = () => screen.getByTestId('camera').props
 const showFrames = (data, count = 5) =>
-  act(async () => Array.from({ length: count }, () => camera().onBarcodeScanned({ data })))
+  act(async () =>
+    Array.from({ length: count }, () =>
+      camera().onBarcodeScanned(Platform.select({ ios: { data }, android: { data: 'Tidied', raw: data } })),
+    ),
+  )
 
 test('the scanner gives one verdict however many frames show a code, and never restarts the camera', async () => {
   const { tickets, detail } = await openCheckIn(1)
@@ -101,7 +105,13 @@ test('a cancelled print is not recorded, a failed one is retried, and the page h
   await waitFor(async () => expect((await detail()).prints.map(({ result }) => result)).toEqual(['failed', 'ok']))
   const printerUrl = Platform.OS === 'ios' ? 'ipp://labels.local' : undefined
   expect(printAsync).toHaveBeenLastCalledWith(
-    expect.objectContaining({ width: 252, height: 102, printerUrl, html: expect.stringContaining('<svg') }),
+    expect.objectContaining({
+      orientation: 'landscape',
+      width: 252,
+      height: 102,
+      printerUrl,
+      html: expect.stringContaining('<svg'),
+    }),
   )
 })
 

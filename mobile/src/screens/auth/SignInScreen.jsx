@@ -50,7 +50,7 @@ function AddressStep({ form }) {
           label="Server"
           kind="url"
           placeholder="events.example.org"
-          hint="Your organizer hosts the server and knows its address."
+          hint="Your organizer hosts the server and knows its address. An installed Android app needs it to have https."
           onSubmitEditing={form.submit}
         />
       )}

@@ -14,6 +14,7 @@ import Tag from '../../components/Tag.jsx'
 import { useEvent } from '../../context/EventContext.jsx'
 import { useSession } from '../../context/SessionContext.jsx'
 import { useAttendee } from '../../hooks/useAttendee.js'
+import { useOpener } from '../../hooks/useOpener.js'
 import { useVerdict } from '../../hooks/useVerdict.js'
 import { countryName } from '../../utils/countries.js'
 import { arrivalText, statusTag, typeNameOf } from '../../utils/doorWords.js'
@@ -59,11 +60,11 @@ function TicketData({ ticket, sale }) {
   )
 }
 
-function Attendee({ ticket, navigation }) {
-  const { event, format, ended, may } = useEvent()
+function Attendee({ ticket }) {
+  const { format, ended, may } = useEvent()
   const { details, queued, link, undo, cancel, restore, replaceLink } = useAttendee(ticket)
   const { verdict, check } = useVerdict()
-  const open = (screen) => () => navigation.navigate(screen, { eventId: event.id, code: ticket.code })
+  const open = useOpener({ code: ticket.code })
   const valid = ticket.status === 'valid'
   const print = { label: 'Print badge', icon: 'printer', onPress: open('Badge') }
   const printsFirst = valid && ticket.checkedInAt && format.handout === 'badge'
@@ -99,8 +100,6 @@ function Attendee({ ticket, navigation }) {
   )
 }
 
-export default function AttendeeScreen({ route, navigation }) {
-  return (
-    <WithTicket code={route.params.code}>{(ticket) => <Attendee ticket={ticket} navigation={navigation} />}</WithTicket>
-  )
+export default function AttendeeScreen({ route }) {
+  return <WithTicket code={route.params.code}>{(ticket) => <Attendee ticket={ticket} />}</WithTicket>
 }

@@ -1,5 +1,6 @@
 // Badge Preview: shows the badge and sends it to the print dialog. A failed one stays here to be tried again.
 import { useMemo } from 'react'
+import { REFUSALS } from '@organizer/shared/schemas/door.js'
 import BadgeFace from '../../components/BadgeFace.jsx'
 import Callout from '../../components/Callout.jsx'
 import MainButton from '../../components/MainButton.jsx'
@@ -15,7 +16,7 @@ import BadgeSettings from './BadgeSettings.jsx'
 import WithTicket from './WithTicket.jsx'
 
 function Preview({ ticket, size, printer, navigation }) {
-  const { event } = useEvent()
+  const { event, ended } = useEvent()
   const notify = useNotice()
   const layout = useMemo(() => layOutBadge(ticket, typeNameOf(event, ticket), BADGE_SIZES[size]), [event, ticket, size])
   function onPrinted() {
@@ -23,10 +24,12 @@ function Preview({ ticket, size, printer, navigation }) {
     if (navigation.isFocused()) navigation.goBack()
   }
   const { print, failure } = useBadgePrint({ ticket, layout, printer, onPrinted })
+  const obstacle = ended ? REFUSALS.event_ended : ticket.status === 'cancelled' && REFUSALS.cancelled
   const footer = (
     <>
       {failure && <Callout tone="red" title="The badge was not printed" text={failure} />}
-      <MainButton label={failure ? 'Retry' : 'Print'} icon="printer" {...print} />
+      <Callout tone="grey" icon="lock" text={obstacle} />
+      <MainButton label={failure ? 'Retry' : 'Print'} icon="printer" disabled={Boolean(obstacle)} {...print} />
     </>
   )
   return (

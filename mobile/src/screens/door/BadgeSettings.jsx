@@ -41,7 +41,7 @@ export default function BadgeSettings() {
           />
         ) : (
           <Copy variant="small" quiet>
-            On this device, the print dialog picks the printer.
+            On this device, the print dialog picks the printer and its paper.
           </Copy>
         )}
         {printer && <SoftButton label="Ask each time" ground="none" onPress={() => change({ printer: null })} />}

@@ -12,9 +12,10 @@ import Row from '../../components/Row.jsx'
 import SearchBox from '../../components/SearchBox.jsx'
 import Shimmer from '../../components/Shimmer.jsx'
 import SoftButton from '../../components/SoftButton.jsx'
-import { RADIUS, SPACE } from '../../constants/tokens.js'
+import { KEYBOARD_DISMISS, RADIUS, SPACE } from '../../constants/tokens.js'
 import { useEvent } from '../../context/EventContext.jsx'
 import { useAttendeeSearch } from '../../hooks/useAttendeeSearch.js'
+import { useOpener } from '../../hooks/useOpener.js'
 import { useVerdict } from '../../hooks/useVerdict.js'
 import DoorVerdict from './DoorVerdict.jsx'
 import ListNotes from './ListNotes.jsx'
@@ -44,9 +45,9 @@ function NoRows({ search, showAll }) {
   )
 }
 
-function DoorButtons({ navigation }) {
-  const { event, format } = useEvent()
-  const open = (screen) => () => navigation.navigate(screen, { eventId: event.id })
+function DoorButtons() {
+  const { format } = useEvent()
+  const open = useOpener()
   const scan = { label: 'Scan', icon: 'maximize', onPress: open('Scanner') }
   return (
     <Row>
@@ -75,12 +76,12 @@ export default function CheckInScreen({ route, navigation }) {
   )
 
   return (
-    <Frame footer={!ended && <DoorButtons navigation={navigation} />}>
+    <Frame footer={!ended && <DoorButtons />}>
       <View style={styles.head}>
         <SearchBox
           label="Name, e-mail or code"
           value={search.query}
-          onChangeText={search.setQuery}
+          onChangeText={search.type}
           onSubmitEditing={({ nativeEvent }) => search.submit(nativeEvent.text)}
           // The focus stays, for a hand scanner's next ticket.
           blurOnSubmit={false}
@@ -108,6 +109,7 @@ export default function CheckInScreen({ route, navigation }) {
         renderItem={renderItem}
         initialNumToRender={10}
         windowSize={5}
+        keyboardDismissMode={KEYBOARD_DISMISS}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
         refreshControl={<PullToRefresh onRefresh={door.pull} />}

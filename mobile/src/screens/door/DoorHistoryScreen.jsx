@@ -14,7 +14,7 @@ import { SPACE } from '../../constants/tokens.js'
 import { useNotice } from '../../context/NoticeContext.jsx'
 import { useSession } from '../../context/SessionContext.jsx'
 import { useAction } from '../../hooks/useAction.js'
-import { useEvents } from '../../hooks/useEvents.js'
+import { useListedEvent } from '../../hooks/useEvents.js'
 import { useQueueCounts } from '../../hooks/useQueueCounts.js'
 import { useStore } from '../../hooks/useStore.js'
 import { historyRow } from '../../services/door/history.js'
@@ -56,10 +56,7 @@ export default function DoorHistoryScreen({ route, navigation }) {
   const { doors } = useSession()
   const door = doors.forEvent(eventId)
   const state = useStore(door.state)
-  const { data: event } = useEvents({
-    select: ({ events }) => events.find(({ id }) => id === eventId),
-    refetchOnMount: false,
-  })
+  const event = useListedEvent(eventId)
   const zone = event ? displayZone(event, PHONE_ZONE) : PHONE_ZONE
   const when = (instant) => whenText(instant, zone, doors.now())
 

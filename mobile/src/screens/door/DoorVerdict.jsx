@@ -1,19 +1,19 @@
 // A verdict with what staff can do next: print the badge, or open the attendee.
-import { useNavigation } from '@react-navigation/native'
 import { StyleSheet } from 'react-native'
 import SoftButton from '../../components/SoftButton.jsx'
 import VerdictCard from '../../components/VerdictCard.jsx'
 import { useEvent } from '../../context/EventContext.jsx'
+import { useOpener } from '../../hooks/useOpener.js'
 import { typeNameOf } from '../../utils/doorWords.js'
 
 /** With `onDismiss` it can be closed. */
 export default function DoorVerdict({ verdict, onDismiss, style }) {
-  const navigation = useNavigation()
-  const { event } = useEvent()
+  const { event, ended } = useEvent()
   const { ticket, tone } = verdict
-  const open = (screen) => () => navigation.navigate(screen, { eventId: event.id, code: ticket.code })
+  const open = useOpener({ code: ticket?.code })
   const buttons = [
-    ticket?.checkedInAt &&
+    !ended &&
+      ticket?.checkedInAt &&
       ticket.status === 'valid' && { label: 'Print badge', icon: 'printer', onPress: open('Badge') },
     ticket && { label: 'Details', onPress: open('Attendee') },
     onDismiss && { label: 'Close', onPress: onDismiss },

@@ -1,6 +1,7 @@
 // Corrects an attendee's contact fields, with or without a network.
 import { mapValues, pick, pickBy } from 'es-toolkit'
 import { useState } from 'react'
+import { REFUSALS } from '@organizer/shared/schemas/door.js'
 import { CONTACT_FIELDS, contactSchema } from '@organizer/shared/schemas/fields.js'
 import Callout from '../../components/Callout.jsx'
 import MainButton from '../../components/MainButton.jsx'
@@ -12,7 +13,7 @@ import ContactFields from './ContactFields.jsx'
 import WithTicket from './WithTicket.jsx'
 
 function ContactForm({ ticket, navigation }) {
-  const { door } = useEvent()
+  const { door, ended } = useEvent()
   const [before] = useState(() => pick(ticket, CONTACT_FIELDS))
   const form = useSchemaForm({
     schema: contactSchema,
@@ -26,8 +27,9 @@ function ContactForm({ ticket, navigation }) {
   })
   const leave = useLeaveGuard(form.formState.isDirty)
   return (
-    <Page footer={<MainButton label="Save contact" busy={form.busy} onPress={form.submit} />}>
+    <Page footer={<MainButton label="Save contact" disabled={ended} busy={form.busy} onPress={form.submit} />}>
       <Callout tone="red" text={form.failure} />
+      {ended && <Callout tone="grey" icon="lock" text={REFUSALS.event_ended} />}
       <ContactFields form={form} />
     </Page>
   )

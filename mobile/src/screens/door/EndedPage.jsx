@@ -1,4 +1,4 @@
-// Stands in for a door screen once the event has ended.
+// Stands in for the scanner once the event has ended.
 import BlankSlate from '../../components/BlankSlate.jsx'
 import Page from '../../components/Page.jsx'
 

@@ -1,4 +1,5 @@
 // What follows a walk-in: their badge or their link, or the server's refusal if one comes.
+import BlankSlate from '../../components/BlankSlate.jsx'
 import Copy from '../../components/Copy.jsx'
 import MainButton from '../../components/MainButton.jsx'
 import Page from '../../components/Page.jsx'
@@ -55,10 +56,10 @@ export default function WalkInDoneScreen({ route, navigation }) {
     <Page footer={footer}>
       {refused ? (
         <ProblemCard entry={refused} door={door} zone={zone} open={navigation.replace} />
+      ) : ticket ? (
+        <Welcome ticket={ticket} link={link} onPrint={() => navigation.navigate('Badge', { eventId, code })} />
       ) : (
-        ticket && (
-          <Welcome ticket={ticket} link={link} onPrint={() => navigation.navigate('Badge', { eventId, code })} />
-        )
+        <BlankSlate icon="user-x" tone="grey" title="This walk-in was dismissed" />
       )}
     </Page>
   )

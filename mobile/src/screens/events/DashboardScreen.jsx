@@ -16,6 +16,7 @@ import { useEvent } from '../../context/EventContext.jsx'
 import { useSession } from '../../context/SessionContext.jsx'
 import { useEventLifecycle } from '../../hooks/useEventLifecycle.js'
 import { useFigures } from '../../hooks/useLiveEvent.js'
+import { useOpener } from '../../hooks/useOpener.js'
 import { useStore } from '../../hooks/useStore.js'
 import { PHONE_ZONE } from '../../utils/phoneZone.js'
 import AttendanceFigures from './AttendanceFigures.jsx'
@@ -48,8 +49,9 @@ function EventHero({ overlapped }) {
   )
 }
 
-function shortcutsFor({ event, format, may }, navigation) {
-  const open = (screen) => () => navigation.navigate(screen, { eventId: event.id })
+function DoorShortcuts({ navigation }) {
+  const { format, may } = useEvent()
+  const open = useOpener()
   const lead = {
     scan: { label: 'Scan', icon: 'maximize', onPress: open('Scanner') },
     search: {
@@ -59,7 +61,7 @@ function shortcutsFor({ event, format, may }, navigation) {
     },
   }
   const lists = may('manageLinks') && format.joinsByLink
-  return [
+  const shortcuts = [
     lead[format.doorLeadsWith],
     { label: 'Walk-in', icon: 'user-plus', tone: 'green', onPress: open('WalkIn') },
     lists
@@ -71,7 +73,8 @@ function shortcutsFor({ event, format, may }, navigation) {
           onPress: () => navigation.navigate('CheckIn', { filter: 'all' }),
         },
     may('editEvent') && { label: 'Edit', icon: 'edit-2', tone: 'pink', onPress: open('EditEvent') },
-  ].filter(Boolean)
+  ]
+  return <Shortcuts shortcuts={shortcuts.filter(Boolean)} />
 }
 
 function EndedNote() {
@@ -90,15 +93,14 @@ function EndedNote() {
 }
 
 export default function DashboardScreen({ navigation }) {
-  const opened = useEvent()
-  const { format, ended, may } = opened
+  const { format, ended, may } = useEvent()
   const figures = useFigures({ refetchOnMount: false })
   const { online } = useStore(useSession().api.connection)
   const outdated = figures.data && (!online || figures.error)
 
   return (
     <Page top={<EventHero overlapped={!ended} />} onRefresh={figures.refetch}>
-      {ended ? <EndedNote /> : <Shortcuts shortcuts={shortcutsFor(opened, navigation)} />}
+      {ended ? <EndedNote /> : <DoorShortcuts navigation={navigation} />}
       {outdated && (
         <Callout
           tone="amber"

@@ -1,6 +1,4 @@
 // The user's events and invites.
-import { useFocusEffect } from '@react-navigation/native'
-import { useCallback } from 'react'
 import { ROLE_LABELS } from '@organizer/shared/permissions.js'
 import { counted } from '@organizer/shared/text.js'
 import BlankSlate from '../../components/BlankSlate.jsx'
@@ -16,6 +14,7 @@ import { useSession } from '../../context/SessionContext.jsx'
 import { useAction } from '../../hooks/useAction.js'
 import { useEvents } from '../../hooks/useEvents.js'
 import { countEntries } from '../../hooks/useQueueCounts.js'
+import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus.js'
 import { useStore } from '../../hooks/useStore.js'
 import EventSummary from './EventSummary.jsx'
 
@@ -75,9 +74,8 @@ function EventGroup({ title, events, navigation }) {
 
 export default function EventListScreen({ navigation }) {
   const { user } = useSession()
-  const query = useEvents({ refetchOnMount: false })
+  const query = useRefreshOnFocus(useEvents({ refetchOnMount: false }))
   const { refetch } = query
-  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]))
 
   const create = <MainButton label="Create Event" icon="plus" onPress={() => navigation.navigate('NewEvent')} />
   const hero = (

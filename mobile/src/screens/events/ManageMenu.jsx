@@ -1,16 +1,15 @@
 // The dashboard's ways to get lists in and out, and to the event's settings.
-import { useNavigation } from '@react-navigation/native'
 import Card from '../../components/Card.jsx'
 import MenuRow from '../../components/MenuRow.jsx'
 import Section from '../../components/Section.jsx'
 import { useEvent } from '../../context/EventContext.jsx'
 import { useListExport } from '../../hooks/useListExport.js'
+import { useOpener } from '../../hooks/useOpener.js'
 
 export default function ManageMenu() {
-  const navigation = useNavigation()
-  const { event, format, ended, may } = useEvent()
+  const { format, ended, may } = useEvent()
   const exportList = useListExport()
-  const open = (screen) => () => navigation.navigate(screen, { eventId: event.id })
+  const open = useOpener()
   return (
     <Section title="Manage">
       <Card>
