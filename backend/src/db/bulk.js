@@ -1,5 +1,5 @@
 // Reads and writes many rows in few statements.
-import { chunk } from 'es-toolkit'
+import { chunk, pick } from 'es-toolkit'
 
 const ROWS_PER_STATEMENT = 500
 
@@ -22,9 +22,9 @@ async function runForEach(trx, rows, build) {
   for (const row of rows) statement.run(order.map((column) => bindable(row[column])))
 }
 
-async function writeAll(db, rows, build) {
-  if (rows.length > 1 && db.isTransaction && db.client.dialect === 'sqlite3') return runForEach(db, rows, build)
-  for (const part of chunk(rows, ROWS_PER_STATEMENT)) await build(part)
+async function writeAll(db, rows, buildMany, buildOne = buildMany) {
+  if (rows.length > 0 && db.isTransaction && db.client.dialect === 'sqlite3') return runForEach(db, rows, buildOne)
+  for (const part of chunk(rows, ROWS_PER_STATEMENT)) await buildMany(part)
 }
 
 /** Inserts rows that all have the same columns. */
@@ -34,5 +34,10 @@ export function insertAll(db, table, rows) {
 
 /** Writes the given columns of whole rows that already exist. */
 export function updateAll(db, table, rows, columns) {
-  return writeAll(db, rows, (part) => db(table).insert(part).onConflict('id').merge(columns))
+  return writeAll(
+    db,
+    rows,
+    (part) => db(table).insert(part).onConflict('id').merge(columns),
+    (row) => db(table).where({ id: row.id }).update(pick(row, columns)),
+  )
 }

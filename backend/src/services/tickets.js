@@ -5,7 +5,7 @@ import { toIso } from '../../../shared/src/times.js'
 import { selectIn } from '../db/bulk.js'
 import { notFound } from '../utils/apiError.js'
 
-export const FORMER_MEMBER = 'Former member'
+const FORMER_MEMBER = 'Former member'
 const PAGE_ROWS = 1000
 
 /** The columns that a Ticket reply is made from. */

@@ -6,7 +6,7 @@ import { sell } from './fixtures.js'
 export const NOTICE = { title: 'Doors open', body: 'Come in by the east gate.', topic: 'general' }
 
 /** A client that holds a sold ticket's token, with that `ticket`. */
-export function attendeeOf(server, ticket) {
+function attendeeOf(server, ticket) {
   return { ...createClient(server.url, ticket.link.split('/').pop()), ticket }
 }
 
