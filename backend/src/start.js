@@ -13,6 +13,7 @@ import { createFiles } from './services/files.js'
 import { startLinkMails } from './services/linkMails.js'
 import { startLive } from './services/live.js'
 import { createMailer } from './services/mailer.js'
+import { createTokenReader } from './services/sessions.js'
 
 const GRACE_MS = 3000
 
@@ -42,6 +43,7 @@ async function openParts(settings, { sqliteFile, ...given }) {
     log: createLog(),
     print: console.log,
     signingKey,
+    sessionIdOf: createTokenReader(signingKey),
     mailer: createMailer(settings),
     files: createFiles(paths.photosDir),
     figuresOf: createFigures(db),

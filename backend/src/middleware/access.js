@@ -1,7 +1,7 @@
 // Who is calling and whether they may. Roles are read at each request.
 import { can } from '../../../shared/src/permissions.js'
 import { assertOpen, readEvent } from '../services/events.js'
-import { keepAlive, sessionIdOf } from '../services/sessions.js'
+import { keepAlive } from '../services/sessions.js'
 import { forbidden, notFound, unauthorized } from '../utils/apiError.js'
 import { digest } from '../utils/secrets.js'
 
@@ -22,7 +22,7 @@ const CALLER = `
 
 async function identify(req) {
   const parts = req.app.locals
-  const sessionId = sessionIdOf(parts, bearerToken(req))
+  const sessionId = parts.sessionIdOf(bearerToken(req))
   if (!sessionId) throw unauthorized()
   const { db } = parts
   const [row] = await db.from(db.raw(`(${CALLER}) AS caller`, [req.params.eventId ?? null, sessionId]))

@@ -1,5 +1,6 @@
 // Sessions: a signed token names a stored row, so that deleting the row ends it at once.
 import jwt from 'jsonwebtoken'
+import { LRUCache } from 'lru-cache'
 import { v7 as newId } from 'uuid'
 import { DAY, HOUR } from '../../../shared/src/times.js'
 
@@ -16,13 +17,20 @@ export async function openSession({ db, now, signingKey }, userId) {
   return jwt.sign({ sid: id }, signingKey, { algorithm: 'HS256' })
 }
 
-/** The id of the session that a token names, or null when we did not sign it. */
-export function sessionIdOf({ signingKey }, token) {
-  try {
-    return jwt.verify(token, signingKey, { algorithms: ['HS256'] }).sid
-  } catch {
-    return null
+/**
+ * Gives `sessionIdOf(token)`: the session that a token names, or undefined when we did not sign it. A signature is
+ * checked once, not at each scan. Whether the session still holds is read at every request.
+ */
+export function createTokenReader(signingKey) {
+  function verify(token) {
+    try {
+      return jwt.verify(token, signingKey, { algorithms: ['HS256'] }).sid
+    } catch {
+      return undefined
+    }
   }
+  const verified = new LRUCache({ max: 2000, memoMethod: verify })
+  return (token) => verified.memo(token)
 }
 
 /** Whether a session that was last seen then still holds. Notes its use, at most once an hour. */
