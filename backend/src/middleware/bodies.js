@@ -9,7 +9,8 @@ export function atMost(bytes, message) {
 
 // A body of another type is left unread, and would pass for an empty one.
 function wasJson(req, _res, next) {
-  next(req.body ? undefined : invalid('Send a JSON body, with Content-Type: application/json'))
+  const sentBody = req.headers['content-length'] > 0 || 'transfer-encoding' in req.headers
+  next(sentBody && !req.body ? invalid('Send the body as JSON, with Content-Type: application/json') : undefined)
 }
 
 const jsonUpTo = (megabytes) => {
