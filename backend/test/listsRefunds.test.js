@@ -167,3 +167,9 @@ test('a date of sale in the future is left out, with a note', async () => {
   assert.deepEqual(noted(reply), [2])
   assert.ok(Date.parse((await event.values('soldAt'))[0]) <= server.clock.now())
 })
+
+test('a row whose type is "Refund" is no valid ticket, and makes no ticket type', async () => {
+  const event = await listEvent(owner)
+  const reply = await event.load('Name,Type\nAnn Lee,Refund\nBo Ra,General')
+  assert.deepEqual([reply.cancelled, reply.newTicketTypes, (await event.validNames()).length], [1, [], 1])
+})

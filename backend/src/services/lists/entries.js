@@ -20,6 +20,7 @@ const FOOTER = new RegExp(
     '(?:report )?(?:exported|generated|printed|downloaded|created|last updated) .*|end of (?:report|list)|[\\d ]*)$',
 )
 // As a mail program copies a recipient.
+const REFUND_AS_TYPE = /^(?:refund(?:ed)?|cancell?(?:ed|ation))$/i
 const NAME_AND_ADDRESS = /^"?([^<>]*?)"? ?<([^<>]+@[^<>]+)>[,;]?$/
 const RULES = {
   firstName: ['first name', contactSchema.shape.firstName],
@@ -111,6 +112,8 @@ function createEntryReader(chosen, statusOf) {
       dateText: date && cell('soldTime') && !date.includes(':') ? `${date} ${cell('soldTime')}` : date,
       soldAt: undefined,
     }
+    // A list of transactions says "Refund" where others name the ticket's type.
+    if (REFUND_AS_TYPE.test(entry.typeName)) Object.assign(entry, { status: 'cancelled', typeName: '' })
     assertWhole(entry.altCode, row.line, 'barcode')
     assertWhole(entry.externalId, row.line, 'ticket id')
     readQuantity(entry, orBlank(cell('quantity')))
