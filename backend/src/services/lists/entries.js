@@ -19,8 +19,8 @@ const FOOTER = new RegExp(
   `^(?:(?:grand |sub ?)?(?:totals?|summe|gesamt|totaal|totale)${COUNT}*|(?:sum|count|page|\\d+)${COUNT}+|` +
     '(?:report )?(?:exported|generated|printed|downloaded|created|last updated) .*|end of (?:report|list)|[\\d ]*)$',
 )
-// As a mail program copies a recipient.
 const REFUND_AS_TYPE = /^(?:refund(?:ed)?|cancell?(?:ed|ation))$/i
+// As a mail program copies a recipient.
 const NAME_AND_ADDRESS = /^"?([^<>]*?)"? ?<([^<>]+@[^<>]+)>[,;]?$/
 const RULES = {
   firstName: ['first name', contactSchema.shape.firstName],
