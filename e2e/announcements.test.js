@@ -1,7 +1,7 @@
 // Announcements: sending, scheduling, editing, deleting and re-sending.
 import assert from 'node:assert/strict'
 import { after, beforeEach, test } from 'node:test'
-import { createLocalSender } from '../backend/src/services/pushSender.js'
+import { createLocalSender } from '../backend/src/services/community/pushSender.js'
 import { addAttendee, NOTICE } from '../backend/test/support/community.js'
 import { addMember, createEvent } from '../backend/test/support/fixtures.js'
 import { DAY, HOUR, toIso, toMillis, toWallTime } from '../shared/src/times.js'

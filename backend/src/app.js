@@ -10,6 +10,7 @@ import { addDoorRoutes } from './routes/door.js'
 import { addEventRoutes } from './routes/events.js'
 import { addLinkRoutes } from './routes/links.js'
 import { addListRoutes } from './routes/lists.js'
+import { addSalesRoutes } from './routes/sales.js'
 import { addWebAppRoutes } from './routes/webApp.js'
 
 const HEADERS = {
@@ -48,6 +49,7 @@ export function buildApp(parts) {
   addEventRoutes(app)
   addAccountRoutes(app)
   addListRoutes(app)
+  addSalesRoutes(app)
   addLinkRoutes(app)
   addCommunityRoutes(app)
   addWebAppRoutes(app)

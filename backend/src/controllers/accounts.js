@@ -2,9 +2,9 @@
 import { v7 as newId } from 'uuid'
 import { codeRequestSchema, profileSchema, verifySchema } from '../../../shared/src/schemas/accounts.js'
 import { toIso } from '../../../shared/src/times.js'
-import { resendTicketsCheckedInBy } from '../services/memberNames.js'
-import { openSession } from '../services/sessions.js'
-import { CODE_MINUTES, issueCode, redeemCode } from '../services/signInCodes.js'
+import { resendTicketsCheckedInBy } from '../services/account/memberNames.js'
+import { openSession } from '../services/auth/sessions.js'
+import { CODE_MINUTES, issueCode, redeemCode } from '../services/auth/signInCodes.js'
 import { ApiError, invalidField, validate } from '../utils/apiError.js'
 
 const REFUSALS = {

@@ -3,9 +3,9 @@ import { pick } from 'es-toolkit'
 import { v7 as newId } from 'uuid'
 import { announcementSchema } from '../../../shared/src/schemas/announcements.js'
 import { toIso } from '../../../shared/src/times.js'
-import { announcementsOf } from '../services/announcements.js'
-import { assertOpen } from '../services/events.js'
-import { changeAsMember } from '../services/team.js'
+import { announcementsOf } from '../services/community/announcements.js'
+import { assertOpen } from '../services/events/events.js'
+import { changeAsMember } from '../services/community/team.js'
 import { conflict, notFound, validate } from '../utils/apiError.js'
 
 const alreadySent = () => conflict('already_sent', 'This announcement has already been sent')

@@ -2,8 +2,8 @@
 import { pick } from 'es-toolkit'
 import { pushTokenSchema } from '../../../shared/src/schemas/announcements.js'
 import { toIso } from '../../../shared/src/times.js'
-import { sentAnnouncements } from '../services/announcements.js'
-import { assertOpen, changeEvent } from '../services/events.js'
+import { sentAnnouncements } from '../services/community/announcements.js'
+import { assertOpen, changeEvent } from '../services/events/events.js'
 import { validate } from '../utils/apiError.js'
 
 /** Whose ticket this is, and for which event. */

@@ -10,7 +10,7 @@ import {
   presentComments,
   viewerOf,
   visibleTo,
-} from '../services/gallery.js'
+} from '../services/community/gallery.js'
 import { conflict, notFound, validate } from '../utils/apiError.js'
 
 // A thread is sent whole.

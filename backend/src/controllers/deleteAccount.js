@@ -1,10 +1,10 @@
 // Delete Account.
 import { hasEnded } from '../../../shared/src/eventStatus.js'
-import { changeEvent, readEvent } from '../services/events.js'
-import { resendTicketsCheckedInBy } from '../services/memberNames.js'
-import { removePhotoFiles } from '../services/photoFiles.js'
-import { isLastOwner, lapseOwnerGrants } from '../services/team.js'
-import { lockUser } from '../services/users.js'
+import { changeEvent, readEvent } from '../services/events/events.js'
+import { resendTicketsCheckedInBy } from '../services/account/memberNames.js'
+import { removePhotoFiles } from '../services/community/photoFiles.js'
+import { isLastOwner, lapseOwnerGrants } from '../services/community/team.js'
+import { lockUser } from '../services/account/users.js'
 import { conflict } from '../utils/apiError.js'
 
 // Removed members keep their row, so these are all the events that can hold anything of the user.

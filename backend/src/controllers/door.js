@@ -5,7 +5,7 @@ import { batchSchema, operationSchema } from '../../../shared/src/schemas/door.j
 import { describeIssues, scannedText } from '../../../shared/src/schemas/fields.js'
 import { toIso } from '../../../shared/src/times.js'
 import { refused } from '../services/door/rules.js'
-import { presentTickets, TICKET_COLUMNS, ticketsScannedAs } from '../services/tickets.js'
+import { presentTickets, TICKET_COLUMNS, ticketsScannedAs } from '../services/door/tickets.js'
 import { tooLarge, validate } from '../utils/apiError.js'
 import { cursorField } from '../utils/cursor.js'
 

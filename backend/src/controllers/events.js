@@ -1,37 +1,19 @@
-// Events: listing, creating, editing, ending and deleting.
-import { groupBy, omit, pick } from 'es-toolkit'
+// Events: creating, editing, ending and deleting.
+import { omit, pick } from 'es-toolkit'
 import { v7 as newId } from 'uuid'
 import { z } from 'zod'
-import { eventStatus, OVERRUN } from '../../../shared/src/eventStatus.js'
-import { DEFAULT_JOIN_OPENS_MINUTES, foreignFields, formatFields, FORMATS } from '../../../shared/src/formats.js'
-import { can } from '../../../shared/src/permissions.js'
+import { OVERRUN } from '../../../shared/src/eventStatus.js'
+import { DEFAULT_JOIN_OPENS_MINUTES, foreignFields, FORMATS } from '../../../shared/src/formats.js'
 import { eventSchema } from '../../../shared/src/schemas/events.js'
 import { toIso } from '../../../shared/src/times.js'
-import { selectIn } from '../db/bulk.js'
-import { assertOpen, changeEvent, loadTicketTypes, readEvent } from '../services/events.js'
-import { INVITE_LIFETIME } from '../services/invites.js'
-import { emptyTally } from '../services/tally.js'
-import { saveTicketTypes } from '../services/ticketTypes.js'
-import { linksReachOthers } from '../services/tickets.js'
-import { lockUser } from '../services/users.js'
+import { assertOpen, changeEvent, loadTicketTypes } from '../services/events/events.js'
+import { presentEvent } from '../services/events/presentEvent.js'
+import { emptyTally } from '../services/events/tally.js'
+import { saveTicketTypes } from '../services/events/ticketTypes.js'
+import { lockUser } from '../services/account/users.js'
 import { conflict, validate } from '../utils/apiError.js'
 
 const anyObject = z.looseObject({}, 'The body is not a JSON object')
-
-function presentEvent({ settings, now }, event, types, role) {
-  return {
-    ...pick(event, ['id', 'name', 'timeZone', 'format', 'createdBy', 'revision']),
-    ...formatFields(event),
-    startAt: toIso(event.startAt),
-    endAt: toIso(event.endAt),
-    closesAt: toIso(event.closesAt),
-    status: eventStatus(event, event.tally.tickets > 0, now()),
-    role,
-    currency: types[0].currency,
-    ticketTypes: types.map((type) => pick(type, ['id', 'name', 'priceMinor', 'currency', 'capacity'])),
-    linksReachOthers: linksReachOthers(settings),
-  }
-}
 
 // The other format's fields are ignored when sent and kept when stored, so switching back restores them.
 function readForm(body, stored = {}) {
@@ -57,25 +39,6 @@ async function changeAndShow(req, res, work) {
     return presentEvent(parts, change.event, await loadTicketTypes(change.trx, req.event.id), req.role)
   })
   res.json(reply)
-}
-
-/** The user's events, soonest first, and their open invites. */
-export async function list(req, res) {
-  const parts = req.app.locals
-  const joined = () => parts.db('memberships').join('events', 'events.id', 'memberships.eventId').orderBy('startAt')
-  const rows = await joined().where({ userId: req.user.id, state: 'active' }).select('events.*', 'role')
-  const types = await selectIn(
-    () => parts.db('ticketTypes').orderBy('position'),
-    'eventId',
-    rows.map((row) => row.id),
-  )
-  const typesOf = groupBy(types, (type) => type.eventId)
-  const invites = await joined()
-    .where({ inviteEmail: req.user.email, state: 'invited' })
-    .where('invitedAt', '>', parts.now() - INVITE_LIFETIME)
-    .where('closesAt', '>', parts.now())
-    .select('memberships.id', { eventName: 'name' }, 'role')
-  res.json({ events: rows.map((row) => presentEvent(parts, readEvent(row), typesOf[row.id], row.role)), invites })
 }
 
 /** Creates an event, with the caller as its Owner. */
@@ -167,14 +130,4 @@ export async function remove(req, res) {
   })
   await parts.files.removeEvent(req.event.id)
   res.sendStatus(204)
-}
-
-/** The dashboard's figures. Check-in staff get no sales. */
-export async function figures(req, res) {
-  res.json(await req.app.locals.figuresOf(req.event, can(req.role, 'viewSales')))
-}
-
-/** The figures as Server-Sent Events. */
-export function stream(req, res) {
-  req.app.locals.live.subscribe(res, { eventId: req.event.id, sessionId: req.sessionId, role: req.role })
 }

@@ -1,7 +1,7 @@
 // Mailing attendees their links: asking for it, and how far it has come.
 import { linkMailSchema } from '../../../shared/src/schemas/links.js'
-import { queueMailing } from '../services/linkMails/mailing.js'
-import { missingSetting } from '../services/linkMails/setup.js'
+import { queueMailing } from '../services/links/mailing.js'
+import { missingSetting } from '../services/links/setup.js'
 import { conflict, validate } from '../utils/apiError.js'
 
 /** The counts, and in `blocked` the setting that keeps this event from mailing, if one does. */

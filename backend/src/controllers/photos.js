@@ -11,8 +11,8 @@ import {
   presentPhotos,
   viewerOf,
   visibleTo,
-} from '../services/gallery.js'
-import { decodePhoto, removePhotoFiles, thumbnailKey, writePhotoFiles } from '../services/photoFiles.js'
+} from '../services/community/gallery.js'
+import { decodePhoto, removePhotoFiles, thumbnailKey, writePhotoFiles } from '../services/community/photoFiles.js'
 import { notFound, validate } from '../utils/apiError.js'
 import { cursorField } from '../utils/cursor.js'
 

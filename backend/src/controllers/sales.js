@@ -1,10 +1,10 @@
 // Sales from the organizer's shop, and the key that the shop sends them with.
 import { LIMITS } from '../../../shared/src/limits.js'
 import { registrationsSchema } from '../../../shared/src/schemas/sales.js'
-import { changeEvent, loadTicketTypes } from '../services/events.js'
+import { changeEvent, loadTicketTypes } from '../services/events/events.js'
 import { BARCODE_TAKEN, prepareSales } from '../services/sales/registration.js'
-import { changeAsMember } from '../services/team.js'
-import { presentTickets, ticketLink } from '../services/tickets.js'
+import { changeAsMember } from '../services/community/team.js'
+import { presentTickets, ticketLink } from '../services/door/tickets.js'
 import { conflict, tooLarge, validate } from '../utils/apiError.js'
 import { digest, newToken } from '../utils/secrets.js'
 

@@ -2,9 +2,9 @@
 import { can } from '../../../shared/src/permissions.js'
 import { toIso } from '../../../shared/src/times.js'
 import { duplicatesAmong } from '../services/door/rules.js'
-import { assertOpen, changeEvent } from '../services/events.js'
-import { loadTicket, nameLookup, presentTickets, ticketLink } from '../services/tickets.js'
-import { createTicketWriter } from '../services/ticketWriter.js'
+import { assertOpen, changeEvent } from '../services/events/events.js'
+import { loadTicket, nameLookup, presentTickets, ticketLink } from '../services/door/tickets.js'
+import { createTicketWriter } from '../services/door/ticketWriter.js'
 import { newToken } from '../utils/secrets.js'
 
 async function loadHistory(db, ticketId) {

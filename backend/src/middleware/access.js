@@ -1,7 +1,7 @@
 // Who is calling and whether they may. Roles are read at each request.
 import { can } from '../../../shared/src/permissions.js'
-import { assertOpen, readEvent } from '../services/events.js'
-import { keepAlive } from '../services/sessions.js'
+import { assertOpen, readEvent } from '../services/events/events.js'
+import { keepAlive } from '../services/auth/sessions.js'
 import { forbidden, notFound, unauthorized } from '../utils/apiError.js'
 import { digest } from '../utils/secrets.js'
 

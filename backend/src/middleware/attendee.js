@@ -1,5 +1,5 @@
 // Lets attendees in by the token of their personal link, while their ticket is valid.
-import { loadEvent } from '../services/events.js'
+import { loadEvent } from '../services/events/events.js'
 import { ApiError, forbidden } from '../utils/apiError.js'
 import { bearerToken } from './access.js'
 

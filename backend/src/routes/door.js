@@ -1,8 +1,7 @@
 // Routes for the door and for tickets.
 import * as door from '../controllers/door.js'
-import * as sales from '../controllers/sales.js'
 import * as tickets from '../controllers/tickets.js'
-import { member, salesKeyOr, whileOpen } from '../middleware/access.js'
+import { member } from '../middleware/access.js'
 import { largeJson } from '../middleware/bodies.js'
 
 /** Adds the routes to `app`. */
@@ -13,6 +12,4 @@ export function addDoorRoutes(app) {
   app.post('/events/:eventId/tickets/:ticketId/cancel', member('manageTickets'), tickets.cancel)
   app.post('/events/:eventId/tickets/:ticketId/restore', member('manageTickets'), tickets.restore)
   app.post('/events/:eventId/tickets/:ticketId/link', member('manageLinks'), tickets.replaceLink)
-  app.post('/events/:eventId/registrations', salesKeyOr(member('connectShop')), whileOpen, largeJson, sales.register)
-  app.post('/events/:eventId/sales-key', member('connectShop'), whileOpen, sales.createKey)
 }

@@ -1,11 +1,13 @@
 // Routes for events and their figures.
+import * as eventList from '../controllers/eventList.js'
 import * as events from '../controllers/events.js'
+import * as live from '../controllers/live.js'
 import { member, signedIn } from '../middleware/access.js'
 import { json } from '../middleware/bodies.js'
 
 /** Adds the routes to `app`. */
 export function addEventRoutes(app) {
-  app.get('/events', signedIn, events.list)
+  app.get('/events', signedIn, eventList.list)
   app.post('/events', signedIn, json, events.create)
   app.get('/events/:eventId', member('viewEvent'), events.show)
   app.patch('/events/:eventId', member('editEvent'), json, events.update)
@@ -13,6 +15,6 @@ export function addEventRoutes(app) {
   app.get('/events/:eventId/format-fields', member('editEvent'), events.showFormatFields)
   app.post('/events/:eventId/end', member('editEvent'), events.end)
   app.post('/events/:eventId/reopen', member('editEvent'), events.reopen)
-  app.get('/events/:eventId/figures', member('viewEvent'), events.figures)
-  app.get('/events/:eventId/stream', member('viewEvent'), events.stream)
+  app.get('/events/:eventId/figures', member('viewEvent'), live.figures)
+  app.get('/events/:eventId/stream', member('viewEvent'), live.stream)
 }

@@ -1,7 +1,7 @@
 // A user's cached lists and door histories. They give way to the queue, and then live on in memory alone.
 import { createTurns } from '../utils/turns.js'
 import { cacheOf, removeKeys } from './cacheKeys.js'
-import { createListStore } from './listStore.js'
+import { createListStore } from './rosterStore.js'
 
 /** The cache of all the user's events. */
 export function createDoorCache({ storage, userId, newId }) {

@@ -6,7 +6,7 @@ import BlankSlate from '../components/BlankSlate.jsx'
 import Page from '../components/Page.jsx'
 import SoftButton from '../components/SoftButton.jsx'
 import EventProvider from '../context/EventContext.jsx'
-import { useListedEvent } from '../hooks/useEvents.js'
+import { useListedEvent } from '../hooks/events/useEvents.js'
 import { useNow } from '../hooks/useNow.js'
 
 const GONE = {

@@ -3,7 +3,7 @@ import { createApi } from './api.js'
 import { loadDevice } from './device.js'
 import { openDoors } from './door/doors.js'
 import { onNetworkHint } from './network.js'
-import { openQueries } from './queries.js'
+import { openQueries } from './queryCache.js'
 
 /** Opens it from what the phone has stored, without the network. */
 export async function openWorkspace({ serverUrl, token, getUser, onSessionEnd }) {

@@ -1,8 +1,8 @@
 // Applies door operations. An event's waiting requests share one transaction, and so one write to disk.
 import { setImmediate as nextTurn } from 'node:timers/promises'
 import { formatOf } from '../../../../shared/src/formats.js'
-import { changeEvent } from '../events.js'
-import { presentTickets, ticketLink } from '../tickets.js'
+import { changeEvent } from '../events/events.js'
+import { presentTickets, ticketLink } from './tickets.js'
 import { openLedger } from './ledger.js'
 import { applyOperation } from './rules.js'
 

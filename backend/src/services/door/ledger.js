@@ -1,9 +1,9 @@
 // What a group of door operations reads and writes, loaded and saved in a fixed number of statements.
 import { createCodeIndex } from '../../../../shared/src/codes.js'
 import { insertAll, selectIn } from '../../db/bulk.js'
-import { loadTicketTypes } from '../events.js'
-import { ticketsScannedAs, ticketsWith } from '../tickets.js'
-import { createTicketWriter } from '../ticketWriter.js'
+import { loadTicketTypes } from '../events/events.js'
+import { ticketsScannedAs, ticketsWith } from './tickets.js'
+import { createTicketWriter } from './ticketWriter.js'
 
 function append(map, key, value) {
   if (map.has(key)) map.get(key).push(value)

@@ -5,8 +5,8 @@ import { LIMITS } from '../../../../shared/src/limits.js'
 import { can } from '../../../../shared/src/permissions.js'
 import { REFUSALS } from '../../../../shared/src/schemas/door.js'
 import { CONTACT_FIELDS } from '../../../../shared/src/schemas/fields.js'
-import { typeTally } from '../tally.js'
-import { personKeyOf, TOO_MANY_TICKETS } from '../ticketWriter.js'
+import { typeTally } from '../events/tally.js'
+import { personKeyOf, TOO_MANY_TICKETS } from './ticketWriter.js'
 
 /** The outcome of an operation that is turned down. */
 export function refused(reason, details) {

@@ -3,7 +3,7 @@ import { memoize, once } from 'es-toolkit'
 import { DateTime, Info } from 'luxon'
 import { fold } from '../../../../shared/src/text.js'
 import { DAY, HOUR, MINUTE } from '../../../../shared/src/times.js'
-import { eachInTurns } from '../../utils/turns.js'
+import { eachInTurns } from '../../utils/pacing.js'
 import { question } from './questions.js'
 
 const LANGUAGES = ['en', 'de', 'fr', 'es', 'pt', 'nl', 'it']

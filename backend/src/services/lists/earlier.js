@@ -1,6 +1,6 @@
 // Fits a list's refunds to the tickets that earlier lists made, where the rows alone do not say which they mean.
-import { eachInTurns } from '../../utils/turns.js'
-import { personKeyOf } from '../ticketWriter.js'
+import { eachInTurns } from '../../utils/pacing.js'
+import { personKeyOf } from '../door/ticketWriter.js'
 
 /** The id of a row's ticket after its first, counted from 0. */
 export const nthTicketId = (externalId, nth) => `${externalId.slice(0, 190)}#${nth + 1}`

@@ -3,7 +3,7 @@ import { contactSchema, line as textLine, scannedText } from '../../../../shared
 import { externalId } from '../../../../shared/src/schemas/sales.js'
 import { fullName } from '../../../../shared/src/text.js'
 import { invalid } from '../../utils/apiError.js'
-import { eachInTurns } from '../../utils/turns.js'
+import { eachInTurns } from '../../utils/pacing.js'
 import { isRounded, keyword, orBlank, readCode } from './cells.js'
 import { currencyInHeading } from './headings.js'
 import { countryCodeOf, readName } from './people.js'

@@ -3,8 +3,8 @@ import { stringify } from 'csv-stringify/sync'
 import { memoize } from 'es-toolkit'
 import { moneyText } from '../../../../shared/src/money.js'
 import { MINUTE, toIso, zoneOffset } from '../../../../shared/src/times.js'
-import { loadTicketTypes } from '../events.js'
-import { TICKET_COLUMNS, ticketLink, ticketPages } from '../tickets.js'
+import { loadTicketTypes } from '../events/events.js'
+import { TICKET_COLUMNS, ticketLink, ticketPages } from '../door/tickets.js'
 import { defuse } from './cells.js'
 
 // Without this mark, Excel reads the file in the machine's own encoding.

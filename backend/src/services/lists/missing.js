@@ -2,10 +2,10 @@
 import { chunk } from 'es-toolkit'
 import { fullName } from '../../../../shared/src/text.js'
 import { selectIn } from '../../db/bulk.js'
-import { eachInTurns, rest } from '../../utils/turns.js'
-import { assertOpen, changeEvent } from '../events.js'
+import { eachInTurns, rest } from '../../utils/pacing.js'
+import { assertOpen, changeEvent } from '../events/events.js'
 import { missingFields } from '../sales/saleChanges.js'
-import { createTicketWriter } from '../ticketWriter.js'
+import { createTicketWriter } from '../door/ticketWriter.js'
 import { keyword, readCode } from './cells.js'
 
 const TICKETS_PER_CHANGE = 500

@@ -1,6 +1,6 @@
 // Turns quantities and totals, which may be a row's or its whole order's, into a price for each ticket.
 import { sum, sumBy } from 'es-toolkit'
-import { eachInTurns } from '../../utils/turns.js'
+import { eachInTurns } from '../../utils/pacing.js'
 import { question } from './questions.js'
 import { assertMayFit } from './size.js'
 

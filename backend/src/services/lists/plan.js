@@ -1,7 +1,7 @@
 // Reads a list against an event, and gives all that an import of it would send. Nothing is saved here.
 import { fullName } from '../../../../shared/src/text.js'
 import { DAY } from '../../../../shared/src/times.js'
-import { eachInTurns } from '../../utils/turns.js'
+import { eachInTurns } from '../../utils/pacing.js'
 import { nthTicketId } from './earlier.js'
 import { readDates } from './dates.js'
 import { readEntries } from './entries.js'

@@ -1,7 +1,7 @@
 // Amounts as lists write them. The whole column shows its decimal mark, and each price must be in its type's currency.
 import { memoize } from 'es-toolkit'
 import { isCurrency, parseMoney } from '../../../../shared/src/money.js'
-import { eachInTurns } from '../../utils/turns.js'
+import { eachInTurns } from '../../utils/pacing.js'
 import { question, quoted } from './questions.js'
 
 const FREE = /^(?:free|comp|complimentary|gratis|gratuit[oe]?|kostenlos|frei)$/i

@@ -1,7 +1,7 @@
 // Whether a refunded amount is all that was paid, which cancels the ticket, or a part, which does not.
 import { sum, sumBy } from 'es-toolkit'
 import { moneyText } from '../../../../shared/src/money.js'
-import { eachInTurns } from '../../utils/turns.js'
+import { eachInTurns } from '../../utils/pacing.js'
 import { quoted } from './questions.js'
 
 // Fees come back with a refund. Past this many times its row's price, it is the refund of the whole order.

@@ -1,7 +1,7 @@
 // Stops reading a list that is plainly too long, before it fills the memory.
 import { LIMITS } from '../../../../shared/src/limits.js'
 import { conflict } from '../../utils/apiError.js'
-import { TOO_MANY_TICKETS } from '../ticketWriter.js'
+import { TOO_MANY_TICKETS } from '../door/ticketWriter.js'
 
 // Some rows become no ticket, so the exact limit is applied when the sales are matched.
 const MARGIN = 1.2

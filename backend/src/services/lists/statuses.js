@@ -1,5 +1,5 @@
 // Whether a row's status cells make a valid ticket. A word that is not known is never taken for a yes.
-import { eachInTurns } from '../../utils/turns.js'
+import { eachInTurns } from '../../utils/pacing.js'
 import { isRounded, keyword, orBlank } from './cells.js'
 import { looksLikeDate } from './dates.js'
 import { quoted } from './questions.js'

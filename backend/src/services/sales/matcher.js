@@ -2,7 +2,7 @@
 import { minBy } from 'es-toolkit'
 import { asOwnCode, createCodeIndex } from '../../../../shared/src/codes.js'
 import { fullName } from '../../../../shared/src/text.js'
-import { personKeyOf } from '../ticketWriter.js'
+import { personKeyOf } from '../door/ticketWriter.js'
 
 // A person's tickets wait in one line per kind, so a sale never walks past tickets that it cannot be.
 function kindOf(ticket) {

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { SIGN_IN_CODE_LENGTH } from '@organizer/shared/schemas/accounts.js'
 import Callout from '../../components/Callout.jsx'
 import Card from '../../components/Card.jsx'
-import CodeBoxes from '../../components/CodeBoxes.jsx'
+import CodeBoxes from './CodeBoxes.jsx'
 import Copy from '../../components/Copy.jsx'
 import Hero from '../../components/Hero.jsx'
 import Icon from '../../components/Icon.jsx'
@@ -17,7 +17,7 @@ import SoftButton from '../../components/SoftButton.jsx'
 import TextField from '../../components/TextField.jsx'
 import { COLOR, SPACE } from '../../constants/tokens.js'
 import { useSession } from '../../context/SessionContext.jsx'
-import { useSignIn } from '../../hooks/useSignIn.js'
+import { useSignIn } from '../../hooks/auth/useSignIn.js'
 
 function AddressStep({ form }) {
   const { serverUrl, lapsed } = useSession()

@@ -15,7 +15,7 @@ import { useEvent } from '../../context/EventContext.jsx'
 import { useAction } from '../../hooks/useAction.js'
 import { useLeaveGuard } from '../../hooks/useLeaveGuard.js'
 import { useSchemaForm } from '../../hooks/useSchemaForm.js'
-import { useUploads } from '../../hooks/useUploads.js'
+import { useUploads } from '../../hooks/community/useUploads.js'
 import { pickFromLibrary, shrinkPhoto } from '../../services/photoSource.js'
 import PhotoCamera from './PhotoCamera.jsx'
 

@@ -10,7 +10,7 @@ import SoftButton from '../../components/SoftButton.jsx'
 import Tag from '../../components/Tag.jsx'
 import { SPACE, TONE } from '../../constants/tokens.js'
 import { useEvent } from '../../context/EventContext.jsx'
-import { useAnnouncementActions } from '../../hooks/useAnnouncements.js'
+import { useAnnouncementActions } from '../../hooks/community/useAnnouncements.js'
 import { PHONE_ZONE } from '../../utils/phoneZone.js'
 
 const STATES = {

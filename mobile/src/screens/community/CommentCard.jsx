@@ -7,7 +7,7 @@ import Row from '../../components/Row.jsx'
 import Tag from '../../components/Tag.jsx'
 import { COLOR, SPACE } from '../../constants/tokens.js'
 import { useEvent } from '../../context/EventContext.jsx'
-import { useCommentActions } from '../../hooks/useGallery.js'
+import { useCommentActions } from '../../hooks/community/useGallery.js'
 import Byline from './Byline.jsx'
 
 export default function CommentCard({ comment }) {

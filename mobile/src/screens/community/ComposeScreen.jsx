@@ -11,7 +11,7 @@ import MainButton from '../../components/MainButton.jsx'
 import Page from '../../components/Page.jsx'
 import TextField from '../../components/TextField.jsx'
 import { useEvent } from '../../context/EventContext.jsx'
-import { useCompose } from '../../hooks/useCompose.js'
+import { useCompose } from '../../hooks/community/useCompose.js'
 import SenderNote from './SenderNote.jsx'
 
 const TOPICS = Object.entries(TOPIC_LABELS).map(([value, label]) => ({ value, label }))

@@ -8,7 +8,7 @@ import TextField from '../../components/TextField.jsx'
 import { ROLE_MEANINGS, ROLE_OPTIONS } from '../../constants/roles.js'
 import { useLeaveGuard } from '../../hooks/useLeaveGuard.js'
 import { useSchemaForm } from '../../hooks/useSchemaForm.js'
-import { useInvite } from '../../hooks/useTeam.js'
+import { useInvite } from '../../hooks/community/useTeam.js'
 
 export default function InviteScreen({ navigation }) {
   const invite = useInvite()

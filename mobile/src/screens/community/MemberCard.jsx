@@ -15,7 +15,7 @@ import Tag from '../../components/Tag.jsx'
 import Tap from '../../components/Tap.jsx'
 import { ROLE_OPTIONS } from '../../constants/roles.js'
 import { COLOR, SPACE } from '../../constants/tokens.js'
-import { memberName, useMemberChanges } from '../../hooks/useTeam.js'
+import { memberName, useMemberChanges } from '../../hooks/community/useTeam.js'
 import { PHONE_ZONE } from '../../utils/phoneZone.js'
 
 function stateOf({ state, expired, expiresAt }) {

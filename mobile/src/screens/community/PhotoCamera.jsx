@@ -10,7 +10,7 @@ import Page from '../../components/Page.jsx'
 import SoftButton from '../../components/SoftButton.jsx'
 import { COLOR, RADIUS, SPACE } from '../../constants/tokens.js'
 import { useAction } from '../../hooks/useAction.js'
-import { useCameraAccess } from '../../hooks/useCameraAccess.js'
+import { useCameraAccess } from '../../hooks/door/useCameraAccess.js'
 
 const TROUBLE = {
   denied: { title: 'The camera is not allowed', text: 'Allow it in the settings, or choose a photo from the library.' },

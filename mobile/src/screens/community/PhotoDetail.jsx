@@ -8,7 +8,7 @@ import Row from '../../components/Row.jsx'
 import SoftButton from '../../components/SoftButton.jsx'
 import { RADIUS } from '../../constants/tokens.js'
 import { useEvent } from '../../context/EventContext.jsx'
-import { usePhotoActions } from '../../hooks/useGallery.js'
+import { usePhotoActions } from '../../hooks/community/useGallery.js'
 import Byline from './Byline.jsx'
 import GalleryImage from './GalleryImage.jsx'
 

@@ -8,7 +8,7 @@ import Page from '../../components/Page.jsx'
 import RefreshFailure from '../../components/RefreshFailure.jsx'
 import Section from '../../components/Section.jsx'
 import { useEvent } from '../../context/EventContext.jsx'
-import { useTeam } from '../../hooks/useTeam.js'
+import { useTeam } from '../../hooks/community/useTeam.js'
 import EndedNote from './EndedNote.jsx'
 import MemberCard from './MemberCard.jsx'
 

@@ -7,7 +7,7 @@ import SelectBox from '../../components/SelectBox.jsx'
 import SoftButton from '../../components/SoftButton.jsx'
 import { BADGE_SIZES } from '../../constants/badgeSizes.js'
 import { useAction } from '../../hooks/useAction.js'
-import { useBadgePreferences } from '../../hooks/useBadgePreferences.js'
+import { useBadgePreferences } from '../../hooks/door/useBadgePreferences.js'
 import { choosePrinter, keepsPrinter } from '../../services/printer'
 
 const SIZE_OPTIONS = Object.entries(BADGE_SIZES).map(([value, { label }]) => ({ value, label }))

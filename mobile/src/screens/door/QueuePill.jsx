@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native'
 import Tag from '../../components/Tag.jsx'
 import Tap from '../../components/Tap.jsx'
 import { SIZE, SPACE } from '../../constants/tokens.js'
-import { useQueueCounts } from '../../hooks/useQueueCounts.js'
+import { useQueueCounts } from '../../hooks/door/useQueueCounts.js'
 
 function describe({ unsent, attention, online }) {
   if (attention > 0)

@@ -7,7 +7,7 @@ import Copy from '../../components/Copy.jsx'
 import Fact from '../../components/Fact.jsx'
 import { COLOR, RADIUS, SIZE, SPACE } from '../../constants/tokens.js'
 import { useEvent } from '../../context/EventContext.jsx'
-import { useDoorState } from '../../hooks/useDoor.js'
+import { useDoorState } from '../../hooks/door/useDoor.js'
 import DoorVerdict from './DoorVerdict.jsx'
 
 const VERDICT_HEIGHT = 196

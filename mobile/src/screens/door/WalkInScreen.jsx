@@ -5,7 +5,7 @@ import ChoiceField from '../../components/ChoiceField.jsx'
 import MainButton from '../../components/MainButton.jsx'
 import Page from '../../components/Page.jsx'
 import { useEvent } from '../../context/EventContext.jsx'
-import { useWalkInForm } from '../../hooks/useWalkInForm.js'
+import { useWalkInForm } from '../../hooks/door/useWalkInForm.js'
 import ContactFields from './ContactFields.jsx'
 
 export default function WalkInScreen({ route }) {

@@ -1,7 +1,7 @@
 // Gives a screen the ticket that its code names, or says that this phone does not have it.
 import BlankSlate from '../../components/BlankSlate.jsx'
 import Page from '../../components/Page.jsx'
-import { useTicket } from '../../hooks/useDoor.js'
+import { useTicket } from '../../hooks/door/useDoor.js'
 
 /** `children` is a function of the ticket. */
 export default function WithTicket({ code, children }) {

@@ -3,7 +3,7 @@ import Card from '../../components/Card.jsx'
 import MenuRow from '../../components/MenuRow.jsx'
 import Section from '../../components/Section.jsx'
 import { useEvent } from '../../context/EventContext.jsx'
-import { useListExport } from '../../hooks/useListExport.js'
+import { useListExport } from '../../hooks/lists/useListExport.js'
 import { useOpener } from '../../hooks/useOpener.js'
 
 export default function ManageMenu() {

@@ -3,7 +3,7 @@ import { createStore } from '../../utils/store.js'
 import { createJob } from '../../utils/turns.js'
 import { createActions } from './actions.js'
 import { createHistory } from './history.js'
-import { createList } from './list.js'
+import { createList } from './rosterSync.js'
 import { createQueue } from './queue.js'
 import { createSender } from './sender.js'
 

@@ -1,0 +1,106 @@
+// Finds tickets, and shapes them for replies.
+import { setImmediate as nextTurn } from 'node:timers/promises'
+import { asOwnCode, isTempCode } from '../../../../shared/src/codes.js'
+import { toIso } from '../../../../shared/src/times.js'
+import { selectIn } from '../../db/bulk.js'
+import { notFound } from '../../utils/apiError.js'
+
+const FORMER_MEMBER = 'Former member'
+const PAGE_ROWS = 1000
+
+/** The columns that a Ticket reply is made from. */
+// prettier-ignore
+export const TICKET_COLUMNS = [
+  'id', 'revision', 'code', 'altCode', 'tempCode', 'status', 'ticketTypeId', 'firstName', 'lastName', 'email',
+  'company', 'countryCode', 'source', 'checkedInAt', 'checkedInBy', 'checkInMethod',
+]
+
+/** The event's ticket with this id. Throws 404 when it has none. */
+export async function loadTicket(db, eventId, id) {
+  const ticket = await db('tickets').where({ id }).first()
+  if (ticket?.eventId !== eventId) throw notFound('Ticket')
+  return ticket
+}
+
+/** The event's tickets whose `column` holds one of `values`. */
+export function ticketsWith(db, eventId, column, values) {
+  return selectIn(() => db('tickets').where({ eventId }), column, values)
+}
+
+/** The event's tickets that these trimmed texts scan as. One may be given twice. */
+export async function ticketsScannedAs(db, eventId, texts) {
+  const own = texts.map(asOwnCode).filter(Boolean)
+  const found = [
+    ...(await ticketsWith(
+      db,
+      eventId,
+      'code',
+      own.filter((code) => !isTempCode(code)),
+    )),
+    ...(await ticketsWith(db, eventId, 'tempCode', own.filter(isTempCode))),
+  ]
+  const named = new Set(found.flatMap((ticket) => [ticket.code, ticket.tempCode]))
+  const others = texts.filter((text) => !named.has(asOwnCode(text) ?? text))
+  return found.concat(await ticketsWith(db, eventId, 'altCode', others))
+}
+
+/** All of an event's tickets a page at a time, in order of their code, letting other requests run in between. */
+export async function* ticketPages(db, eventId, columns = ['*']) {
+  let after = ''
+  for (;;) {
+    const page = await db('tickets')
+      .select(columns)
+      .where({ eventId })
+      .where('code', '>', after)
+      .orderBy('code')
+      .limit(PAGE_ROWS)
+    if (page.length > 0) yield page
+    if (page.length < PAGE_ROWS) return
+    after = page.at(-1).code
+    await nextTurn()
+  }
+}
+
+/** A function that gives the name of each of these users, and null for no user. */
+export async function nameLookup(db, userIds) {
+  const users = await selectIn(() => db('users').select('id', 'displayName'), 'id', userIds.filter(Boolean))
+  const names = new Map(users.map((user) => [user.id, user.displayName]))
+  return (id) => (id ? (names.get(id) ?? FORMER_MEMBER) : null)
+}
+
+/** Ticket rows as the API gives them to any member: no price and no link. */
+export async function presentTickets(db, rows) {
+  const nameOf = await nameLookup(
+    db,
+    rows.map((row) => row.checkedInBy),
+  )
+  return rows.map((row) => ({
+    id: row.id,
+    revision: row.revision,
+    code: row.code,
+    altCode: row.altCode,
+    tempCode: row.tempCode,
+    status: row.status,
+    ticketTypeId: row.ticketTypeId,
+    firstName: row.firstName,
+    lastName: row.lastName,
+    email: row.email,
+    company: row.company,
+    countryCode: row.countryCode,
+    source: row.source,
+    checkedInAt: toIso(row.checkedInAt),
+    checkedInBy: row.checkedInBy,
+    checkedInByName: nameOf(row.checkedInBy),
+    checkInMethod: row.checkInMethod,
+  }))
+}
+
+/** A ticket's personal link. */
+export function ticketLink({ publicUrl }, ticket) {
+  return `${publicUrl}/t/${ticket.linkToken}`
+}
+
+/** Whether links work on other devices, which they do not while they name this machine's loopback address. */
+export function linksReachOthers({ publicUrl }) {
+  return !/^(localhost\.?|.+\.localhost\.?|127(\.\d+){3}|0\.0\.0\.0|\[::1?\])$/.test(new URL(publicUrl).hostname)
+}

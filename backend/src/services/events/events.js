@@ -1,0 +1,52 @@
+// Reads events, and is the one way to change an event or anything in it.
+import { hasEnded } from '../../../../shared/src/eventStatus.js'
+import { conflict, notFound } from '../../utils/apiError.js'
+
+/** A row of `events` with its counts parsed. */
+export function readEvent(row) {
+  return { ...row, tally: JSON.parse(row.tally) }
+}
+
+/** The event with this id. Throws 404 when there is none. */
+export async function loadEvent(db, id, { lock = false } = {}) {
+  const query = db('events').where({ id })
+  const row = await (lock ? query.forUpdate() : query).first()
+  if (!row) throw notFound('Event')
+  return readEvent(row)
+}
+
+/** An event's ticket types, in the Owner's order. */
+export function loadTicketTypes(db, eventId) {
+  return db('ticketTypes').where({ eventId }).orderBy('position')
+}
+
+/** Throws 409 when the event is read-only. */
+export function assertOpen(event, now) {
+  if (hasEnded(event, now)) throw conflict('event_ended', 'This event has ended. Its Owner can reopen it.')
+}
+
+/**
+ * Runs `work({ trx, event, now, revision, touch })` in a transaction that holds the event's row, so changes to
+ * one event happen in turn across all processes. `touch(fields)` writes those columns and the new `revision`,
+ * which tells open streams. Inside `work`, use only `trx`, and wait for nothing else.
+ */
+export async function changeEvent({ db, now, live }, eventId, work) {
+  let written = null
+  const result = await db.transaction(async (trx) => {
+    const event = await loadEvent(trx, eventId, { lock: true })
+    // Following the clock keeps revisions growing after a restored backup.
+    const revision = Math.max(event.revision + 1, now())
+    const touch = (fields) => {
+      written = { ...written, ...fields, revision }
+      Object.assign(event, written)
+    }
+    const value = await work({ trx, event, now: now(), revision, touch })
+    if (written)
+      await trx('events')
+        .where({ id: eventId })
+        .update({ ...written, tally: JSON.stringify(event.tally) })
+    return value
+  })
+  if (written) live.wake()
+  return result
+}

@@ -1,0 +1,17 @@
+// How much this phone has not yet got to the server.
+import { useSession } from '../../context/SessionContext.jsx'
+import { useStore } from '../useStore.js'
+
+/** Of queue entries, how many are `unsent` and how many need `attention`. */
+export function countEntries(entries) {
+  const attention = entries.filter((entry) => entry.problem).length
+  return { unsent: entries.length - attention, attention }
+}
+
+/** The counts for one event, or without an id for all, and whether the server is `online`. */
+export function useQueueCounts(eventId) {
+  const { api, doors } = useSession()
+  const queues = useStore(doors.queues)
+  const { online } = useStore(api.connection)
+  return { ...countEntries(eventId ? (queues[eventId] ?? []) : Object.values(queues).flat()), online }
+}

@@ -1,0 +1,37 @@
+// The form that creates or edits an event.
+import { useEffect } from 'react'
+import { eventFormSchema, movedEnd, newEventValues, storedEventValues } from '../../utils/eventForm.js'
+import { PHONE_ZONE } from '../../utils/phoneZone.js'
+import { useLeaveGuard } from '../useLeaveGuard.js'
+import { useSchemaForm } from '../useSchemaForm.js'
+
+// These can put another field right: a zone its times, a currency its price, a format the fields that it hides.
+const AFFECTS_OTHERS = /^(format|timeZone|startAt|ticketTypes(\.\d+\.(name|currency))?)$/
+
+/** Gives `{ form, leave }`. `stored` is the event to edit, if any, and `save(fields, leave)` takes the checked fields. */
+export function useEventForm({ stored, save }) {
+  const form = useSchemaForm({
+    schema: eventFormSchema(stored),
+    defaultValues: stored ? storedEventValues(stored) : newEventValues(PHONE_ZONE, Date.now()),
+    onValid: (fields) => save(fields, leave),
+  })
+  const { watch, getValues, setValue, trigger } = form
+  const { isDirty, isSubmitted } = form.formState
+  const leave = useLeaveGuard(isDirty)
+
+  useEffect(() => {
+    let from = getValues('startAt')
+    return watch(({ startAt: to, endAt }, { name }) => {
+      if (name !== 'startAt' || !to) return
+      const moved = movedEnd(endAt, { from, to })
+      from = to
+      setValue('endAt', moved, { shouldDirty: true })
+    }).unsubscribe
+  }, [watch, getValues, setValue])
+
+  useEffect(() => {
+    if (isSubmitted) return watch((_values, { name }) => AFFECTS_OTHERS.test(name) && trigger()).unsubscribe
+  }, [isSubmitted, watch, trigger])
+
+  return { form, leave }
+}

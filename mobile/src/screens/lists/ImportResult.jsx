@@ -1,0 +1,41 @@
+// What an import did, and the ways on from it.
+import { useNavigation } from '@react-navigation/native'
+import { counted } from '@organizer/shared/text.js'
+import BlankSlate from '../../components/BlankSlate.jsx'
+import Card from '../../components/Card.jsx'
+import Fact from '../../components/Fact.jsx'
+import MainButton from '../../components/MainButton.jsx'
+import MenuRow from '../../components/MenuRow.jsx'
+import Page from '../../components/Page.jsx'
+import { useEvent } from '../../context/EventContext.jsx'
+import ImportCounts from './ImportCounts.jsx'
+import LineNotes from './LineNotes.jsx'
+
+export default function ImportResult({ report, choose }) {
+  const navigation = useNavigation()
+  const { event, format } = useEvent()
+  const params = { eventId: event.id }
+  const { missing, cancelledMissing } = report
+  const footer = (
+    <MainButton label="Go to Dashboard" icon="bar-chart-2" onPress={() => navigation.popTo('Event', params)} />
+  )
+  return (
+    <Page footer={footer}>
+      <BlankSlate icon="check" tone="green" title="List imported" text="Your team’s phones pick it up on their own." />
+      <ImportCounts report={report} />
+      {missing.length > 0 && (
+        <Fact icon="user-x">{`${counted(missing.length, 'missing ticket')} ${cancelledMissing ? 'cancelled' : 'kept'}.`}</Fact>
+      )}
+      <Card>
+        <MenuRow
+          icon="mail"
+          label="E-mail links"
+          detail={`Send everyone their ${format.words.link}`}
+          onPress={() => navigation.replace('LinkMails', params)}
+        />
+        <MenuRow icon="upload" label="Import another list" {...choose} />
+      </Card>
+      <LineNotes title="Skipped lines" lines={report.skipped} />
+    </Page>
+  )
+}
