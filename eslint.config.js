@@ -51,7 +51,18 @@ export default [
   { files: ['mobile/test/screens/**'], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
   ...layers(
     'mobile/src',
-    ['navigation', 'screens', 'hooks', 'queries', 'context', 'components', 'services', 'database', 'constants', 'utils'],
+    [
+      'navigation',
+      'screens',
+      'hooks',
+      'queries',
+      'context',
+      'components',
+      'services',
+      'database',
+      'constants',
+      'utils',
+    ],
     { everywhere: ['backend'], components: ['services', 'database'] },
   ),
   ...layers('backend/src', ['routes', 'middleware', 'controllers', 'services', 'views', 'db', 'config', 'utils'], {

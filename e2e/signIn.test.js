@@ -94,7 +94,8 @@ test('a screen that cannot be drawn offers to start again', async (t) => {
   const event = await createEvent(owner)
   const app = await phone(t, owner)
   await app.context.route('**/stream', (route) => route.abort())
-  await app.context.route('**/figures', (route) => route.fulfill({ json: { revision: 1, attendance: null } }))
+  const json = { revision: 1, attendance: null }
+  await app.context.route('**/figures', async (route) => route.fulfill({ response: await route.fetch(), json }))
   await app.openEvent(event.name)
   await app.sees('Something went wrong')
   await app.shot('crash')

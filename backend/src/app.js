@@ -3,6 +3,7 @@ import compression from 'compression'
 import cors from 'cors'
 import express from 'express'
 import helmet from 'helmet'
+import { SERVER_HEADER } from '../../shared/src/http.js'
 import { sendError, unknownPath } from './middleware/errors.js'
 import { addAccountRoutes } from './routes/accounts.js'
 import { addCommunityRoutes } from './routes/community.js'
@@ -27,7 +28,8 @@ const HEADERS = {
   strictTransportSecurity: { includeSubDomains: false },
 }
 
-function noStore(_req, res, next) {
+function ownHeaders(_req, res, next) {
+  res.setHeader(SERVER_HEADER, '1')
   res.setHeader('Cache-Control', 'no-store')
   next()
 }
@@ -41,8 +43,8 @@ export function buildApp(parts) {
   // Calls carry a bearer token and no cookie, so any origin may make them.
   app.use(
     helmet(HEADERS),
-    cors({ maxAge: 7200, exposedHeaders: 'Content-Disposition' }),
-    noStore,
+    cors({ maxAge: 7200, exposedHeaders: ['Content-Disposition', SERVER_HEADER] }),
+    ownHeaders,
     compression({ level: 1 }),
   )
   addDoorRoutes(app)

@@ -1,11 +1,14 @@
 // Calls the server. Online means that the last call was answered by it, not by a Wi-Fi login page or a proxy.
 import axios from 'axios'
+import { CREATE_KEY_HEADER, SERVER_HEADER } from '@organizer/shared/http.js'
 import { createStore } from '../utils/store.js'
 
 const TIMEOUT_MS = 10_000
 const NO_NETWORK = 'No network. Check your connection and try again.'
+const INTERCEPTED = 'No network. Something else answered for the server, such as a Wi-Fi login page.'
+const TOO_LARGE = 'The proxy in front of the server refuses a file this large. Whoever runs it can raise its limit.'
 
-/** A failed call. `status` is 0 and `reason` is `offline` when our server did not answer. */
+/** A failed call. `status` is 0 when our server did not answer, and the call may still have reached it. */
 class CallError extends Error {
   constructor(status, reply) {
     super(reply.message)
@@ -13,41 +16,60 @@ class CallError extends Error {
   }
 }
 
-function isOurs({ status, data, headers }, { responseType, accepts }) {
-  // A caller that says what the body looks like expects one.
-  if (status === 204) return !accepts
-  if (status < 300 && responseType) return !String(headers['content-type']).includes('html')
-  if (typeof data !== 'object' || data === null) return false
-  return status < 300 ? (accepts?.(data) ?? true) : typeof data.reason === 'string' && typeof data.message === 'string'
+function unanswered(status) {
+  if (status === 413) return { reason: 'proxy_limit', message: TOO_LARGE }
+  // 511 is how a Wi-Fi asks for its login.
+  if (status >= 500 && status !== 511)
+    return { reason: 'offline', message: `The server is not answering (error ${status}). Try again in a moment.` }
+  return { reason: 'offline', message: status ? INTERCEPTED : NO_NETWORK }
+}
+
+// An error is JSON even where text or bytes were asked for. JSON that was cut short throws.
+function bodyOf({ status, data, headers }, responseType) {
+  if ((status < 300 && responseType) || !headers.get('Content-Type')?.includes('json')) return data
+  return JSON.parse(typeof data === 'string' ? data : new TextDecoder().decode(data))
 }
 
 /**
  * A client with `get(path, options)`, `post(path, body, options)` and so on, which give the reply's body. Options
- * are axios's, plus `accepts(body)` to say what our server's answer looks like. `defaults` apply to every call.
+ * are axios's, plus `createKey` for a call that must make only one thing. `defaults` apply to every call.
  */
 export function createApi({ serverUrl, token, onSessionEnd, defaults }) {
   const headers = token ? { Authorization: `Bearer ${token}` } : {}
-  const http = axios.create({ baseURL: serverUrl, headers, timeout: TIMEOUT_MS, validateStatus: null, ...defaults })
+  const http = axios.create({
+    baseURL: serverUrl,
+    headers,
+    timeout: TIMEOUT_MS,
+    validateStatus: null,
+    transformResponse: [],
+    ...defaults,
+  })
   const connection = createStore({ online: true })
 
-  async function call(method, url, data, options = {}) {
-    const reply = await http.request({ method, url, data, ...options }).catch((error) => {
+  // Gives a `body` only if the reply is our server's, and whole.
+  async function exchange({ createKey, ...request }) {
+    try {
+      const reply = await http.request({ ...request, headers: { ...request.headers, [CREATE_KEY_HEADER]: createKey } })
+      const { status } = reply
+      return reply.headers.has(SERVER_HEADER) ? { status, body: bodyOf(reply, request.responseType) } : { status }
+    } catch (error) {
       if (axios.isCancel(error)) throw error
-    })
-    // An error is JSON even where text was asked for.
-    if (
-      reply?.status >= 300 &&
-      options.responseType === 'text' &&
-      String(reply.headers['content-type']).includes('json')
-    ) {
-      reply.data = JSON.parse(reply.data)
+      return {}
     }
-    const online = Boolean(reply) && isOurs(reply, options)
-    connection.set({ online })
-    if (!online) throw new CallError(0, { reason: 'offline', message: NO_NETWORK })
-    if (reply.status < 300) return reply.data
-    if (reply.data.reason === 'unauthorized') onSessionEnd?.()
-    throw new CallError(reply.status, reply.data)
+  }
+
+  async function call(method, url, data, options) {
+    const reply = await exchange({ method, url, data, ...options })
+    const { status, body } = reply
+    if (!('body' in reply)) {
+      const failure = unanswered(status)
+      if (failure.reason === 'offline') connection.set({ online: false })
+      throw new CallError(0, failure)
+    }
+    connection.set({ online: true })
+    if (status < 300) return body
+    if (body.reason === 'unauthorized') onSessionEnd?.(body)
+    throw new CallError(status, body)
   }
 
   return {

@@ -27,7 +27,6 @@ export function sendList(api, { path, file, options, signal }) {
   return api.post(`${path}/imports?${importQuery(options)}`, file.bytes, {
     headers: { 'Content-Type': 'text/csv' },
     timeout: UPLOAD_MS,
-    accepts: (report) => Array.isArray(report.columns),
     signal,
   })
 }

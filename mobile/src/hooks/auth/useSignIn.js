@@ -20,7 +20,7 @@ export function useSignIn() {
     defaultValues: { email: '', serverUrl: session.serverUrl },
     async onValid({ email, serverUrl }) {
       // A slow mail server keeps this call waiting.
-      const options = { timeout: 45_000, accepts: (reply) => 'delivery' in reply }
+      const options = { timeout: 45_000 }
       const { delivery } = await createApi({ serverUrl }).post('/auth/code', { email }, options)
       setSent({ email, serverUrl, delivery, again: sent !== null })
       setEntry({ code: '' })
@@ -34,11 +34,7 @@ export function useSignIn() {
     if (!busy) return
     const { email, serverUrl } = sent
     try {
-      const { token, user } = await createApi({ serverUrl }).post(
-        '/auth/verify',
-        { email, code },
-        { accepts: (reply) => 'token' in reply },
-      )
+      const { token, user } = await createApi({ serverUrl }).post('/auth/verify', { email, code })
       await session.signIn({ serverUrl, token, user })
     } catch ({ reason, message }) {
       // A code that never reached the server is kept, to be tried again.

@@ -27,7 +27,7 @@ export function useAnnouncements() {
   const focused = useIsFocused()
   const query = useQuery({
     queryKey: keyOf(event),
-    queryFn: ({ signal }) => api.get(`${path}/announcements`, { signal, accepts: (reply) => 'announcements' in reply }),
+    queryFn: ({ signal }) => api.get(`${path}/announcements`, { signal }),
     refetchInterval: ({ state }) => focused && pollInterval(state.data?.announcements ?? [], doors.now()),
   })
   return useRefreshOnFocus(query)

@@ -20,8 +20,7 @@ export function useGallery() {
   const { event, path } = useEvent()
   const query = useInfiniteQuery({
     queryKey: [...galleryKey(event.id), event.role],
-    queryFn: ({ pageParam: cursor, signal }) =>
-      api.get(`${path}/photos`, { params: { cursor }, signal, accepts: (reply) => 'photos' in reply }),
+    queryFn: ({ pageParam: cursor, signal }) => api.get(`${path}/photos`, { params: { cursor }, signal }),
     initialPageParam: '',
     getNextPageParam: ({ more, cursor }) => (more ? cursor : undefined),
     select: allPhotos,
@@ -35,8 +34,7 @@ export function useGallery() {
 export function usePhoto(photoId) {
   const { api } = useSession()
   const { event, path } = useEvent()
-  const queryFn = ({ signal }) =>
-    api.get(`${path}/photos/${photoId}`, { signal, accepts: (reply) => 'comments' in reply })
+  const queryFn = ({ signal }) => api.get(`${path}/photos/${photoId}`, { signal })
   return useQuery({ queryKey: photoKey(event, photoId), queryFn, gcTime: 0 })
 }
 

@@ -26,7 +26,7 @@ export const memberName = (member) => member.displayName ?? member.inviteEmail
 export function useTeam() {
   const { api } = useSession()
   const { event, path } = useEvent()
-  const queryFn = ({ signal }) => api.get(`${path}/members`, { signal, accepts: (reply) => 'members' in reply })
+  const queryFn = ({ signal }) => api.get(`${path}/members`, { signal })
   return useRefreshOnFocus(useQuery({ queryKey: teamKey(event), queryFn }))
 }
 

@@ -32,7 +32,7 @@ export function useUploads() {
   async function send(upload) {
     mark(upload, { sending: true, failure: null })
     try {
-      const options = { timeout: UPLOAD_TIMEOUT_MS, accepts: (reply) => 'fileKey' in reply }
+      const options = { timeout: UPLOAD_TIMEOUT_MS }
       await api.post(`/events/${upload.eventId}/photos`, await store.formFor(upload), options)
       await queryClient.invalidateQueries({ queryKey: galleryKey(upload.eventId) })
       await discard(upload)

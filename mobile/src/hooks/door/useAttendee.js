@@ -25,7 +25,7 @@ export function useAttendee(ticket) {
   )
 
   const queryKey = ['ticket', ticket.id, event.role]
-  const queryFn = ({ signal }) => api.get(ticketPath, { signal, accepts: (reply) => 'history' in reply })
+  const queryFn = ({ signal }) => api.get(ticketPath, { signal })
   const details = useQuery({ queryKey, queryFn, enabled: false })
   const { refetch } = details
   const { online } = useStore(api.connection)

@@ -8,7 +8,7 @@ export const EVENTS = ['events']
 export function useEvents(options) {
   const { api, doors } = useSession()
   async function queryFn({ signal }) {
-    const list = await api.get('/events', { signal, accepts: (reply) => Array.isArray(reply.events) })
+    const list = await api.get('/events', { signal })
     doors.keepListsOf(list.events.map((event) => event.id)).catch(() => {})
     return list
   }

@@ -17,7 +17,7 @@ const DETAILS_MS = 1000
 export function useFigures(options) {
   const { api } = useSession()
   const { event, path } = useEvent()
-  const queryFn = ({ signal }) => api.get(`${path}/figures`, { signal, accepts: (reply) => 'attendance' in reply })
+  const queryFn = ({ signal }) => api.get(`${path}/figures`, { signal })
   return useQuery({ queryKey: ['figures', event.id], queryFn, ...options })
 }
 

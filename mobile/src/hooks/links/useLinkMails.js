@@ -13,7 +13,7 @@ import { useSchemaForm } from '../useSchemaForm.js'
 const SENDING_POLL_MS = 1000
 const IDLE_POLL_MS = 5000
 // On a big event the server takes a while to count or queue every address.
-const CALL = { timeout: 2 * MINUTE, accepts: (reply) => 'waiting' in reply }
+const CALL = { timeout: 2 * MINUTE }
 
 const againQuestion = ({ sent }) => ({
   title: 'E-mail everyone again?',

@@ -22,7 +22,7 @@ function Profile() {
     schema: profileSchema,
     defaultValues: { displayName: user.displayName },
     async onValid(fields) {
-      const saved = await api.patch('/me', fields, { accepts: (reply) => 'displayName' in reply })
+      const saved = await api.patch('/me', fields)
       await setUser(saved)
       form.reset({ displayName: saved.displayName })
       notify('Your name is saved.')

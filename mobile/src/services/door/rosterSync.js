@@ -6,8 +6,6 @@ const PAGE_TIMEOUT_MS = 30_000
 const LOOKUP_MS = 800
 const NOT_STARTED = { cursor: '', complete: false, syncedAt: null }
 
-const accepts = (reply) => Array.isArray(reply.tickets)
-
 /** The list of one event. `onChange` is called as soon as its tickets or its progress differ. */
 export function createList({ eventId, api, clock, cache, onChange }) {
   const path = `/events/${eventId}/roster`
@@ -24,8 +22,7 @@ export function createList({ eventId, api, clock, cache, onChange }) {
     return cache.saveList(newer, progress, roster)
   }
 
-  const pageAfter = (cursor) =>
-    clock.measure(() => api.get(path, { params: { cursor }, accepts, timeout: PAGE_TIMEOUT_MS }))
+  const pageAfter = (cursor) => clock.measure(() => api.get(path, { params: { cursor }, timeout: PAGE_TIMEOUT_MS }))
 
   async function pullChanges() {
     for (let more = true; more;) {
@@ -85,7 +82,7 @@ export function createList({ eventId, api, clock, cache, onChange }) {
     /** Asks the server about a code that the list lacks, briefly. Gives whether it answered in time. */
     async lookUp(code) {
       if (code.length > LIMITS.scannedLength) return true
-      const reply = await api.get(path, { params: { code }, accepts, timeout: LOOKUP_MS }).catch(() => null)
+      const reply = await api.get(path, { params: { code }, timeout: LOOKUP_MS }).catch(() => null)
       // The next pull brings the ticket again, so its verdict need not wait for it to be stored.
       if (reply?.tickets.length > 0) take(reply.tickets).catch(() => {})
       return reply !== null

@@ -22,9 +22,8 @@ export function createSender({ eventId, deviceId, api, clock, queue, history, ta
 
   async function post(batch) {
     const body = { deviceId, operations: batch.map((entry) => entry.operation) }
-    const accepts = (reply) => Array.isArray(reply.results)
     try {
-      const { results } = await clock.measure(() => api.post(`/events/${eventId}/checkins`, body, { accepts }))
+      const { results } = await clock.measure(() => api.post(`/events/${eventId}/checkins`, body))
       batchSize = Math.min(batchSize * BATCH_GROWTH, LIMITS.operationsPerRequest)
       return results
     } catch (error) {
