@@ -12,6 +12,7 @@ import { FONT_FILES, paperTheme } from './src/constants/themes.js'
 import ConfirmProvider from './src/context/ConfirmContext.jsx'
 import NoticeProvider from './src/context/NoticeContext.jsx'
 import SessionProvider from './src/context/SessionContext.jsx'
+import OneTab from './src/navigation/OneTab.jsx'
 import RootNavigator from './src/navigation/RootNavigator.jsx'
 
 SplashScreen.preventAutoHideAsync()
@@ -26,16 +27,18 @@ export default function App() {
       <SafeAreaProvider>
         <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
           <StatusBar style="dark" />
-          <NoticeProvider>
-            <SessionProvider>
-              {/* Inside the session, so that no question outlives it. */}
-              <ConfirmProvider>
-                <CrashGuard>
-                  <RootNavigator onReady={SplashScreen.hide} />
-                </CrashGuard>
-              </ConfirmProvider>
-            </SessionProvider>
-          </NoticeProvider>
+          <OneTab>
+            <NoticeProvider>
+              <SessionProvider>
+                {/* Inside the session, so that no question outlives it. */}
+                <ConfirmProvider>
+                  <CrashGuard>
+                    <RootNavigator onReady={SplashScreen.hide} />
+                  </CrashGuard>
+                </ConfirmProvider>
+              </SessionProvider>
+            </NoticeProvider>
+          </OneTab>
         </PaperProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

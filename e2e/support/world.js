@@ -5,6 +5,7 @@ import { chromium } from 'playwright-core'
 import { startTestServer } from '../../backend/test/support/server.js'
 import { findBrowser } from '../../scripts/lib/browser.js'
 import { installCamera } from './camera.js'
+import { stored } from './stored.js'
 
 const OUTPUT = path.join(import.meta.dirname, '../output')
 const QUIET = ['--disable-gpu', '--disable-quic', '--disable-background-networking', '--disable-component-update']
@@ -13,23 +14,26 @@ const PHONE = {
   deviceScaleFactor: 1,
   locale: 'en-GB',
   timezoneId: 'Europe/Berlin',
+  serviceWorkers: 'block',
 }
 
 /** Starts headless Chromium. */
 export const launchBrowser = () => chromium.launch({ executablePath: findBrowser(), args: QUIET })
 
-// What signing in leaves on the phone, so that only the tests of sign-in need to type a code.
+// A session as version 0.1 stored it, which the app takes over, so that only the tests of sign-in need to type a code.
 function storedSession(origin, { token, user }) {
   const localStorage = Object.entries({ 'session.token': token, 'session/user': JSON.stringify(user) })
   return { cookies: [], origins: [{ origin, localStorage: localStorage.map(([name, value]) => ({ name, value })) }] }
 }
 
-function helpersFor(page) {
+/** The steps that a user takes on this page. */
+export function helpersFor(page) {
   const exactly = (name) => ({ name, exact: true })
   const button = (name) => page.getByRole('button', exactly(name))
   const text = (words) => page.getByText(words, { exact: true }).filter({ visible: true })
   const labelled = (label) => page.getByLabel(label, { exact: true }).filter({ visible: true })
-  return {
+  const steps = {
+    page,
     button,
     text,
     labelled,
@@ -50,12 +54,28 @@ function helpersFor(page) {
       if (query) await page.getByRole('textbox', exactly('Search')).fill(query)
       await page.getByRole('dialog').getByRole('button', exactly(option)).click()
     },
+    /** Opens an event from the Event List. */
+    openEvent: (name) =>
+      page
+        .getByRole('button')
+        .filter({ has: page.getByText(name, { exact: true }) })
+        .click(),
+    /** Signs in by typing. Without `fill`, the address must be on the form already. */
+    async signIn(server, email, { fill = true } = {}) {
+      if (fill) await steps.fill('E-mail', email)
+      await steps.tap('Send code')
+      await steps.sees('Enter your code')
+      await steps.fill('Sign-in code', await server.codeFor(email))
+    },
+    /** All that the app has stored, as texts by key, after storing `changes` if there are any. */
+    stored: (changes) => stored(page, changes),
     /** Saves a picture in `e2e/output`. */
     async shot(name) {
       await page.waitForTimeout(process.env.SCREENSHOTS ? 700 : 0)
       await page.screenshot({ path: path.join(OUTPUT, `${name}.png`) })
     },
   }
+  return steps
 }
 
 /**
@@ -81,17 +101,9 @@ export async function openApp(
   const page = await context.newPage()
   await page.goto(new URL(start, url).href)
 
-  const helpers = helpersFor(page)
   return {
-    ...helpers,
-    page,
+    ...helpersFor(page),
     context,
-    /** Opens an event from the Event List. */
-    openEvent: (name) =>
-      page
-        .getByRole('button')
-        .filter({ has: page.getByText(name, { exact: true }) })
-        .click(),
     async close() {
       await context.close()
       assert.deepEqual(faults, [])

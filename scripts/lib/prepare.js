@@ -4,7 +4,15 @@ import fs from 'node:fs'
 import path from 'node:path'
 import { ROOT, run, runExpo } from './run.js'
 
-const SOURCES = ['package-lock.json', 'mobile/App.js', 'mobile/app.json', 'mobile/assets', 'mobile/src', 'shared/src']
+const SOURCES = [
+  'package-lock.json',
+  'mobile/App.js',
+  'mobile/app.json',
+  'mobile/metro.config.cjs',
+  'mobile/assets',
+  'mobile/src',
+  'shared/src',
+]
 const STAMP = path.join(ROOT, 'mobile/dist/.sources')
 // npm writes the two lock files a moment apart, in either order.
 const SAME_INSTALL_MS = 5000

@@ -1,8 +1,8 @@
 // What the door's services need from this phone: storage, a clock, randomness and a name.
-import AsyncStorage from '@react-native-async-storage/async-storage'
 import { getRandomBytes } from 'expo-crypto'
 import { modelName, osName } from 'expo-device'
 import { v4 } from 'uuid'
+import { storage } from '../database/storage'
 
 const KEY = 'device/id'
 
@@ -11,10 +11,10 @@ export const newId = () => v4({ random: getRandomBytes(16) })
 
 /** The parts that `openDoors` is handed. The id is the model's name and a random part, since phones have none. */
 export async function loadDevice() {
-  let deviceId = await AsyncStorage.getItem(KEY)
+  let deviceId = await storage.getItem(KEY)
   if (!deviceId) {
     deviceId = `${modelName ?? osName} ${newId().slice(-12)}`
-    await AsyncStorage.setItem(KEY, deviceId)
+    await storage.setItem(KEY, deviceId)
   }
-  return { storage: AsyncStorage, phoneNow: Date.now, newId, randomBytes: getRandomBytes, deviceId }
+  return { storage, phoneNow: Date.now, newId, randomBytes: getRandomBytes, deviceId }
 }

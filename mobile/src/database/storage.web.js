@@ -1,0 +1,34 @@
+// In a browser the phone's storage is IndexedDB, which has room for the largest roster, behind AsyncStorage's interface.
+import { promisifyRequest as settled } from 'idb-keyval'
+import { openForThisTab } from './activeTab.web.js'
+
+const RELEASED_KEYS = /^(queue|cache|device|photos|session)[/.]/
+
+const transact = openForThisTab('event-organizer-check', 'texts')
+
+const putAll = (pairs) => transact('readwrite', (store) => pairs.forEach(([key, text]) => store.put(text, key)))
+
+// Version 0.1 used localStorage. It is looked at on every start, since a tab of that version may have stayed open.
+async function carryOver() {
+  const pairs = Object.entries(localStorage).filter(([key]) => RELEASED_KEYS.test(key))
+  if (pairs.length === 0) return
+  await putAll(pairs)
+  for (const [key] of pairs) localStorage.removeItem(key)
+}
+
+// What could not be moved stays where it is until the next start.
+const carried = carryOver().catch(() => {})
+const read = (work) => carried.then(() => transact('readonly', work))
+const write = (work) => carried.then(() => transact('readwrite', work))
+const textOf = async (store, key) => (await settled(store.get(key))) ?? null
+
+export const storage = {
+  getItem: (key) => read((store) => textOf(store, key)),
+  multiGet: (keys) => read((store) => Promise.all(keys.map(async (key) => [key, await textOf(store, key)]))),
+  getAllKeys: () => read((store) => settled(store.getAllKeys(IDBKeyRange.lowerBound('')))),
+  setItem: (key, text) => storage.multiSet([[key, text]]),
+  multiSet: (pairs) => carried.then(() => putAll(pairs)),
+  removeItem: (key) => storage.multiRemove([key]),
+  multiRemove: (keys) => write((store) => keys.forEach((key) => store.delete(key))),
+}
+export default storage
