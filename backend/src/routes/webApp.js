@@ -13,5 +13,10 @@ function setHeaders(res, file) {
 export function addWebAppRoutes(app) {
   app.get('/health', (_req, res) => res.json({ ok: true }))
   app.get('/', (_req, res) => res.redirect('/app/'))
-  app.use('/app', express.static(app.locals.webBuild ?? WEB_BUILD, { setHeaders }))
+  const files = express.static(app.locals.webBuild ?? WEB_BUILD, { setHeaders })
+  app.use('/app', files)
+  // A screen's address gets the page, and the app finds the screen.
+  app.get(/^\/app\/(?!_expo\/|assets\/)/, (req, res, next) =>
+    files(Object.assign(req, { url: '/index.html' }), res, next),
+  )
 }

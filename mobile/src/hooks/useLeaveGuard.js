@@ -2,12 +2,14 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
 import { useRef } from 'react'
 import { useConfirm } from '../context/ConfirmContext.jsx'
+import { useHoldUpdate } from './useHoldUpdate.js'
 
 /** Guards the screen while `dirty`. Gives `leave(navigate)`, for going on without the question after a save. */
 export function useLeaveGuard(dirty) {
   const navigation = useNavigation()
   const confirm = useConfirm()
   const saved = useRef(false)
+  useHoldUpdate(dirty)
 
   usePreventRemove(dirty, async ({ data }) => {
     const question = {
