@@ -4,6 +4,7 @@ import cors from 'cors'
 import express from 'express'
 import helmet from 'helmet'
 import { SERVER_HEADER } from '../../shared/src/http.js'
+import { health } from './controllers/health.js'
 import { sendError, unknownPath } from './middleware/errors.js'
 import { addAccountRoutes } from './routes/accounts.js'
 import { addCommunityRoutes } from './routes/community.js'
@@ -47,6 +48,7 @@ export function buildApp(parts) {
     ownHeaders,
     compression({ level: 1 }),
   )
+  app.get('/health', health)
   addDoorRoutes(app)
   addEventRoutes(app)
   addAccountRoutes(app)

@@ -1,9 +1,11 @@
 // Opens the database, starts the background jobs and listens.
 import { once } from 'node:events'
 import http from 'node:http'
+import https from 'node:https'
 import pino from 'pino'
 import { buildApp } from './app.js'
-import { prepareDataDir } from './config/dataDir.js'
+import { dataPaths, freeBytesIn, prepareDataDir } from './config/dataDir.js'
+import { loadCertificate } from './config/lan.js'
 import { loadSigningKey } from './config/signingKey.js'
 import { openDatabase } from './db/connection.js'
 import { startAnnouncer } from './services/community/announcer.js'
@@ -12,6 +14,7 @@ import { createFigures } from './services/events/figures.js'
 import { createFiles } from './services/community/files.js'
 import { startLinkMails } from './services/links/mailWorker.js'
 import { startLive } from './services/events/live.js'
+import { createHealthCheck } from './services/health.js'
 import { createMailer } from './services/mailer.js'
 import { createTokenReader } from './services/auth/sessions.js'
 
@@ -46,18 +49,27 @@ async function openParts(settings, { sqliteFile, ...given }) {
     sessionIdOf: createTokenReader(signingKey),
     mailer: createMailer(settings),
     files: createFiles(paths.photosDir),
+    freeBytes: () => freeBytesIn(dataDir),
     figuresOf: createFigures(db),
     ...given,
   }
   parts.desk = createDesk(parts)
+  parts.checkHealth = createHealthCheck(parts)
   return parts
+}
+
+async function createServer({ lan, dataDir }, app) {
+  const options = { keepAliveTimeout: 65_000 }
+  if (!lan) return http.createServer(options, app)
+  const pem = await using('DATA_DIR', () => loadCertificate(dataPaths(dataDir).certificateFile, lan))
+  return https.createServer({ ...options, key: pem, cert: pem }, app)
 }
 
 /** Starts a server and gives `{ port, app, server, stop }`. `given` replaces parts, such as the clock `now`. */
 export async function startServer(settings, given = {}) {
   const parts = await openParts({ ...settings }, given)
   const app = buildApp(parts)
-  const server = http.createServer({ keepAliveTimeout: 65_000 }, app)
+  const server = await createServer(settings, app)
 
   async function stop() {
     const closed = new Promise((resolve) => server.close(resolve))
@@ -76,7 +88,7 @@ export async function startServer(settings, given = {}) {
     parts.announcer = await startAnnouncer(parts)
     await using('HOST and PORT', () => once(server.listen(settings.port, settings.host), 'listening'))
     const { port } = server.address()
-    parts.settings.publicUrl ??= `http://localhost:${port}`
+    parts.settings.publicUrl ??= settings.lan ? `https://${settings.lan}:${port}` : `http://localhost:${port}`
     parts.linkMails = startLinkMails(parts)
     return { port, app, server, stop }
   } catch (error) {

@@ -64,7 +64,7 @@ test('personal data, photos, likes and comments go, and check-ins stay', async (
 
   const { db, files } = server.app.locals
   assert.equal(files.stored.size, 2)
-  for (const table of ['users', 'memberships', 'signInCodes']) {
+  for (const table of ['users', 'memberships', 'signInAttempts']) {
     const stored = JSON.stringify(await db(table))
     assert.ok(!stored.includes(leaver.user.email) && !stored.includes('Lea Leaver'), table)
   }

@@ -1,18 +1,28 @@
-// The data folder: what is in it, and that only its owner can read it.
+// The data folder: what is in it, that only its owner can read it, and how much room is left.
 import fs from 'node:fs'
 import path from 'node:path'
+import { mapValues } from 'es-toolkit'
 
-/** Makes the folder if need be, and gives the paths of its `sqliteFile`, `keyFile` and `photosDir`. */
+const NAMES = { sqliteFile: 'events.sqlite', keyFile: 'signing.key', certificateFile: 'lan.pem', photosDir: 'photos' }
+
+/** The paths of a data folder's `sqliteFile`, `keyFile`, `certificateFile` and `photosDir`. */
+export const dataPaths = (dataDir) => mapValues(NAMES, (name) => path.join(dataDir, name))
+
+/** Makes the folder if need be, and gives its paths. */
 export function prepareDataDir(dataDir) {
   fs.mkdirSync(dataDir, { recursive: true, mode: 0o700 })
   fs.accessSync(dataDir, fs.constants.W_OK)
-  const [sqliteFile, keyFile, photosDir] = ['events.sqlite', 'signing.key', 'photos'].map((name) =>
-    path.join(dataDir, name),
-  )
+  const paths = dataPaths(dataDir)
   // Files that were copied back from a backup are often open to all. The folder may be shared, so it is left alone.
-  for (const file of [sqliteFile, `${sqliteFile}-wal`, `${sqliteFile}-shm`, keyFile, photosDir]) {
+  for (const file of [...Object.values(paths), `${paths.sqliteFile}-wal`, `${paths.sqliteFile}-shm`]) {
     const mode = fs.statSync(file, { throwIfNoEntry: false })?.mode
     if (mode & 0o077) fs.chmodSync(file, mode & 0o700)
   }
-  return { sqliteFile, keyFile, photosDir }
+  return paths
+}
+
+/** How many bytes can still be written to the folder's disk. */
+export async function freeBytesIn(dataDir) {
+  const { bavail, bsize } = await fs.promises.statfs(dataDir)
+  return bavail * bsize
 }

@@ -1,12 +1,11 @@
 // The server's settings, read from the environment.
 import path from 'node:path'
 import { z } from 'zod'
+import { addressList } from './addressList.js'
+import { findLanAddress } from './lan.js'
 
-const list = (text) =>
-  text
-    .toLowerCase()
-    .split(/[\s,]+/)
-    .filter(Boolean)
+const MB = 1024 * 1024
+const amount = (fallback) => z.coerce.number('must be a whole number').int().min(0).default(fallback)
 
 // Express takes a number of proxies, or their addresses.
 function proxySetting(text) {
@@ -27,7 +26,8 @@ const isProxySetting = (value) =>
 
 const schema = z.object({
   PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(8080),
-  HOST: z.string().default('127.0.0.1'),
+  HOST: z.string().optional(),
+  LAN: z.union([z.ipv4(), z.stringbool()], 'must be on, off or this computer’s address').default(false),
   DATA_DIR: z.string().default('./data'),
   DATABASE_URL: z.url({ protocol: /^(mysql|mariadb)$/, error: 'must start with mysql://' }).optional(),
   PUBLIC_URL: z
@@ -36,7 +36,12 @@ const schema = z.object({
     .optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' }).optional(),
   MAIL_FROM: z.string().optional(),
-  BULK_MAIL_OWNERS: z.string().transform(list).default([]),
+  BULK_MAIL_OWNERS: addressList,
+  SIGN_IN_ALLOWED: addressList,
+  QUOTA_EVENTS: amount(1000),
+  QUOTA_TICKETS: amount(300_000),
+  QUOTA_PHOTOS: amount(10_000),
+  DISK_RESERVE_MB: amount(500),
   PUSH_SENDER: z.string().optional(),
   TRUST_PROXY: z
     .string()
@@ -50,15 +55,20 @@ export function readSettings(env) {
   const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value))
   const { data, error } = schema.safeParse(given)
   if (error) throw new Error(error.issues.map((issue) => `${issue.path[0]}: ${issue.message}`).join('\n'))
+  const lan = data.LAN === true ? findLanAddress() : data.LAN
   return {
     port: data.PORT,
-    host: data.HOST,
+    host: data.HOST ?? (lan || '127.0.0.1'),
+    lan,
     dataDir: path.resolve(data.DATA_DIR),
     databaseUrl: data.DATABASE_URL,
     publicUrl: data.PUBLIC_URL?.replace(/\/+$/, ''),
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM ?? `no-reply@${new URL(data.PUBLIC_URL ?? 'http://localhost').hostname}`,
     bulkMailOwners: data.BULK_MAIL_OWNERS,
+    signInAllowed: data.SIGN_IN_ALLOWED,
+    quotas: { events: data.QUOTA_EVENTS, tickets: data.QUOTA_TICKETS, photos: data.QUOTA_PHOTOS },
+    diskReserve: data.DISK_RESERVE_MB * MB,
     pushSender: data.PUSH_SENDER,
     trustProxy: data.TRUST_PROXY,
   }

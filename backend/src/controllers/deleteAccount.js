@@ -5,6 +5,7 @@ import { resendTicketsCheckedInBy } from '../services/account/memberNames.js'
 import { removePhotoFiles } from '../services/community/photoFiles.js'
 import { isLastOwner, lapseOwnerGrants } from '../services/community/team.js'
 import { lockUser } from '../services/account/users.js'
+import { noteDeletedSessions } from '../services/auth/sessions.js'
 import { conflict } from '../utils/apiError.js'
 
 // Removed members keep their row, so these are all the events that can hold anything of the user.
@@ -16,7 +17,7 @@ async function lockEventsOf(trx, user) {
 
 function wayOut(event, now) {
   const handOver = `${hasEnded(event, now) ? 'Reopen it, then make' : 'Make'} another member an Owner under Team`
-  return `You are the only Owner of “${event.name}”. ${handOver}${event.tally.tickets > 0 ? '' : ', or delete the event'}.`
+  return `You are the only Owner of “${event.name}”. ${handOver}${event.tally.valid > 0 ? '' : ', or delete the event'}.`
 }
 
 async function assertNoSoleOwner(trx, user, events, now) {
@@ -59,7 +60,8 @@ export async function deleteAccount(req, res) {
       await resendTicketsCheckedInBy(inside, user.id, [id])
     }
     const removed = await leaveGalleries(trx, user.id)
-    await trx('signInCodes').where({ email: user.email }).delete()
+    await noteDeletedSessions(trx, user.id)
+    await trx('signInAttempts').where({ email: user.email }).delete()
     await trx('users').where({ id: user.id }).delete()
     return removed
   })

@@ -1,9 +1,12 @@
 // Who is calling and whether they may. Roles are read at each request.
 import { can } from '../../../shared/src/permissions.js'
 import { assertOpen, readEvent } from '../services/events/events.js'
-import { keepAlive } from '../services/auth/sessions.js'
+import { keepAlive, sessionEnded } from '../services/auth/sessions.js'
 import { forbidden, notFound, unauthorized } from '../utils/apiError.js'
 import { digest } from '../utils/secrets.js'
+
+const DEAD_KEY =
+  'This is not the event’s sales key. It may have been revoked or replaced: its Owner can make a new one under Connect a shop.'
 
 /** The request's bearer token, or an empty text. */
 export function bearerToken(req) {
@@ -12,7 +15,8 @@ export function bearerToken(req) {
 
 // One statement reads the session, its user, the event of the path and the user's role in it.
 const CALLER = `
-  SELECT events.*, sessions.lastSeenAt, sessions.userId, users.email, users.displayName, users.createdAt, memberships.role
+  SELECT events.*, sessions.lastSeenAt, sessions.userId, users.email, users.displayName, users.nameChosen,
+    users.createdAt, memberships.role
   FROM sessions
   JOIN users ON users.id = sessions.userId
   LEFT JOIN events ON events.id = ?
@@ -26,9 +30,9 @@ async function identify(req) {
   if (!sessionId) throw unauthorized()
   const { db } = parts
   const [row] = await db.from(db.raw(`(${CALLER}) AS caller`, [req.params.eventId ?? null, sessionId]))
-  if (!row || !(await keepAlive(parts, sessionId, row.lastSeenAt))) throw unauthorized()
-  const { lastSeenAt, userId, email, displayName, createdAt, role, ...event } = row
-  Object.assign(req, { sessionId, role, user: { id: userId, email, displayName, createdAt } })
+  if (!row || !(await keepAlive(parts, sessionId, row.lastSeenAt))) throw await sessionEnded(parts, sessionId)
+  const { lastSeenAt, userId, email, displayName, nameChosen, createdAt, role, ...event } = row
+  Object.assign(req, { sessionId, role, user: { id: userId, email, displayName, nameChosen, createdAt } })
   if (event.id) req.event = readEvent(event)
 }
 
@@ -52,12 +56,13 @@ export function member(action) {
 /** Lets the event's sales key through, as well as such a member. */
 export function salesKeyOr(memberGuard) {
   return async (req, res, next) => {
-    const row = await req.app.locals
-      .db('events')
-      .where({ salesKeyHash: digest(bearerToken(req)) })
+    const { db, sessionIdOf } = req.app.locals
+    const token = bearerToken(req)
+    if (sessionIdOf(token)) return memberGuard(req, res, next)
+    const row = await db('events')
+      .where({ id: req.params.eventId, salesKeyHash: digest(token) })
       .first()
-    if (!row) return memberGuard(req, res, next)
-    if (row.id !== req.params.eventId) throw unauthorized()
+    if (!row) throw unauthorized(DEAD_KEY)
     req.event = readEvent(row)
     next()
   }

@@ -1,5 +1,6 @@
 // Turns every failure into a `{ reason, message, fields }` reply.
 import { ApiError, invalid, notFound, tooLarge } from '../utils/apiError.js'
+import { outageBehind } from '../utils/outages.js'
 
 function asApiError(error) {
   if (error instanceof ApiError) return error
@@ -20,6 +21,6 @@ export function sendError(error, req, res, _next) {
   if (!known) req.app.locals.log.error({ err: error, method: req.method, route: req.route?.path }, 'A request failed')
   if (res.headersSent) return res.destroy()
   const { status, reason, message, fields, details } =
-    known ?? new ApiError(500, 'server_error', 'Something went wrong on the server')
+    known ?? outageBehind(error) ?? new ApiError(500, 'server_error', 'Something went wrong on the server')
   res.status(status).json({ reason, message, fields, ...details })
 }

@@ -9,7 +9,7 @@ export class ApiError extends Error {
   }
 }
 
-export const unauthorized = () => new ApiError(401, 'unauthorized', 'Sign in again')
+export const unauthorized = (message = 'Sign in again') => new ApiError(401, 'unauthorized', message)
 export const forbidden = (message = 'Your role does not allow this') => new ApiError(403, 'forbidden', message)
 export const notFound = (what) => new ApiError(404, 'not_found', `${what} not found`)
 export const conflict = (reason, message, fields) => new ApiError(409, reason, message, fields)

@@ -64,7 +64,7 @@ export async function startServerProcess({ env, home: given, command = [process.
     eventually(() => {
       const label = `Sign-in code for ${email}: `
       const at = output.stdout.lastIndexOf(label) + label.length
-      const code = /^\d{6}/.exec(output.stdout.slice(at))?.[0]
+      const code = /^\d+(?=\n)/.exec(output.stdout.slice(at))?.[0]
       if (!code || at < label.length || at === readUpTo.get(email)) throw new Error(`No code was printed for ${email}`)
       readUpTo.set(email, at)
       return code

@@ -66,8 +66,11 @@ export async function startTestServer({ env, smtp, onDisk = false, ...given } = 
   /** The last sign-in code that went to this address. */
   function codeFor(email) {
     if (smtp)
-      return /\d{6}/.exec(smtp.mails.findLast((sent) => sent.to === email && /sign-in/.test(sent.subject)).text)[0]
-    return printed.findLast((line) => line.startsWith(`Sign-in code for ${email}: `)).slice(-6)
+      return /\d{6,}/.exec(smtp.mails.findLast((sent) => sent.to === email && /sign-in/.test(sent.subject)).text)[0]
+    return printed
+      .findLast((line) => line.startsWith(`Sign-in code for ${email}: `))
+      .split(' ')
+      .at(-1)
   }
 
   return {

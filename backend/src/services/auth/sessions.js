@@ -3,6 +3,8 @@ import jwt from 'jsonwebtoken'
 import { LRUCache } from 'lru-cache'
 import { v7 as newId } from 'uuid'
 import { DAY, HOUR } from '../../../../shared/src/times.js'
+import { insertAll } from '../../db/bulk.js'
+import { ApiError, unauthorized } from '../../utils/apiError.js'
 
 const IDLE_LIMIT = 30 * DAY
 
@@ -34,9 +36,26 @@ export function createTokenReader(signingKey) {
 }
 
 /** Whether a session that was last seen then still holds. Notes its use, at most once an hour. */
-export async function keepAlive({ db, now }, id, lastSeenAt) {
+export async function keepAlive({ db, now, log }, id, lastSeenAt) {
   const idle = now() - lastSeenAt
   if (idle >= IDLE_LIMIT) return false
-  if (idle >= HOUR) await db('sessions').where({ id }).update({ lastSeenAt: now() })
+  if (idle < HOUR) return true
+  // A read must not fail with this write, as on a full disk.
+  await db('sessions')
+    .where({ id })
+    .update({ lastSeenAt: now() })
+    .catch((err) => log.warn({ err }, 'A session’s use could not be noted'))
   return true
+}
+
+/** Remembers the sessions of an account that is being deleted, so that its other phones can be told to forget it. */
+export async function noteDeletedSessions(trx, userId) {
+  const sessions = await trx('sessions').where({ userId }).select('id')
+  await insertAll(trx, 'deletedSessions', sessions)
+}
+
+/** The 401 for a session that no longer holds. */
+export async function sessionEnded({ db }, id) {
+  if (!(await db('deletedSessions').where({ id }).first())) return unauthorized()
+  return new ApiError(401, 'unauthorized', 'This account was deleted', undefined, { accountDeleted: true })
 }
