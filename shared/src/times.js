@@ -6,6 +6,7 @@ export const MINUTE = 60_000
 export const HOUR = 60 * MINUTE
 export const DAY = 24 * HOUR
 
+const KEPT_DAYS = 2000
 const WALL_TIME = "yyyy-MM-dd'T'HH:mm"
 const CLOCK = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
 const STYLES = {
@@ -45,9 +46,23 @@ export function isTimeZone(name) {
   return /^[A-Za-z]/.test(name) && knownName(name) !== undefined
 }
 
-/** A zone's offset from UTC at an instant, in milliseconds. */
+const offsetIn = (timeZone, millis) => IANAZone.create(usable(timeZone)).offset(millis) * MINUTE
+const offsetsByDay = memoize(() => new Map())
+
+function offsetAtStartOf(day, timeZone) {
+  const known = offsetsByDay(timeZone)
+  if (known.size > KEPT_DAYS) known.clear()
+  if (!known.has(day)) known.set(day, offsetIn(timeZone, day * DAY))
+  return known.get(day)
+}
+
+/** A zone's offset from UTC at an instant, in milliseconds. It is quick enough to ask for every ticket. */
 export function zoneOffset(instant, timeZone) {
-  return IANAZone.create(usable(timeZone)).offset(toMillis(instant)) * MINUTE
+  const millis = toMillis(instant)
+  const day = Math.floor(millis / DAY)
+  // Asking the engine is slow, and the answer is the same all day on all but two days a year.
+  const offset = offsetAtStartOf(day, timeZone)
+  return offset === offsetAtStartOf(day + 1, timeZone) ? offset : offsetIn(timeZone, millis)
 }
 
 const formattersFor = memoize((timeZone) =>
@@ -62,6 +77,13 @@ export function formatTime(instant, timeZone, style = 'clock') {
 /** An instant's date and clock time in a zone. */
 export function formatDateTime(instant, timeZone) {
   return `${formatTime(instant, timeZone, 'date')}, ${formatTime(instant, timeZone)}`
+}
+
+/** The clock time, with the date when that is not the day of `now`: `09:00`, or `09:00 on 12 Jun`. */
+export function formatWhen(instant, timeZone, now) {
+  const clock = formatTime(instant, timeZone)
+  const isToday = formatTime(instant, timeZone, 'date') === formatTime(now, timeZone, 'date')
+  return isToday ? clock : `${clock} on ${formatTime(instant, timeZone, 'day')}`
 }
 
 /** An event's start and end in a zone, with the date once when both fall on one day. */

@@ -5,7 +5,6 @@ import { duplicatesAmong } from '../services/door/rules.js'
 import { assertOpen, changeEvent } from '../services/events/events.js'
 import { loadTicket, nameLookup, presentTickets, ticketLink } from '../services/door/tickets.js'
 import { createTicketWriter } from '../services/door/ticketWriter.js'
-import { newToken } from '../utils/secrets.js'
 
 async function loadHistory(db, ticketId) {
   const entries = await db('operations').where({ ticketId }).orderBy(['at', 'sequence'])
@@ -29,19 +28,21 @@ async function loadHistory(db, ticketId) {
   }
 }
 
-function changeTicket(req, fieldsFor) {
+function changeTicket(req, work) {
   return changeEvent(req.app.locals, req.event.id, async (change) => {
     const ticket = await loadTicket(change.trx, req.event.id, req.params.ticketId)
     assertOpen(change.event, change.now)
     const writer = createTicketWriter(change)
-    writer.update(ticket, fieldsFor(change))
+    work(writer, ticket)
     await writer.save()
     return ticket
   })
 }
 
 const setStatus = (status) => async (req, res) => {
-  const [ticket] = await presentTickets(req.app.locals.db, [await changeTicket(req, () => ({ status }))])
+  const [ticket] = await presentTickets(req.app.locals.db, [
+    await changeTicket(req, (writer, row) => writer.update(row, { status })),
+  ])
   res.json(ticket)
 }
 
@@ -61,8 +62,8 @@ export async function show(req, res) {
 export const cancel = setStatus('cancelled')
 export const restore = setStatus('valid')
 
-/** Gives the ticket a new link. Whoever held the old one also stops getting announcements. */
+/** Gives the ticket a new link, and a new code unless it is checked in. */
 export async function replaceLink(req, res) {
-  const ticket = await changeTicket(req, ({ now }) => ({ linkToken: newToken(), linkReplacedAt: now, pushToken: null }))
+  const ticket = await changeTicket(req, (writer, row) => writer.replaceLink(row))
   res.json({ link: ticketLink(req.app.locals.settings, ticket) })
 }

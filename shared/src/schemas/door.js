@@ -1,24 +1,21 @@
-// What the door's operations accept, and the words for the ones that are turned down.
+// What the door's operations accept.
 import { z } from 'zod'
 import { isTempCode } from '../codes.js'
+import { OPERATIONS } from '../doorOperations.js'
 import { contactSchema, countryCode, email, instant, line, scannedText, ticketTypeId } from './fields.js'
 
-export const REFUSALS = {
-  ticket_type_full: 'Ticket type full',
-  email_exists: 'This e-mail already holds a ticket',
-  forbidden: 'Your role does not allow this',
-  event_ended: 'This event has ended',
-  not_found: 'Not for this event',
-  cancelled: 'Ticket cancelled',
-}
+export { REFUSALS } from '../doorOperations.js'
 
-export const walkInSchema = contactSchema.extend({
-  lastName: line('Enter a last name'),
-  email,
-  ticketTypeId,
-  countryCode,
-  allowDuplicateEmail: z.boolean().nullish(),
-})
+const editSchema = contactSchema.extend({ allowDuplicateEmail: z.boolean().nullish() })
+const walkInContactSchema = editSchema.extend({ lastName: line('Enter a last name'), email, countryCode })
+const tempCode = scannedText.toUpperCase().refine(isTempCode, 'Give TMP and 9 code characters')
+
+export const walkInSchema = walkInContactSchema.extend({ ticketTypeId })
+
+/** The rules for this ticket's contact fields. A walk-in keeps those that their form required. */
+export function contactSchemaFor(ticket) {
+  return ticket.source === 'walk_in' ? walkInContactSchema : editSchema
+}
 
 const operation = (type, shape) =>
   z.object({ id: z.guid('Give each operation a UUID').toLowerCase(), type: z.literal(type), at: instant, ...shape })
@@ -32,16 +29,14 @@ export const operationSchema = z.discriminatedUnion(
         .enum(['scan', 'manual'])
         .nullish()
         .transform((method) => method ?? 'scan'),
+      tempCode: tempCode.nullish(),
     }),
     operation('undo', { code: scannedText, seenRevision: z.int().min(0).nullish() }),
-    operation('walk_in', {
-      ...walkInSchema.shape,
-      tempCode: scannedText.toUpperCase().refine(isTempCode, 'Give TMP and 9 code characters'),
-    }),
-    operation('edit', { code: scannedText, ...contactSchema.partial().shape }),
+    operation('walk_in', { ...walkInSchema.shape, tempCode }),
+    operation('edit', { code: scannedText, ...editSchema.partial().shape }),
     operation('print', { code: scannedText, printResult: z.enum(['ok', 'failed']) }),
   ],
-  'Give an operation of type check_in, undo, walk_in, edit or print',
+  `Give one of the types ${Object.keys(OPERATIONS).join(', ')}`,
 )
 
 export const batchSchema = z.object({

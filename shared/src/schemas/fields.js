@@ -79,6 +79,19 @@ export const contactSchema = z.object({
 })
 export const CONTACT_FIELDS = Object.keys(contactSchema.shape)
 
+export const NOTE_LENGTH = 300
+
+/** What a sale may say beside the attendee: its order, its buyer, and a note for the door. */
+export const orderSchema = z.object({
+  orderId: blankable(
+    z.preprocess((id) => (Number.isSafeInteger(id) ? String(id) : id), line('Give the order’s number')),
+  ),
+  buyerName: blankable(line('Give the buyer’s name')),
+  buyerEmail: blankable(email),
+  note: blankable(line('Give a note', NOTE_LENGTH)),
+})
+export const ORDER_FIELDS = Object.keys(orderSchema.shape)
+
 /** A failed check as `{ message, fields }`, with each field's first message under its dotted path. */
 export function describeIssues({ issues }) {
   const fields = {}

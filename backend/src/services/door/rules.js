@@ -1,9 +1,9 @@
 // The door's rules: what each operation does to a ticket, and which check-in counts.
 import { groupBy, minBy, pickBy } from 'es-toolkit'
+import { OPERATIONS, REFUSALS } from '../../../../shared/src/doorOperations.js'
 import { takesOperation } from '../../../../shared/src/eventStatus.js'
 import { LIMITS } from '../../../../shared/src/limits.js'
 import { can } from '../../../../shared/src/permissions.js'
-import { REFUSALS } from '../../../../shared/src/schemas/door.js'
 import { CONTACT_FIELDS } from '../../../../shared/src/schemas/fields.js'
 import { typeTally } from '../events/tally.js'
 import { personKeyOf, TOO_MANY_TICKETS } from './ticketWriter.js'
@@ -36,7 +36,7 @@ function admit(ledger, operation, actor, ticket, method) {
   const result = counts ? 'checked_in' : 'duplicate'
   const outcome = ledger.record(operation, actor, ticket, { action: 'check_in', result, method })
   // A duplicate raises the revision too: an undo names the revision that its author saw.
-  ledger.update(ticket, counts ? presence(outcome.entry) : {})
+  ledger.update(ticket, { ...(counts && presence(outcome.entry)), admissions: ticket.admissions + 1 })
   return outcome
 }
 
@@ -51,7 +51,8 @@ function undo(ledger, operation, actor, ticket) {
   const seen = operation.seenRevision ?? Infinity
   const couldSee = (entry) => entry.revision <= seen || entry.deviceId === actor.deviceId
   ledger.markUndone(ledger.checkInsOf(ticket).filter(couldSee), operation.id)
-  ledger.update(ticket, presence(earliest(ledger.checkInsOf(ticket))))
+  const standing = ledger.checkInsOf(ticket)
+  ledger.update(ticket, { ...presence(earliest(standing)), admissions: standing.length })
   return ledger.record(operation, actor, ticket, { result: 'undone' })
 }
 
@@ -64,6 +65,7 @@ function edit(ledger, operation, actor, ticket) {
 }
 
 function print(ledger, operation, actor, ticket) {
+  if (operation.printResult === 'ok') ledger.update(ticket, { printedAt: Math.max(ticket.printedAt, operation.at) })
   return ledger.record(operation, actor, ticket, { result: 'recorded' })
 }
 
@@ -78,7 +80,13 @@ function walkIn(ledger, operation, actor) {
   const { tally } = ledger.event
   if (typeTally(tally, type.id).valid >= type.capacity) return refused('ticket_type_full')
   if (tally.tickets >= LIMITS.ticketsPerEvent) return refused('too_many_tickets', { message: TOO_MANY_TICKETS })
-  const ticket = ledger.add({ ...operation, source: 'walk_in', pricePaidMinor: type.priceMinor, soldAt: operation.at })
+  const ticket = ledger.add({
+    ...operation,
+    id: null,
+    source: 'walk_in',
+    pricePaidMinor: type.priceMinor,
+    soldAt: operation.at,
+  })
   return admit(ledger, operation, actor, ticket, 'walk_in')
 }
 
@@ -89,7 +97,7 @@ export function applyOperation(ledger, sent, actor) {
   const before = ledger.recall(sent.id)
   if (before) return { result: before.entry.result, ...before }
   const operation = { ...sent, at: Math.min(sent.at, ledger.now) }
-  if (operation.type === 'undo' && !can(actor.role, 'undoCheckIn')) return refused('forbidden')
+  if (actor.role && !can(actor.role, OPERATIONS[operation.type].needs)) return refused('forbidden')
   if (!takesOperation(ledger.event, operation.at, ledger.now)) return refused('event_ended')
   if (operation.type === 'walk_in') return walkIn(ledger, operation, actor)
   const ticket = ledger.find(operation.code)

@@ -3,10 +3,12 @@ import { v7 as newId } from 'uuid'
 import { newTicketCode } from '../../../../shared/src/codes.js'
 import { LIMITS } from '../../../../shared/src/limits.js'
 import { fullName, searchWords } from '../../../../shared/src/text.js'
+import { TICKET_FIELDS } from '../../../../shared/src/ticketFields.js'
 import { insertAll, updateAll } from '../../db/bulk.js'
 import { conflict } from '../../utils/apiError.js'
 import { digest, newToken, randomBytes } from '../../utils/secrets.js'
 import { countTicket } from '../events/tally.js'
+import { TICKET_COLUMNS } from './tickets.js'
 
 export const TOO_MANY_TICKETS = `An event holds at most ${LIMITS.ticketsPerEvent.toLocaleString('en')} tickets`
 
@@ -15,36 +17,36 @@ export function personKeyOf(person) {
   return digest(`${searchWords(fullName(person)).join(' ')}\n${person.email ?? ''}`).slice(0, 22)
 }
 
+// Every column of a new ticket, so that all rows have one shape.
+const BLANK_ROW = {
+  ...Object.fromEntries(TICKET_COLUMNS.map((column) => [column, TICKET_FIELDS[column]?.initial ?? null])),
+  eventId: null,
+  position: null,
+  pricePaidMinor: null,
+  soldAt: null,
+  linkToken: null,
+  pushToken: null,
+  externalId: null,
+  personKey: null,
+  shopCopy: null,
+  imported: null,
+}
+const COLUMNS = Object.keys(BLANK_ROW)
+
 function newTicket({ event, now, revision }, fields) {
-  return {
-    id: newId(),
+  const ticket = { ...BLANK_ROW }
+  for (const column of COLUMNS) ticket[column] = fields[column] ?? BLANK_ROW[column]
+  ticket.id ??= newId()
+  ticket.code ??= newTicketCode(randomBytes)
+  ticket.linkToken ??= newToken()
+  ticket.soldAt ??= now
+  return Object.assign(ticket, {
     eventId: event.id,
     position: event.tally.tickets,
     revision,
-    ticketTypeId: fields.ticketTypeId,
-    code: newTicketCode(randomBytes),
-    altCode: fields.altCode ?? null,
-    tempCode: fields.tempCode ?? null,
-    status: fields.status ?? 'valid',
-    pricePaidMinor: fields.pricePaidMinor,
-    soldAt: fields.soldAt ?? now,
-    firstName: fields.firstName,
-    lastName: fields.lastName ?? null,
-    email: fields.email ?? null,
-    company: fields.company ?? null,
-    countryCode: fields.countryCode ?? null,
-    source: fields.source,
-    checkedInAt: null,
-    checkedInBy: null,
-    checkInMethod: null,
-    linkToken: newToken(),
-    linkReplacedAt: null,
-    pushToken: null,
-    externalId: fields.externalId ?? null,
     personKey: personKeyOf(fields),
-    shopCopy: fields.shopCopy ?? null,
     imported: fields.imported ? 1 : 0,
-  }
+  })
 }
 
 /** Collects ticket writes inside `changeEvent`. The rows change in memory at once, and on disk at `save()`. */
@@ -53,9 +55,13 @@ export function createTicketWriter(change) {
   const added = new Set()
   const updated = new Set()
   const columns = new Set(['revision'])
+  const furtherCodes = []
   let salesChanged = false
 
-  return {
+  const keepCode = (ticket, code, retiredAt) =>
+    furtherCodes.push({ eventId: ticket.eventId, code, ticketId: ticket.id, retiredAt })
+
+  const writer = {
     add(fields) {
       if (tally.tickets >= LIMITS.ticketsPerEvent) throw conflict('too_many_tickets', TOO_MANY_TICKETS)
       const ticket = newTicket(change, fields)
@@ -76,12 +82,31 @@ export function createTicketWriter(change) {
       salesChanged ||= 'status' in fields || 'soldAt' in fields
     },
 
+    /** Lets one more temporary code scan as the ticket. */
+    addCode(ticket, tempCode) {
+      keepCode(ticket, tempCode, null)
+      writer.update(ticket, { extraCodeList: [ticket.extraCodeList, tempCode].filter(Boolean).join(' ') })
+    },
+
+    /**
+     * Shuts out whoever holds the ticket's link: the link and its announcements stop, and so does the code on its
+     * page. Somebody who is checked in keeps the code, since it is on their badge.
+     */
+    replaceLink(ticket) {
+      writer.update(ticket, { linkToken: newToken(), linkReplacedAt: change.now, pushToken: null })
+      if (ticket.checkedInAt !== null) return
+      keepCode(ticket, ticket.code, change.now)
+      writer.update(ticket, { code: newTicketCode(randomBytes) })
+    },
+
     async save() {
       if (added.size + updated.size === 0) return
       // Updates go first, since one may free a barcode that a new ticket takes.
       await updateAll(change.trx, 'tickets', [...updated], [...columns])
       await insertAll(change.trx, 'tickets', [...added])
+      await insertAll(change.trx, 'ticketCodes', furtherCodes)
       change.touch(salesChanged ? { salesRevision: change.revision } : {})
     },
   }
+  return writer
 }

@@ -1,6 +1,7 @@
 // Finds tickets, and shapes them for replies.
 import { setImmediate as nextTurn } from 'node:timers/promises'
 import { asOwnCode, isTempCode } from '../../../../shared/src/codes.js'
+import { TICKET_FIELDS, ticketFrom } from '../../../../shared/src/ticketFields.js'
 import { toIso } from '../../../../shared/src/times.js'
 import { selectIn } from '../../db/bulk.js'
 import { notFound } from '../../utils/apiError.js'
@@ -8,12 +9,14 @@ import { notFound } from '../../utils/apiError.js'
 const FORMER_MEMBER = 'Former member'
 const PAGE_ROWS = 1000
 
+const FIELDS = Object.entries(TICKET_FIELDS).map(([name, { from = name, as }]) => ({ name, from, as }))
+const BLANK = ticketFrom({})
+
 /** The columns that a Ticket reply is made from. */
-// prettier-ignore
-export const TICKET_COLUMNS = [
-  'id', 'revision', 'code', 'altCode', 'tempCode', 'status', 'ticketTypeId', 'firstName', 'lastName', 'email',
-  'company', 'countryCode', 'source', 'checkedInAt', 'checkedInBy', 'checkInMethod',
-]
+export const TICKET_COLUMNS = [...new Set(FIELDS.map((field) => field.from))]
+
+/** The words of a column that holds a list, or null for none. */
+export const listIn = (text) => text?.split(' ') ?? null
 
 /** The event's ticket with this id. Throws 404 when it has none. */
 export async function loadTicket(db, eventId, id) {
@@ -74,25 +77,12 @@ export async function presentTickets(db, rows) {
     db,
     rows.map((row) => row.checkedInBy),
   )
-  return rows.map((row) => ({
-    id: row.id,
-    revision: row.revision,
-    code: row.code,
-    altCode: row.altCode,
-    tempCode: row.tempCode,
-    status: row.status,
-    ticketTypeId: row.ticketTypeId,
-    firstName: row.firstName,
-    lastName: row.lastName,
-    email: row.email,
-    company: row.company,
-    countryCode: row.countryCode,
-    source: row.source,
-    checkedInAt: toIso(row.checkedInAt),
-    checkedInBy: row.checkedInBy,
-    checkedInByName: nameOf(row.checkedInBy),
-    checkInMethod: row.checkInMethod,
-  }))
+  const read = { time: toIso, member: nameOf, list: listIn }
+  return rows.map((row) => {
+    const ticket = { ...BLANK }
+    for (const { name, from, as } of FIELDS) ticket[name] = as ? read[as](row[from]) : row[from]
+    return ticket
+  })
 }
 
 /** A ticket's personal link. */

@@ -1,22 +1,12 @@
 // The dashboard's figures, from the event's running counts.
 import { sum, sumBy, uniq } from 'es-toolkit'
 import { LRUCache } from 'lru-cache'
-import { DAY, HOUR, MINUTE, toIso, zoneOffset } from '../../../../shared/src/times.js'
+import { HOUR, MINUTE, toIso, zoneOffset } from '../../../../shared/src/times.js'
 import { loadTicketTypes } from './events.js'
 import { typeTally } from './tally.js'
 
 // Every zone's hours start on a quarter of an hour, so the database can group without knowing zones.
 const QUARTER = 15 * MINUTE
-
-// Asking for an offset is slow, and it is the same all day on all but two days a year.
-function createOffsetLookup(timeZone) {
-  const byDay = new Map()
-  const atStartOf = (day) => byDay.get(day) ?? byDay.set(day, zoneOffset(day * DAY, timeZone)).get(day)
-  return (instant) => {
-    const day = Math.floor(instant / DAY)
-    return atStartOf(day) === atStartOf(day + 1) ? atStartOf(day) : zoneOffset(instant, timeZone)
-  }
-}
 
 async function salesByHour(db, event) {
   const quarters = await db('tickets')
@@ -25,11 +15,10 @@ async function salesByHour(db, event) {
     .where({ eventId: event.id, status: 'valid' })
     .groupBy('quarter')
     .orderBy('quarter')
-  const offsetAt = createOffsetLookup(event.timeZone)
   const hours = new Map()
   let cumulative = 0
   for (const { quarter, sold } of quarters) {
-    const intoHour = (((quarter + offsetAt(quarter)) % HOUR) + HOUR) % HOUR
+    const intoHour = (((quarter + zoneOffset(quarter, event.timeZone)) % HOUR) + HOUR) % HOUR
     hours.set(quarter - intoHour, (cumulative += sold))
   }
   return Array.from(hours, ([hour, total]) => ({ hour: toIso(hour), cumulative: total }))
