@@ -1,6 +1,7 @@
 // Reads events, and is the one way to change an event or anything in it.
 import { hasEnded } from '../../../../shared/src/eventStatus.js'
 import { conflict, notFound } from '../../utils/apiError.js'
+import { newStamp } from './checkpoints.js'
 
 /** A row of `events` with its counts parsed. */
 export function readEvent(row) {
@@ -26,25 +27,31 @@ export function assertOpen(event, now) {
 }
 
 /**
- * Runs `work({ trx, event, now, revision, touch })` in a transaction that holds the event's row, so changes to
+ * Runs `work({ trx, event, now, revision, touch, mark })` in a transaction that holds the event's row, so changes to
  * one event happen in turn across all processes. `touch(fields)` writes those columns and the new `revision`,
- * which tells open streams. Inside `work`, use only `trx`, and wait for nothing else.
+ * which tells open streams. `mark(topic)` makes open phones fetch `event`, `team`, `announcements`, `gallery` or
+ * `mailings` again. Inside `work`, use only `trx`, and wait for nothing else.
  */
 export async function changeEvent({ db, now, live }, eventId, work) {
   let written = null
   const result = await db.transaction(async (trx) => {
     const event = await loadEvent(trx, eventId, { lock: true })
+    const before = { eventId, revision: event.revision, stamp: event.stamp }
+    const wasDraft = event.tally.tickets === 0
     // Following the clock keeps revisions growing after a restored backup.
     const revision = Math.max(event.revision + 1, now())
     const touch = (fields) => {
-      written = { ...written, ...fields, revision }
+      written = { stamp: newStamp(), ...written, ...fields, revision }
       Object.assign(event, written)
     }
-    const value = await work({ trx, event, now: now(), revision, touch })
-    if (written)
-      await trx('events')
-        .where({ id: eventId })
-        .update({ ...written, tally: JSON.stringify(event.tally) })
+    const mark = (topic) => touch({ topics: JSON.stringify({ ...JSON.parse(event.topics), [topic]: revision }) })
+    const value = await work({ trx, event, now: now(), revision, touch, mark })
+    if (wasDraft && event.tally.tickets > 0) mark('event')
+    if (!written) return value
+    const stillThere = await trx('events')
+      .where({ id: eventId })
+      .update({ ...written, tally: JSON.stringify(event.tally) })
+    if (stillThere) await trx('checkpoints').insert(before)
     return value
   })
   if (written) live.wake()
