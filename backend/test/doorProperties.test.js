@@ -3,7 +3,7 @@ import assert from 'node:assert/strict'
 import { after, test } from 'node:test'
 import { countBy, sumBy } from 'es-toolkit'
 import fc from 'fast-check'
-import { HOUR, toIso } from '../../shared/src/times.js'
+import { HOUR, MINUTE, toIso } from '../../shared/src/times.js'
 import { createEvent, fullRoster, GENERAL, operation, sell, send, walkIn } from './support/fixtures.js'
 import { startTestServer } from './support/server.js'
 
@@ -23,7 +23,7 @@ const TYPES = [
 const doorStep = fc.record({
   type: fc.constantFrom('check_in', 'check_in', 'undo', 'walk_in', 'edit'),
   which: fc.nat(20),
-  second: fc.nat(5),
+  second: fc.constantFrom(0, 1, 2, 70, 500),
   method: fc.constantFrom('scan', 'manual'),
 })
 const saleStep = fc.record(
@@ -65,18 +65,46 @@ async function take(step, event) {
 }
 
 async function assertFiguresAreSums(event) {
-  const { attendance, sales } = await owner.ok.get(`${event.path}/figures`)
-  const valid = (await detailsOf(event, await fullRoster(owner, event))).filter(({ status }) => status === 'valid')
+  const { attendance, sales, doors } = await owner.ok.get(`${event.path}/figures`)
+  const tickets = await detailsOf(event, await fullRoster(owner, event))
+  const valid = tickets.filter(({ status }) => status === 'valid')
   const present = valid.filter((ticket) => ticket.checkedInAt)
-  assert.deepEqual(attendance, {
+  const { arrivals, arrivalMinutes, ...counts } = attendance
+  const spanOf = ({ checkedInAt }) =>
+    toIso(Date.parse(checkedInAt) - (Date.parse(checkedInAt) % (arrivalMinutes * MINUTE)))
+  const spans = Object.entries(countBy(present, spanOf)).sort()
+  assert.deepEqual(
+    arrivals,
+    spans.map(([from, count]) => ({ from, count })),
+  )
+  const standing = ({ history }) => history.filter((entry) => entry.action === 'check_in' && !entry.undone)
+  for (const ticket of tickets)
+    assert.deepEqual(
+      ticket.checkInIds.toSorted(),
+      standing(ticket)
+        .map(({ id }) => id)
+        .sort(),
+    )
+  assert.equal(doors.usedTwice, valid.filter((ticket) => standing(ticket).length > 1).length)
+  assert.equal(
+    sumBy(doors.phones, (phone) => phone.checkIns),
+    tickets.flatMap(standing).length,
+  )
+  const ofType = (list, id) => list.filter((ticket) => ticket.ticketTypeId === id)
+  assert.deepEqual(counts, {
     valid: valid.length,
     checkedIn: present.length,
     yetToArrive: valid.length - present.length,
     percent: valid.length > 0 ? Math.round((100 * present.length) / valid.length) : null,
     byMethod: { scan: 0, manual: 0, walk_in: 0, link: 0, ...countBy(present, (ticket) => ticket.checkInMethod) },
+    byType: event.ticketTypes.map(({ id }) => ({
+      ticketTypeId: id,
+      valid: ofType(valid, id).length,
+      checkedIn: ofType(present, id).length,
+    })),
   })
   const byType = event.ticketTypes.map(({ id, capacity, currency }) => {
-    const own = valid.filter((ticket) => ticket.ticketTypeId === id)
+    const own = ofType(valid, id)
     return { ticketTypeId: id, sold: own.length, capacity, currency, revenueMinor: sumBy(own, (t) => t.pricePaidMinor) }
   })
   const hourOf = ({ soldAt }) => `${soldAt.slice(0, 13)}:00:00.000Z`

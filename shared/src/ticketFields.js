@@ -1,7 +1,7 @@
 // The one description of a ticket's fields. The server's replies and the phone's roster are both made from it.
 
 /**
- * A field is null unless it has a value or an `initial` one. It is the ticket's column of that name, unless it comes
+ * A field starts as null, an empty list or its `initial` value. It is the ticket's column of that name, unless it comes
  * `from` another. `as` says how the column reads: as a `time`, as a `member`'s name, or as a `list` of words.
  */
 export const TICKET_FIELDS = {
@@ -28,14 +28,16 @@ export const TICKET_FIELDS = {
   checkedInBy: {},
   checkedInByName: { from: 'checkedInBy', as: 'member' },
   checkInMethod: {},
-  // How many of its check-ins were not undone. More than one means that it was used twice.
-  admissions: { initial: 0 },
+  // The ids of its latest check-ins that stand, and of those that were undone. Two that stand: it was used twice.
+  checkInIds: { from: 'checkInIdList', as: 'list' },
+  undoneIds: { from: 'undoneIdList', as: 'list' },
   printedAt: { as: 'time' },
   linkReplacedAt: { as: 'time' },
 }
 
 const NAMES = Object.keys(TICKET_FIELDS)
-const BLANK = Object.fromEntries(NAMES.map((name) => [name, TICKET_FIELDS[name].initial ?? null]))
+const initialOf = ({ initial = null, as }) => (as === 'list' ? Object.freeze([]) : initial)
+const BLANK = Object.fromEntries(NAMES.map((name) => [name, initialOf(TICKET_FIELDS[name])]))
 
 /** Changes whenever the fields do. Packed tickets can be read only under the layout that wrote them. */
 export const TICKET_LAYOUT = NAMES.join()

@@ -1,32 +1,10 @@
 // One ticket: its history, cancelling and restoring it, and replacing its personal link.
 import { can } from '../../../shared/src/permissions.js'
 import { toIso } from '../../../shared/src/times.js'
-import { duplicatesAmong } from '../services/door/rules.js'
+import { loadHistory } from '../services/door/ticketHistory.js'
 import { assertOpen, changeEvent } from '../services/events/events.js'
-import { loadTicket, nameLookup, presentTickets, ticketLink } from '../services/door/tickets.js'
+import { loadTicket, presentTickets, ticketLink } from '../services/door/tickets.js'
 import { createTicketWriter } from '../services/door/ticketWriter.js'
-
-async function loadHistory(db, ticketId) {
-  const entries = await db('operations').where({ ticketId }).orderBy(['at', 'sequence'])
-  const withAction = (...actions) => entries.filter((entry) => actions.includes(entry.action))
-  const duplicates = duplicatesAmong(withAction('check_in'))
-  const nameOf = await nameLookup(
-    db,
-    entries.map((entry) => entry.byUserId),
-  )
-  return {
-    history: withAction('check_in', 'undo').map((entry) => ({
-      id: entry.id,
-      action: entry.action,
-      at: toIso(entry.at),
-      byName: nameOf(entry.byUserId),
-      deviceId: entry.deviceId,
-      method: entry.method,
-      duplicate: duplicates.has(entry),
-    })),
-    prints: withAction('print').map((entry) => ({ id: entry.id, at: toIso(entry.at), result: entry.printResult })),
-  }
-}
 
 function changeTicket(req, work) {
   return changeEvent(req.app.locals, req.event.id, async (change) => {

@@ -8,6 +8,7 @@ export { REFUSALS } from '../doorOperations.js'
 
 const editSchema = contactSchema.extend({ allowDuplicateEmail: z.boolean().nullish() })
 const walkInContactSchema = editSchema.extend({ lastName: line('Enter a last name'), email, countryCode })
+const operationId = z.guid('Give each operation a UUID').toLowerCase()
 const tempCode = scannedText.toUpperCase().refine(isTempCode, 'Give TMP and 9 code characters')
 
 export const walkInSchema = walkInContactSchema.extend({ ticketTypeId })
@@ -17,8 +18,7 @@ export function contactSchemaFor(ticket) {
   return ticket.source === 'walk_in' ? walkInContactSchema : editSchema
 }
 
-const operation = (type, shape) =>
-  z.object({ id: z.guid('Give each operation a UUID').toLowerCase(), type: z.literal(type), at: instant, ...shape })
+const operation = (type, shape) => z.object({ id: operationId, type: z.literal(type), at: instant, ...shape })
 
 export const operationSchema = z.discriminatedUnion(
   'type',
@@ -31,7 +31,11 @@ export const operationSchema = z.discriminatedUnion(
         .transform((method) => method ?? 'scan'),
       tempCode: tempCode.nullish(),
     }),
-    operation('undo', { code: scannedText, seenRevision: z.int().min(0).nullish() }),
+    operation('undo', {
+      code: scannedText,
+      checkInIds: z.array(operationId).max(100).nullish(),
+      seenRevision: z.int().min(0).nullish(),
+    }),
     operation('walk_in', { ...walkInSchema.shape, tempCode }),
     operation('edit', { code: scannedText, ...editSchema.partial().shape }),
     operation('print', { code: scannedText, printResult: z.enum(['ok', 'failed']) }),

@@ -1,14 +1,30 @@
-// A ticket's order, note, last print and number of admissions; its further codes; and each door phone's count.
+// A ticket's order, note, last print and check-in ids; its further codes; and each door phone's count.
 import { belongsTo, createTable, idColumn } from '../schema.js'
 
-const ADDED = ['orderId', 'buyerName', 'buyerEmail', 'note', 'extraCodeList', 'admissions', 'printedAt']
-const STANDING = { action: 'check_in', undoneBy: null }
+const ADDED = [
+  'orderId',
+  'buyerName',
+  'buyerEmail',
+  'note',
+  'extraCodeList',
+  'checkInIdList',
+  'undoneIdList',
+  'printedAt',
+]
+// Twenty ids and the commas between them.
+const LIST_LENGTH = 20 * 37 - 1
 
-function fillTickets(db) {
+async function fillTickets(db) {
+  if (db.client.dialect === 'mysql') await db.raw('SET SESSION group_concat_max_len = 100000000')
   const own = (where) => db('operations').where(where).where('ticketId', db.ref('tickets.id'))
-  return db('tickets')
+  const checkInIds = () => own({ action: 'check_in' }).select(db.raw(`substr(group_concat(id), 1, ${LIST_LENGTH})`))
+  await db('tickets')
     .whereIn('id', db('operations').select('ticketId'))
-    .update({ admissions: own(STANDING).count(), printedAt: own({ printResult: 'ok' }).max('at') })
+    .update({
+      checkInIdList: checkInIds().whereNull('undoneBy'),
+      undoneIdList: checkInIds().whereNotNull('undoneBy'),
+      printedAt: own({ printResult: 'ok' }).max('at'),
+    })
 }
 
 // A revision is the time at which the server took the operation.
@@ -42,7 +58,8 @@ export async function up(db) {
     table.string('buyerEmail', 254)
     table.string('note', 300)
     table.text('extraCodeList')
-    table.integer('admissions').notNullable().defaultTo(0)
+    table.text('checkInIdList')
+    table.text('undoneIdList')
     table.bigInteger('printedAt')
   })
   await createTable(db, 'ticketCodes', (table) => {

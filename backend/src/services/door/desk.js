@@ -25,8 +25,9 @@ function handsOutLink(event, actor, { entry, ticket }) {
   )
 }
 
-async function applyGroup(settings, change, requests) {
+async function applyGroup(parts, change, requests) {
   const ledger = await openLedger(
+    parts,
     change,
     requests.flatMap((request) => request.operations),
   )
@@ -42,7 +43,7 @@ async function applyGroup(settings, change, requests) {
     outcomes[request].map((outcome, index) => {
       const { entry, ticket, ...told } = outcome
       const result = { id: operations[index].id, ...told, ticket: shown.get(ticket?.id) ?? null }
-      if (handsOutLink(change.event, actor, outcome)) result.link = ticketLink(settings, ticket)
+      if (handsOutLink(change.event, actor, outcome)) result.link = ticketLink(parts.settings, ticket)
       return result
     }),
   )
@@ -57,7 +58,7 @@ export function createDesk(parts) {
     for (await nextTurn(); waiting.length > 0; await nextTurn()) {
       const group = takeGroup(waiting)
       try {
-        const results = await changeEvent(parts, eventId, (change) => applyGroup(parts.settings, change, group))
+        const results = await changeEvent(parts, eventId, (change) => applyGroup(parts, change, group))
         group.forEach((request, index) => request.resolve(results[index]))
       } catch (error) {
         for (const request of group) request.reject(error)

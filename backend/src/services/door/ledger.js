@@ -1,9 +1,12 @@
 // What a group of door operations reads and writes, loaded and saved in a fixed number of statements.
-import { createCodeIndex } from '../../../../shared/src/codes.js'
+import { asOwnCode, createCodeIndex, isTempCode } from '../../../../shared/src/codes.js'
 import { insertAll, selectIn } from '../../db/bulk.js'
+import { listIn } from '../../db/listColumn.js'
 import { loadTicketTypes } from '../events/events.js'
-import { ticketsScannedAs, ticketsWith } from './tickets.js'
+import { createPhoneCounter } from './doorPhones.js'
+import { furtherCodes, ticketsScannedAs, ticketsWith } from './tickets.js'
 import { createTicketWriter } from './ticketWriter.js'
+import { walkInKeys } from './walkInKeys.js'
 
 function append(map, key, value) {
   if (map.has(key)) map.get(key).push(value)
@@ -11,13 +14,14 @@ function append(map, key, value) {
 }
 
 /** Loads all that `operations` can touch, inside `changeEvent`. */
-export async function openLedger(change, operations) {
+export async function openLedger({ signingKey }, change, operations) {
   const { trx, event } = change
   const ofType = (type) => operations.filter((operation) => operation.type === type)
-  const walkIns = ofType('walk_in')
   const writer = createTicketWriter(change)
+  const phones = createPhoneCounter(change)
   const tickets = new Map()
   const codes = createCodeIndex()
+  const retired = new Map()
   const byEmail = new Map()
   const checkIns = new Map()
   const newEntries = []
@@ -27,7 +31,16 @@ export async function openLedger(change, operations) {
     if (tickets.has(ticket.id)) return
     tickets.set(ticket.id, ticket)
     codes.add(ticket, ticket)
+    for (const tempCode of listIn(ticket.extraCodeList)) codes.add({ tempCode }, ticket)
     append(byEmail, ticket.email, ticket)
+  }
+
+  // A door that was offline may have used a code before it was replaced.
+  function ticketOf({ code, at }) {
+    const ticket = codes.find(code)
+    if (ticket) return ticket
+    const former = retired.get(asOwnCode(code))
+    return at < former?.retiredAt ? tickets.get(former.ticket.id) : undefined
   }
 
   const earlier = await selectIn(
@@ -37,25 +50,33 @@ export async function openLedger(change, operations) {
   )
   const applied = new Map(earlier.map((entry) => [entry.id, entry]))
 
-  const texts = operations.map((operation) => operation.code ?? operation.tempCode)
-  const emails = walkIns.filter((walkIn) => !walkIn.allowDuplicateEmail).map((walkIn) => walkIn.email)
+  const texts = operations.flatMap((operation) => [operation.code, operation.tempCode].filter(Boolean))
+  const emails = operations.flatMap((operation) => (operation.allowDuplicateEmail ? [] : (operation.email ?? [])))
   for (const ticket of await ticketsScannedAs(trx, event.id, texts)) track(ticket)
   for (const ticket of await ticketsWith(trx, event.id, 'email', emails)) track(ticket)
+  const unknown = texts
+    .filter((text) => !codes.find(text) && !isTempCode(text))
+    .flatMap((text) => asOwnCode(text) ?? [])
+  for (const former of await furtherCodes(trx, event.id, unknown)) {
+    retired.set(former.code, former)
+    track(former.ticket)
+  }
   const unseen = earlier.map((entry) => entry.ticketId).filter((id) => !tickets.has(id))
   for (const ticket of await selectIn(() => trx('tickets'), 'id', unseen)) track(ticket)
 
   const standing = await selectIn(
     () => trx('operations').where({ action: 'check_in', undoneBy: null }).orderBy('sequence'),
     'ticketId',
-    ofType('undo').flatMap((undo) => codes.find(undo.code)?.id ?? []),
+    ofType('undo').flatMap((undo) => ticketOf(undo)?.id ?? []),
   )
   for (const entry of standing) append(checkIns, entry.ticketId, entry)
 
   return {
     event,
     now: change.now,
-    types: walkIns.length > 0 ? await loadTicketTypes(trx, event.id) : [],
+    types: ofType('walk_in').length > 0 ? await loadTicketTypes(trx, event.id) : [],
     find: codes.find,
+    ticketOf,
     holderOf: (email) => byEmail.get(email)?.find((ticket) => ticket.status === 'valid' && ticket.email === email),
 
     /** The log entry and ticket of an operation that was applied before. */
@@ -67,10 +88,15 @@ export async function openLedger(change, operations) {
     /** The check-ins that were not undone, in order of arrival. Complete only for a ticket with an undo here. */
     checkInsOf: (ticket) => (checkIns.get(ticket.id) ?? []).filter((entry) => !entry.undoneBy),
 
-    add(fields) {
-      const ticket = writer.add(fields)
+    addWalkIn(fields) {
+      const ticket = writer.add({ ...fields, ...walkInKeys(signingKey, event.id, fields.tempCode), source: 'walk_in' })
       track(ticket)
       return ticket
+    },
+
+    addCode(ticket, tempCode) {
+      writer.addCode(ticket, tempCode)
+      codes.add({ tempCode }, ticket)
     },
 
     update(ticket, fields) {
@@ -78,7 +104,7 @@ export async function openLedger(change, operations) {
       if (fields?.email) append(byEmail, fields.email, ticket)
     },
 
-    record(operation, actor, ticket, { action = operation.type, result, method = null }) {
+    record(operation, actor, ticket, { action = operation.type, result, method = null, undoneBy = null }) {
       const entry = {
         id: operation.id,
         eventId: event.id,
@@ -91,16 +117,21 @@ export async function openLedger(change, operations) {
         deviceId: actor.deviceId,
         method,
         printResult: operation.printResult ?? null,
-        undoneBy: null,
+        undoneBy,
       }
       newEntries.push(entry)
       applied.set(entry.id, entry)
-      if (action === 'check_in') append(checkIns, ticket.id, entry)
+      const admits = action === 'check_in' && !undoneBy
+      phones.heardFrom(actor, admits ? 1 : 0)
+      if (admits) append(checkIns, ticket.id, entry)
       return { result, ticket, entry }
     },
 
     markUndone(entries, undoId) {
-      for (const entry of entries) entry.undoneBy = undoId
+      for (const entry of entries) {
+        entry.undoneBy = undoId
+        phones.undo(entry.deviceId)
+      }
       const stored = entries.flatMap((entry) => entry.sequence ?? [])
       if (stored.length > 0) undoneEntries.push({ stored, undoId })
     },
@@ -108,6 +139,7 @@ export async function openLedger(change, operations) {
     async save() {
       await writer.save()
       await insertAll(trx, 'operations', newEntries)
+      await phones.save()
       for (const { stored, undoId } of undoneEntries) {
         await trx('operations').whereIn('sequence', stored).update({ undoneBy: undoId })
       }

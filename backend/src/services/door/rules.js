@@ -1,22 +1,29 @@
 // The door's rules: what each operation does to a ticket, and which check-in counts.
-import { groupBy, minBy, pickBy } from 'es-toolkit'
+import { memoize, minBy, partition, pickBy, union } from 'es-toolkit'
 import { OPERATIONS, REFUSALS } from '../../../../shared/src/doorOperations.js'
 import { takesOperation } from '../../../../shared/src/eventStatus.js'
 import { LIMITS } from '../../../../shared/src/limits.js'
 import { can } from '../../../../shared/src/permissions.js'
-import { CONTACT_FIELDS } from '../../../../shared/src/schemas/fields.js'
+import { contactSchemaFor } from '../../../../shared/src/schemas/door.js'
+import { CONTACT_FIELDS, describeIssues } from '../../../../shared/src/schemas/fields.js'
+import { listIn, listText } from '../../db/listColumn.js'
 import { typeTally } from '../events/tally.js'
 import { personKeyOf, TOO_MANY_TICKETS } from './ticketWriter.js'
+
+// Keeps a ticket small, however often it is scanned.
+const LONGEST_LIST = 20
+const CODE_TAKEN = 'This code names another ticket'
 
 /** The outcome of an operation that is turned down. */
 export function refused(reason, details) {
   return { result: 'refused', reason, message: REFUSALS[reason], ...details }
 }
 
+const partialSchema = memoize((schema) => schema.partial())
 const refusedField = (field, message) => refused('invalid', { message, fields: { [field]: message } })
 
-// Of check-ins at the same time, the first to arrive counts.
-const earliest = (checkIns) => minBy(checkIns, (entry) => entry.at)
+/** The check-in that counts among these, given in order of arrival. Of two at the same time, it is the first. */
+export const earliest = (checkIns) => minBy(checkIns, (entry) => entry.at)
 
 const presence = (entry) => ({
   checkedInAt: entry?.at ?? null,
@@ -24,19 +31,20 @@ const presence = (entry) => ({
   checkInMethod: entry?.method ?? null,
 })
 
-/** The logged check-ins that lost to an earlier one, among those that stand or that one undo voided. */
-export function duplicatesAmong(checkIns) {
-  const groups = Object.values(groupBy(checkIns, (entry) => entry.undoneBy ?? 'standing'))
-  const counting = new Set(groups.map(earliest))
-  return new Set(checkIns.filter((entry) => !counting.has(entry)))
-}
+const idsOf = (entries) => entries.map((entry) => entry.id)
+const latest = (ids) => listText(ids.slice(-LONGEST_LIST))
 
 function admit(ledger, operation, actor, ticket, method) {
+  const logged = { action: 'check_in', result: 'checked_in', method }
+  // Its undo came first, as it may when phones send their operations again to a restored server.
+  if (listIn(ticket.undoneIdList).includes(operation.id)) {
+    ledger.update(ticket)
+    return ledger.record(operation, actor, ticket, { ...logged, undoneBy: operation.id })
+  }
   const counts = ticket.checkedInAt === null || operation.at < ticket.checkedInAt
-  const result = counts ? 'checked_in' : 'duplicate'
-  const outcome = ledger.record(operation, actor, ticket, { action: 'check_in', result, method })
-  // A duplicate raises the revision too: an undo names the revision that its author saw.
-  ledger.update(ticket, { ...(counts && presence(outcome.entry)), admissions: ticket.admissions + 1 })
+  const outcome = ledger.record(operation, actor, ticket, counts ? logged : { ...logged, result: 'duplicate' })
+  const checkInIdList = latest([...listIn(ticket.checkInIdList), operation.id])
+  ledger.update(ticket, counts ? { ...presence(outcome.entry), checkInIdList } : { checkInIdList })
   return outcome
 }
 
@@ -44,20 +52,43 @@ function checkIn(ledger, operation, actor, ticket) {
   if (ticket.status === 'cancelled') return { result: 'cancelled', ticket }
   // Rejoining a meeting is not a second arrival, so it leaves no entry.
   if (operation.method === 'link' && ticket.checkedInAt !== null) return { result: 'duplicate', ticket }
+  // A walk-in who turned out to hold this ticket already wears a badge with their temporary code.
+  const { tempCode } = operation
+  if (tempCode && ledger.find(tempCode) !== ticket) {
+    if (ledger.find(tempCode)) return refusedField('tempCode', CODE_TAKEN)
+    if (listIn(ticket.extraCodeList).length >= LONGEST_LIST) {
+      return refusedField('tempCode', `A ticket takes at most ${LONGEST_LIST} more codes`)
+    }
+    ledger.addCode(ticket, tempCode)
+  }
   return admit(ledger, operation, actor, ticket, operation.method)
 }
 
 function undo(ledger, operation, actor, ticket) {
-  const seen = operation.seenRevision ?? Infinity
-  const couldSee = (entry) => entry.revision <= seen || entry.deviceId === actor.deviceId
-  ledger.markUndone(ledger.checkInsOf(ticket).filter(couldSee), operation.id)
-  const standing = ledger.checkInsOf(ticket)
-  ledger.update(ticket, { ...presence(earliest(standing)), admissions: standing.length })
+  const couldSee = (entry) =>
+    entry.revision <= (operation.seenRevision ?? Infinity) || entry.deviceId === actor.deviceId
+  const undoneIds = operation.checkInIds ?? idsOf(ledger.checkInsOf(ticket).filter(couldSee))
+  const [undone, standing] = partition(ledger.checkInsOf(ticket), (entry) => undoneIds.includes(entry.id))
+  ledger.markUndone(undone, operation.id)
+  ledger.update(ticket, {
+    ...presence(earliest(standing)),
+    checkInIdList: latest(idsOf(standing)),
+    undoneIdList: latest(union(listIn(ticket.undoneIdList), undoneIds)),
+  })
   return ledger.record(operation, actor, ticket, { result: 'undone' })
+}
+
+function refusalOfEmail(ledger, { email, allowDuplicateEmail }) {
+  const holder = email && !allowDuplicateEmail && ledger.holderOf(email)
+  return holder && refused('email_exists', { ticket: holder })
 }
 
 function edit(ledger, operation, actor, ticket) {
   const fields = pickBy(operation, (value, field) => value !== undefined && CONTACT_FIELDS.includes(field))
+  const { error } = partialSchema(contactSchemaFor(ticket)).safeParse(fields)
+  if (error) return refused('invalid', describeIssues(error))
+  const refusal = fields.email !== ticket.email && refusalOfEmail(ledger, operation)
+  if (refusal) return refusal
   // Until the shop has sent this person, a late sale finds them by their corrected name and e-mail.
   if (ticket.shopCopy === null) fields.personKey = personKeyOf({ ...ticket, ...fields })
   ledger.update(ticket, fields)
@@ -65,28 +96,23 @@ function edit(ledger, operation, actor, ticket) {
 }
 
 function print(ledger, operation, actor, ticket) {
-  if (operation.printResult === 'ok') ledger.update(ticket, { printedAt: Math.max(ticket.printedAt, operation.at) })
+  const printed = operation.printResult === 'ok' && operation.at > ticket.printedAt
+  ledger.update(ticket, printed ? { printedAt: operation.at } : {})
   return ledger.record(operation, actor, ticket, { result: 'recorded' })
 }
 
 function walkIn(ledger, operation, actor) {
   const made = ledger.find(operation.tempCode)
   if (made?.tempCode === operation.tempCode) return { result: 'checked_in', ticket: made }
-  if (made) return refusedField('tempCode', 'This code names another ticket')
+  if (made) return refusedField('tempCode', CODE_TAKEN)
   const type = ledger.types.find(({ id }) => id === operation.ticketTypeId)
   if (!type) return refusedField('ticketTypeId', 'This ticket type is no longer in the event')
-  const holder = !operation.allowDuplicateEmail && ledger.holderOf(operation.email)
-  if (holder) return refused('email_exists', { ticket: holder })
+  const refusal = refusalOfEmail(ledger, operation)
+  if (refusal) return refusal
   const { tally } = ledger.event
   if (typeTally(tally, type.id).valid >= type.capacity) return refused('ticket_type_full')
   if (tally.tickets >= LIMITS.ticketsPerEvent) return refused('too_many_tickets', { message: TOO_MANY_TICKETS })
-  const ticket = ledger.add({
-    ...operation,
-    id: null,
-    source: 'walk_in',
-    pricePaidMinor: type.priceMinor,
-    soldAt: operation.at,
-  })
+  const ticket = ledger.addWalkIn({ ...operation, pricePaidMinor: type.priceMinor, soldAt: operation.at })
   return admit(ledger, operation, actor, ticket, 'walk_in')
 }
 
@@ -100,6 +126,6 @@ export function applyOperation(ledger, sent, actor) {
   if (actor.role && !can(actor.role, OPERATIONS[operation.type].needs)) return refused('forbidden')
   if (!takesOperation(ledger.event, operation.at, ledger.now)) return refused('event_ended')
   if (operation.type === 'walk_in') return walkIn(ledger, operation, actor)
-  const ticket = ledger.find(operation.code)
+  const ticket = ledger.ticketOf(operation)
   return ticket ? ON_A_TICKET[operation.type](ledger, operation, actor, ticket) : { result: 'not_found' }
 }

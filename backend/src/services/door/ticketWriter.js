@@ -5,6 +5,7 @@ import { LIMITS } from '../../../../shared/src/limits.js'
 import { fullName, searchWords } from '../../../../shared/src/text.js'
 import { TICKET_FIELDS } from '../../../../shared/src/ticketFields.js'
 import { insertAll, updateAll } from '../../db/bulk.js'
+import { listIn, listText } from '../../db/listColumn.js'
 import { conflict } from '../../utils/apiError.js'
 import { digest, newToken, randomBytes } from '../../utils/secrets.js'
 import { countTicket } from '../events/tally.js'
@@ -85,7 +86,7 @@ export function createTicketWriter(change) {
     /** Lets one more temporary code scan as the ticket. */
     addCode(ticket, tempCode) {
       keepCode(ticket, tempCode, null)
-      writer.update(ticket, { extraCodeList: [ticket.extraCodeList, tempCode].filter(Boolean).join(' ') })
+      writer.update(ticket, { extraCodeList: listText([...listIn(ticket.extraCodeList), tempCode]) })
     },
 
     /**

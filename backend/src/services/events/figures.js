@@ -1,9 +1,10 @@
 // The dashboard's figures, from the event's running counts.
-import { sum, sumBy, uniq } from 'es-toolkit'
+import { pick, sumBy, uniq } from 'es-toolkit'
 import { LRUCache } from 'lru-cache'
 import { HOUR, MINUTE, toIso, zoneOffset } from '../../../../shared/src/times.js'
+import { listPhones } from '../door/doorPhones.js'
 import { loadTicketTypes } from './events.js'
-import { typeTally } from './tally.js'
+import { attendanceTotals, typeTally } from './tally.js'
 
 // Every zone's hours start on a quarter of an hour, so the database can group without knowing zones.
 const QUARTER = 15 * MINUTE
@@ -24,7 +25,21 @@ async function salesByHour(db, event) {
   return Array.from(hours, ([hour, total]) => ({ hour: toIso(hour), cumulative: total }))
 }
 
-/** Gives `figuresOf(event, withSales)`. The hourly sums are kept until a sale changes, so scans cost none. */
+function attendanceOf({ tally }, types) {
+  const { valid, checkedIn } = attendanceTotals(tally)
+  return {
+    valid,
+    checkedIn,
+    yetToArrive: valid - checkedIn,
+    percent: valid > 0 ? Math.round((checkedIn * 100) / valid) : null,
+    byMethod: tally.byMethod,
+    byType: types.map(({ id }) => ({ ticketTypeId: id, ...pick(typeTally(tally, id), ['valid', 'checkedIn']) })),
+    arrivalMinutes: tally.arrivalMinutes,
+    arrivals: tally.arrivals.map(([minute, count]) => ({ from: toIso(minute * MINUTE), count })),
+  }
+}
+
+/** Gives `figuresOf(event, forManager)`. The hourly sums are kept until a sale changes, so scans cost none. */
 export function createFigures(db) {
   const hourly = new LRUCache({ max: 200 })
 
@@ -37,8 +52,8 @@ export function createFigures(db) {
     return hours
   }
 
-  async function salesOf(event) {
-    const byType = (await loadTicketTypes(db, event.id)).map(({ id, capacity, currency }) => {
+  async function salesOf(event, types) {
+    const byType = types.map(({ id, capacity, currency }) => {
       const { valid, revenueMinor } = typeTally(event.tally, id)
       return { ticketTypeId: id, sold: valid, capacity, currency, revenueMinor }
     })
@@ -50,14 +65,13 @@ export function createFigures(db) {
     return { sold: event.tally.valid, revenue, otherRevenue, byType, byHour: await hoursOf(event) }
   }
 
-  return async function figuresOf(event, withSales) {
-    const { valid, byMethod } = event.tally
-    const checkedIn = sum(Object.values(byMethod))
-    const percent = valid > 0 ? Math.round((checkedIn * 100) / valid) : null
+  return async function figuresOf(event, forManager) {
+    const types = await loadTicketTypes(db, event.id)
     return {
       revision: event.revision,
-      attendance: { valid, checkedIn, yetToArrive: valid - checkedIn, percent, byMethod },
-      sales: withSales ? await salesOf(event) : null,
+      attendance: attendanceOf(event, types),
+      sales: forManager ? await salesOf(event, types) : null,
+      doors: forManager ? { usedTwice: event.tally.usedTwice, phones: await listPhones(db, event.id) } : null,
     }
   }
 }
