@@ -54,7 +54,8 @@ export async function join(req, res) {
   const view = await openLink(req)
   if (view.state === 'open') {
     const checkIn = { id: randomUUID(), type: 'check_in', method: 'link', code: view.ticket.code, at: view.now }
-    const [{ result }] = await req.app.locals.desk.submit(view.event.id, NO_MEMBER, [checkIn])
+    const reply = await req.app.locals.desk.submit(view.event.id, NO_MEMBER, [checkIn])
+    const [{ result }] = reply.results ?? reply
     // The ticket was cancelled, or the event ended, since it was read.
     if (result === 'cancelled') view.state = 'cancelled'
     if (result === 'refused') view.state = 'ended'
