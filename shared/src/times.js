@@ -79,17 +79,21 @@ export function formatDateTime(instant, timeZone) {
   return `${formatTime(instant, timeZone, 'date')}, ${formatTime(instant, timeZone)}`
 }
 
+/** Whether two instants fall on one day in a zone. */
+export function isSameDay(first, second, timeZone) {
+  const dayOf = (instant) => Math.floor((toMillis(instant) + zoneOffset(instant, timeZone)) / DAY)
+  return dayOf(first) === dayOf(second)
+}
+
 /** The clock time, with the date when that is not the day of `now`: `09:00`, or `09:00 on 12 Jun`. */
 export function formatWhen(instant, timeZone, now) {
   const clock = formatTime(instant, timeZone)
-  const isToday = formatTime(instant, timeZone, 'date') === formatTime(now, timeZone, 'date')
-  return isToday ? clock : `${clock} on ${formatTime(instant, timeZone, 'day')}`
+  return isSameDay(instant, now, timeZone) ? clock : `${clock} on ${formatTime(instant, timeZone, 'day')}`
 }
 
 /** An event's start and end in a zone, with the date once when both fall on one day. */
 export function formatSpan({ startAt, endAt }, timeZone) {
-  const sameDay = formatTime(startAt, timeZone, 'date') === formatTime(endAt, timeZone, 'date')
-  const end = sameDay ? formatTime(endAt, timeZone) : formatDateTime(endAt, timeZone)
+  const end = isSameDay(startAt, endAt, timeZone) ? formatTime(endAt, timeZone) : formatDateTime(endAt, timeZone)
   return `${formatDateTime(startAt, timeZone)} – ${end}`
 }
 

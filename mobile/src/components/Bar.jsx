@@ -4,10 +4,14 @@ import { COLOR, RADIUS, SIZE, SPACE } from '../constants/tokens.js'
 import Copy from './Copy.jsx'
 import Row from './Row.jsx'
 
-export default function Bar({ label, part, whole, text = `${part}/${whole}`, color = COLOR.indigo }) {
+/** `silent` hides it from screen readers, inside a button that says the same. */
+export default function Bar({ label, part, whole, text = `${part}/${whole}`, color = COLOR.indigo, silent }) {
   const share = part === 0 ? 0 : Math.min(1, part / whole)
   return (
-    <View accessible aria-label={`${label}: ${text}`} style={styles.bar}>
+    <View
+      {...(silent ? { 'aria-hidden': true } : { accessible: true, 'aria-label': `${label}: ${text}` })}
+      style={styles.bar}
+    >
       <Row spread>
         <Copy variant="small" quiet>
           {label}

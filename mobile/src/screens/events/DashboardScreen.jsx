@@ -1,6 +1,7 @@
 // An event's live figures, and the way to everything else in it.
+import { useIsFocused } from '@react-navigation/native'
 import { eventTimes } from '@organizer/shared/formats.js'
-import { formatTime } from '@organizer/shared/times.js'
+import { formatWhen } from '@organizer/shared/times.js'
 import Callout from '../../components/Callout.jsx'
 import Copy from '../../components/Copy.jsx'
 import Fact from '../../components/Fact.jsx'
@@ -16,10 +17,12 @@ import { useEvent } from '../../context/EventContext.jsx'
 import { useSession } from '../../context/SessionContext.jsx'
 import { useEventLifecycle } from '../../hooks/events/useEventLifecycle.js'
 import { useFigures } from '../../hooks/events/useLiveEvent.js'
+import { useNow } from '../../hooks/useNow.js'
 import { useOpener } from '../../hooks/useOpener.js'
 import { useStore } from '../../hooks/useStore.js'
 import { PHONE_ZONE } from '../../utils/phoneZone.js'
 import AttendanceFigures from './AttendanceFigures.jsx'
+import DoorFigures from './DoorFigures.jsx'
 import FirstTickets from './FirstTickets.jsx'
 import ManageMenu from './ManageMenu.jsx'
 import MeetingCard from './MeetingCard.jsx'
@@ -92,29 +95,35 @@ function EndedNote() {
   )
 }
 
+function OutdatedNote({ updatedAt }) {
+  return (
+    <Callout
+      tone="amber"
+      icon="wifi-off"
+      title={`Last updated ${formatWhen(updatedAt, PHONE_ZONE, useNow())}`}
+      text="The server cannot be reached. Check-in still works, and is sent when it is back."
+    />
+  )
+}
+
 export default function DashboardScreen({ navigation }) {
   const { format, ended, may } = useEvent()
-  const figures = useFigures({ refetchOnMount: false })
+  // The tab stays mounted behind the door's screens, where drawing every scan would slow typing down.
+  const figures = useFigures({ refetchOnMount: false, subscribed: useIsFocused() })
   const { online } = useStore(useSession().api.connection)
   const outdated = figures.data && (!online || figures.error)
 
   return (
     <Page top={<EventHero overlapped={!ended} />} onRefresh={figures.refetch}>
       {ended ? <EndedNote /> : <DoorShortcuts navigation={navigation} />}
-      {outdated && (
-        <Callout
-          tone="amber"
-          icon="wifi-off"
-          title={`Last updated ${formatTime(figures.dataUpdatedAt, PHONE_ZONE)}`}
-          text="The server cannot be reached. Check-in still works, and is sent when it is back."
-        />
-      )}
+      {outdated && <OutdatedNote updatedAt={figures.dataUpdatedAt} />}
       {format.joinsByLink && <MeetingCard />}
       <Loaded query={figures} what="the figures">
-        {({ attendance, sales }) => (
+        {({ attendance, sales, doors }) => (
           <>
             {attendance.valid === 0 && !ended && <FirstTickets />}
             <AttendanceFigures attendance={attendance} />
+            {may('viewSales') && doors && <DoorFigures doors={doors} />}
             {may('viewSales') && sales && <SalesFigures sales={sales} />}
           </>
         )}

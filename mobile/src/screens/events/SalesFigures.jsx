@@ -1,7 +1,7 @@
 // The dashboard's sales: totals, each ticket type, and the line by hour.
+import { memo } from 'react'
 import { View } from 'react-native'
 import { formatMoney } from '@organizer/shared/money.js'
-import { zoneLabel } from '@organizer/shared/times.js'
 import Bar from '../../components/Bar.jsx'
 import Card from '../../components/Card.jsx'
 import Copy from '../../components/Copy.jsx'
@@ -28,8 +28,9 @@ function TypeSales({ name, sold, capacity, currency, revenueMinor }) {
   )
 }
 
-export default function SalesFigures({ sales }) {
-  const { event, zone } = useEvent()
+// A scan leaves `sales` as it is, and so draws none of this again.
+export default memo(function SalesFigures({ sales }) {
+  const { event } = useEvent()
   return (
     <Section title="Sales">
       <Row wrap>
@@ -47,11 +48,11 @@ export default function SalesFigures({ sales }) {
       </Card>
       <Card title="Sales over time">
         {sales.byHour.length > 0 ? (
-          <SalesChart byHour={sales.byHour} timeZone={zone} zoneName={zoneLabel(zone)} />
+          <SalesChart byHour={sales.byHour} />
         ) : (
           <Copy quiet>The line starts with the first sale.</Copy>
         )}
       </Card>
     </Section>
   )
-}
+})

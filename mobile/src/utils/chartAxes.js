@@ -1,0 +1,27 @@
+// What the dashboard's charts share: a count axis with round ticks, and short labels for times.
+import { formatTime, isSameDay } from '@organizer/shared/times.js'
+
+const MOST_STEPS = 4
+
+function roundStep(highest) {
+  const size = 10 ** Math.max(0, Math.floor(Math.log10(highest / MOST_STEPS)))
+  return [1, 2, 5, 10].map((factor) => factor * size).find((step) => step * MOST_STEPS >= highest)
+}
+
+/** `yOf(count)` and the `yTicks` for counts from 0 to `highest`. */
+export function countAxis(highest, { top, bottom }) {
+  const step = roundStep(highest)
+  const steps = Math.ceil(highest / step)
+  const yOf = (count) => bottom - (count / (step * steps)) * (bottom - top)
+  const yTicks = Array.from({ length: steps + 1 }, (_, index) => ({
+    y: yOf(index * step),
+    label: (index * step).toLocaleString(),
+  }))
+  return { yOf, yTicks }
+}
+
+/** `09:00` on the day of `now`, and `12 Jun 09:00` on any other. */
+export function timeLabel(time, timeZone, now) {
+  const clock = formatTime(time, timeZone)
+  return isSameDay(time, now, timeZone) ? clock : `${formatTime(time, timeZone, 'day')} ${clock}`
+}
