@@ -2,8 +2,6 @@
 import { useFonts } from 'expo-font'
 import * as SplashScreen from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
-import { StyleSheet } from 'react-native'
-import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { PaperProvider } from 'react-native-paper'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import CrashGuard from './src/components/CrashGuard.jsx'
@@ -23,7 +21,7 @@ export default function App() {
   const [fontsReady, fontFailure] = useFonts(FONT_FILES)
   if (!fontsReady && !fontFailure) return null
   return (
-    <GestureHandlerRootView style={styles.fill}>
+    
       <SafeAreaProvider>
         <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
           <StatusBar style="dark" />
@@ -41,8 +39,6 @@ export default function App() {
           </OneTab>
         </PaperProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    
   )
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } })

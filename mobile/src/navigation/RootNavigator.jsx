@@ -9,8 +9,8 @@ import QueuePill from '../screens/door/QueuePill.jsx'
 import EventListScreen from '../screens/events/EventListScreen.jsx'
 import { ADDRESSES } from './addresses.js'
 import EventGate from './EventGate.jsx'
-import EventTabs from './EventTabs.jsx'
 import { HEADER } from './header.js'
+import InnerScreen from './InnerScreen.jsx'
 import { EVENT_SCREENS, USER_SCREENS } from './screens.js'
 
 const Stack = createNativeStackNavigator()
@@ -20,16 +20,16 @@ const eventListOptions = ({ navigation }) => ({
   headerRight: () => <IconButton icon="settings" label="Settings" onPress={() => navigation.navigate('Settings')} />,
 })
 
-function userScreen({ name, component, title }) {
-  return <Stack.Screen key={name} name={name} component={component} options={{ title }} />
+function userScreen({ name, title }) {
+  return <Stack.Screen key={name} name={name} component={InnerScreen} options={{ title }} />
 }
 
-function eventScreen({ name, component, needs, title }) {
+function eventScreen({ name, needs, title }) {
   return (
     <Stack.Screen
       key={name}
       name={name}
-      component={component}
+      component={InnerScreen}
       options={({ route }) => ({
         title,
         headerShown: Boolean(title),
@@ -58,7 +58,7 @@ export default function RootNavigator({ onReady }) {
           <>
             <Stack.Screen name="Events" component={EventListScreen} options={eventListOptions} />
             {USER_SCREENS.map(userScreen)}
-            {eventScreen({ name: 'Event', component: EventTabs })}
+            {eventScreen({ name: 'Event' })}
             {EVENT_SCREENS.map(eventScreen)}
           </>
         ) : (

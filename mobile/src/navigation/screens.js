@@ -1,54 +1,38 @@
 // The stack's screens, with their addresses. Params that a path does not name go into its query.
-import SettingsScreen from '../screens/account/SettingsScreen.jsx'
-import AddPhotoScreen from '../screens/community/AddPhotoScreen.jsx'
-import ComposeScreen from '../screens/community/ComposeScreen.jsx'
-import InviteScreen from '../screens/community/InviteScreen.jsx'
-import PhotoScreen from '../screens/community/PhotoScreen.jsx'
-import AttendeeScreen from '../screens/door/AttendeeScreen.jsx'
-import BadgeScreen from '../screens/door/BadgeScreen.jsx'
-import DoorHistoryScreen from '../screens/door/DoorHistoryScreen.jsx'
-import EditContactScreen from '../screens/door/EditContactScreen.jsx'
-import TicketScannerScreen from '../screens/door/TicketScannerScreen.jsx'
-import WalkInDoneScreen from '../screens/door/WalkInDoneScreen.jsx'
-import WalkInScreen from '../screens/door/WalkInScreen.jsx'
-import EditEventScreen from '../screens/events/EditEventScreen.jsx'
-import NewEventScreen from '../screens/events/NewEventScreen.jsx'
-import LinkMailsScreen from '../screens/links/LinkMailsScreen.jsx'
-import ImportScreen from '../screens/lists/ImportScreen.jsx'
-import ShopScreen from '../screens/sales/ShopScreen.jsx'
+// `innerScreens.js` has their components.
 
 export const USER_SCREENS = [
-  { name: 'NewEvent', path: 'new-event', title: 'New event', component: NewEventScreen },
-  { name: 'Settings', path: 'settings', title: 'Settings', component: SettingsScreen },
+  { name: 'NewEvent', path: 'new-event', title: 'New event' },
+  { name: 'Settings', path: 'settings', title: 'Settings' },
   // Not one of the event's screens, since a queue outlives its user's membership.
-  { name: 'DoorHistory', path: 'this-phone/:eventId', title: 'This phone', component: DoorHistoryScreen },
+  { name: 'DoorHistory', path: 'this-phone/:eventId', title: 'This phone' },
 ]
 
 // By the tab that Back leads to after a reload. Each takes an `eventId` param, and its path follows `events/:eventId/`.
 // `needs` is the permission without which the screen is refused.
 const BY_TAB = {
   Dashboard: [
-    { name: 'EditEvent', path: 'edit', title: 'Edit event', needs: 'editEvent', component: EditEventScreen },
-    { name: 'Import', path: 'import', title: 'Import a list', needs: 'transferLists', component: ImportScreen },
-    { name: 'Shop', path: 'shop', title: 'Connect a shop', needs: 'connectShop', component: ShopScreen },
-    { name: 'LinkMails', path: 'mails', title: 'E-mail links', needs: 'manageLinks', component: LinkMailsScreen },
+    { name: 'EditEvent', path: 'edit', title: 'Edit event', needs: 'editEvent' },
+    { name: 'Import', path: 'import', title: 'Import a list', needs: 'transferLists' },
+    { name: 'Shop', path: 'shop', title: 'Connect a shop', needs: 'connectShop' },
+    { name: 'LinkMails', path: 'mails', title: 'E-mail links', needs: 'manageLinks' },
   ],
   CheckIn: [
-    { name: 'Scanner', path: 'scan', title: 'Scan tickets', component: TicketScannerScreen },
-    { name: 'WalkIn', path: 'walk-in', title: 'Walk-in', component: WalkInScreen },
-    { name: 'WalkInDone', path: 'walk-in/:code', title: 'Walk-in', component: WalkInDoneScreen },
-    { name: 'Attendee', path: 'attendees/:code', title: 'Attendee', component: AttendeeScreen },
-    { name: 'EditContact', path: 'attendees/:code/edit', title: 'Edit contact', component: EditContactScreen },
-    { name: 'Badge', path: 'attendees/:code/badge', title: 'Badge', component: BadgeScreen },
+    { name: 'Scanner', path: 'scan', title: 'Scan tickets' },
+    { name: 'WalkIn', path: 'walk-in', title: 'Walk-in' },
+    { name: 'WalkInDone', path: 'walk-in/:code', title: 'Walk-in' },
+    { name: 'Attendee', path: 'attendees/:code', title: 'Attendee' },
+    { name: 'EditContact', path: 'attendees/:code/edit', title: 'Edit contact' },
+    { name: 'Badge', path: 'attendees/:code/badge', title: 'Badge' },
   ],
   Announcements: [
-    { name: 'Compose', path: 'compose', title: 'Announcement', needs: 'announce', component: ComposeScreen },
+    { name: 'Compose', path: 'compose', title: 'Announcement', needs: 'announce' },
   ],
   Gallery: [
-    { name: 'AddPhoto', path: 'add-photo', title: 'Add photo', component: AddPhotoScreen },
-    { name: 'Photo', path: 'photos/:photoId', title: 'Photo', component: PhotoScreen },
+    { name: 'AddPhoto', path: 'add-photo', title: 'Add photo' },
+    { name: 'Photo', path: 'photos/:photoId', title: 'Photo' },
   ],
-  Team: [{ name: 'Invite', path: 'invite', title: 'Invite', needs: 'manageTeam', component: InviteScreen }],
+  Team: [{ name: 'Invite', path: 'invite', title: 'Invite', needs: 'manageTeam' }],
 }
 
 export const EVENT_SCREENS = Object.entries(BY_TAB).flatMap(([tab, screens]) =>
