@@ -2,4 +2,4 @@
 import { buildWebApp, installPackages } from './lib/prepare.js'
 
 if (!process.argv.includes('--build-only')) installPackages()
-buildWebApp()
+await buildWebApp()

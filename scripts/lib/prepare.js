@@ -8,12 +8,16 @@ const SOURCES = [
   'package-lock.json',
   'mobile/App.js',
   'mobile/app.json',
+  'mobile/babel.config.cjs',
   'mobile/metro.config.cjs',
+  'mobile/public',
+  'scripts/lib/webBuild.js',
   'mobile/assets',
   'mobile/src',
   'shared/src',
 ]
-const STAMP = path.join(ROOT, 'mobile/dist/.sources')
+const BUILD = path.join(ROOT, 'mobile/dist')
+const STAMP = path.join(BUILD, '.sources')
 // npm writes the two lock files a moment apart, in either order.
 const SAME_INSTALL_MS = 5000
 
@@ -36,10 +40,13 @@ export function installPackages() {
 }
 
 /** Builds the web app into `mobile/dist`. */
-export function buildWebApp() {
+export async function buildWebApp() {
   const sources = SOURCES.reduce(hashInto, createHash('sha256')).digest('hex')
   if (fs.existsSync(STAMP) && fs.readFileSync(STAMP, 'utf8') === sources) return
   console.log('Building the web app.')
   runExpo(['export', '--platform', 'web'])
+  // Imported late, since its libraries may have been installed a moment ago.
+  const { finishWebBuild } = await import('./webBuild.js')
+  await finishWebBuild(BUILD)
   fs.writeFileSync(STAMP, sources)
 }

@@ -1,19 +1,25 @@
 // Serves the app's web build, and says when the server is ready.
 import path from 'node:path'
-import express from 'express'
+import staticFiles from 'express-static-gzip'
 
 const WEB_BUILD = path.join(import.meta.dirname, '../../../mobile/dist')
 
-// Every file but the page has its content's hash in its name.
+/** A file whose name holds its content's hash never changes. */
+export const HASHED_NAME = /[0-9a-f]{32}[^/\\]*$/
+
 function setHeaders(res, file) {
-  res.setHeader('Cache-Control', file.endsWith('.html') ? 'no-cache' : 'public, max-age=31536000, immutable')
+  res.setHeader('Cache-Control', HASHED_NAME.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache')
 }
 
 /** Adds the routes to `app`. */
 export function addWebAppRoutes(app) {
   app.get('/health', (_req, res) => res.json({ ok: true }))
   app.get('/', (_req, res) => res.redirect('/app/'))
-  const files = express.static(app.locals.webBuild ?? WEB_BUILD, { setHeaders })
+  const files = staticFiles(app.locals.webBuild ?? WEB_BUILD, {
+    enableBrotli: true,
+    orderPreference: ['br'],
+    serveStatic: { setHeaders },
+  })
   app.use('/app', files)
   // A screen's address gets the page, and the app finds the screen.
   app.get(/^\/app\/(?!_expo\/|assets\/)/, (req, res, next) =>

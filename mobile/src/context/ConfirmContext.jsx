@@ -1,11 +1,12 @@
 // Questions that need an answer before something happens.
-import { createContext, useCallback, useContext, useState } from 'react'
+import { createContext, useCallback, useContext, useEffect, useState } from 'react'
 import { Keyboard, ScrollView, StyleSheet } from 'react-native'
 import { Dialog } from 'react-native-paper'
 import Copy from '../components/Copy.jsx'
 import Row from '../components/Row.jsx'
 import SoftButton from '../components/SoftButton.jsx'
 import { RADIUS, SPACE } from '../constants/tokens.js'
+import { holdUpdate } from '../services/updateHolds.js'
 
 const ConfirmContext = createContext(null)
 
@@ -17,6 +18,7 @@ export const useConfirm = () => useContext(ConfirmContext)
 
 export default function ConfirmProvider({ children }) {
   const [question, setQuestion] = useState(null)
+  useEffect(() => (question ? holdUpdate() : undefined), [question])
   const confirm = useCallback((asked) => {
     Keyboard.dismiss()
     return new Promise((resolve) => setQuestion({ ...asked, resolve }))

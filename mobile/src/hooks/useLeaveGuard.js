@@ -1,7 +1,8 @@
 // Asks before typed text is thrown away.
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
-import { useRef } from 'react'
+import { useEffect, useRef } from 'react'
 import { useConfirm } from '../context/ConfirmContext.jsx'
+import { askBeforeClosing } from '../services/webPage'
 import { useHoldUpdate } from './useHoldUpdate.js'
 
 /** Guards the screen while `dirty`. Gives `leave(navigate)`, for going on without the question after a save. */
@@ -10,6 +11,7 @@ export function useLeaveGuard(dirty) {
   const confirm = useConfirm()
   const saved = useRef(false)
   useHoldUpdate(dirty)
+  useEffect(() => (dirty ? askBeforeClosing() : undefined), [dirty])
 
   usePreventRemove(dirty, async ({ data }) => {
     const question = {

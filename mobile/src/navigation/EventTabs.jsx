@@ -3,8 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Icon from '../components/Icon.jsx'
-import IconButton from '../components/IconButton.jsx'
-import { COLOR, SPACE } from '../constants/tokens.js'
+import { COLOR } from '../constants/tokens.js'
 import { useEvent } from '../context/EventContext.jsx'
 import { useLiveEvent } from '../hooks/events/useLiveEvent.js'
 import AnnouncementsScreen from '../screens/community/AnnouncementsScreen.jsx'
@@ -13,7 +12,7 @@ import TeamScreen from '../screens/community/TeamScreen.jsx'
 import CheckInScreen from '../screens/door/CheckInScreen.jsx'
 import QueuePill from '../screens/door/QueuePill.jsx'
 import DashboardScreen from '../screens/events/DashboardScreen.jsx'
-import { HEADER } from './header.js'
+import { backArrow, HEADER } from './header.jsx'
 
 const Tabs = createBottomTabNavigator()
 const BAR_HEIGHT = 60
@@ -52,9 +51,7 @@ export default function EventTabs({ navigation }) {
   const { bottom } = useSafeAreaInsets()
   const screenOptions = {
     ...HEADER,
-    headerLeft: () => (
-      <IconButton icon="arrow-left" label="All events" onPress={() => navigation.popToTop()} style={styles.back} />
-    ),
+    headerLeft: () => backArrow('All events', () => navigation.popToTop()),
     headerRight: () => <QueuePill eventId={event.id} />,
     tabBarInactiveTintColor: COLOR.secondary,
     tabBarLabelPosition: 'below-icon',
@@ -85,6 +82,5 @@ export default function EventTabs({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  back: { marginLeft: SPACE.xs },
   label: { fontSize: 11, lineHeight: 16 },
 })

@@ -4,14 +4,16 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import IconButton from '../components/IconButton.jsx'
 import { navigationTheme } from '../constants/themes.js'
 import { useSession } from '../context/SessionContext.jsx'
+import { useProfileUpdates } from '../queries/profile.js'
 import SignInScreen from '../screens/auth/SignInScreen.jsx'
 import QueuePill from '../screens/door/QueuePill.jsx'
 import EventListScreen from '../screens/events/EventListScreen.jsx'
 import { ADDRESSES } from './addresses.js'
 import EventGate from './EventGate.jsx'
-import { HEADER } from './header.js'
+import { stackHeader } from './header.jsx'
 import InnerScreen from './InnerScreen.jsx'
 import { EVENT_SCREENS, USER_SCREENS } from './screens.js'
+import WebPageWork from './WebPageWork.jsx'
 
 const Stack = createNativeStackNavigator()
 
@@ -44,6 +46,11 @@ function eventScreen({ name, needs, title }) {
   )
 }
 
+function ProfileUpdates() {
+  useProfileUpdates()
+  return null
+}
+
 export default function RootNavigator({ onReady }) {
   const { user } = useSession()
   return (
@@ -53,7 +60,9 @@ export default function RootNavigator({ onReady }) {
       onReady={onReady}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={HEADER}>
+      <WebPageWork />
+      {user && <ProfileUpdates />}
+      <Stack.Navigator screenOptions={stackHeader}>
         {user ? (
           <>
             <Stack.Screen name="Events" component={EventListScreen} options={eventListOptions} />
