@@ -4,7 +4,9 @@ import { Outfit_700Bold } from '@expo-google-fonts/outfit/700Bold'
 import { PlusJakartaSans_400Regular } from '@expo-google-fonts/plus-jakarta-sans/400Regular'
 import Feather from '@expo/vector-icons/Feather'
 import { DefaultTheme } from '@react-navigation/native'
-import { configureFonts, MD3LightTheme } from 'react-native-paper'
+import { configureFonts } from 'react-native-paper'
+// By its path, since by name it would bring all of Paper into the web build.
+import { MD3LightTheme } from 'react-native-paper/lib/module/styles/themes/v3/LightTheme'
 import { COLOR, FONT, TYPE } from './tokens.js'
 
 export const FONT_FILES = { Outfit_600SemiBold, Outfit_700Bold, PlusJakartaSans_400Regular, ...Feather.font }
