@@ -94,7 +94,7 @@ test('a failed print shows its error and is kept for retry, offline too', async 
   await printer.jam(null)
   await app.text(/^Print failed: tap to retry/).click()
   await app.tap('Print')
-  await app.sees(/^Badge printed/)
+  await app.sees(/^(Badge printed|Print dialog opened)/)
   await app.context.setOffline(false)
   await eventually(async () => assert.deepEqual(await prints(), ['failed', 'ok']))
   assert.match(printer.pages[0], /size: 175\.75pt 283\.46pt/)

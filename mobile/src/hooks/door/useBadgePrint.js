@@ -1,27 +1,64 @@
-// Prints a badge and records how it went.
-import { useState } from 'react'
+// Prints badges and records how it went.
+import { useIsMutating, useMutation } from '@tanstack/react-query'
+import { useCallback } from 'react'
+import { BADGE_SIZES } from '../../constants/badgeSizes.js'
 import { useEvent } from '../../context/EventContext.jsx'
+import { useNotice } from '../../context/NoticeContext.jsx'
 import { printPage } from '../../services/printer'
-import { badgePage } from '../../utils/badgePage.js'
-import { useAction } from '../useAction.js'
+import { layOutBadge } from '../../utils/badgeLayout.js'
+import { badgePages } from '../../utils/badgePage.js'
+import { typeNameOf } from '../../utils/doorWords.js'
+import { useDoorPreferences } from './useDoorPreferences.js'
 
-/** Gives the `print` action and the last `failure`. A print that the user cancels is neither failed nor recorded. */
-export function useBadgePrint({ ticket, layout, printer, onPrinted }) {
-  const { door } = useEvent()
-  const [failure, setFailure] = useState(null)
-  const print = useAction(async () => {
-    setFailure(null)
-    const outcome = await printPage({
-      html: await badgePage(layout),
-      width: layout.width,
-      height: layout.height,
-      printer,
-    }).catch((error) => {
-      setFailure(error.message)
-      return 'failed'
+// The system takes one print at a time.
+const PRINTS = { mutationKey: ['print'], scope: { id: 'print' } }
+
+/** A ticket's badge in one of the sizes. */
+export const badgeOf = (event, ticket, size) => layOutBadge(ticket, typeNameOf(event, ticket), BADGE_SIZES[size])
+
+/**
+ * A mutation that prints the badges of some tickets as one job, and gives whether it went on.
+ * A print that the user cancels is neither failed nor recorded.
+ */
+export function useBadgePrint(options) {
+  const { event, door } = useEvent()
+  const [preferences] = useDoorPreferences()
+  const notify = useNotice()
+
+  async function mutationFn(tickets) {
+    const { size, printer } = preferences
+    // A badge that came out must not be called failed because its record could not be stored.
+    const record = (result) =>
+      Promise.all(tickets.map((ticket) => door.recordPrint(ticket, result))).catch((error) => notify(error.message))
+    const html = await badgePages(tickets.map((ticket) => badgeOf(event, ticket, size)))
+    const started = await printPage({ html, ...BADGE_SIZES[size], printer }).catch(async (error) => {
+      await record('failed')
+      throw error
     })
-    if (outcome !== 'cancelled') await door.recordPrint(ticket, outcome === 'failed' ? 'failed' : 'ok')
-    if (outcome === 'sent') onPrinted()
-  })
-  return { print, failure }
+    if (started) await record('ok')
+    return started
+  }
+  return useMutation({ ...PRINTS, mutationFn, ...options })
+}
+
+/** Whether a print is under way on any screen. */
+export const usePrinting = () => useIsMutating(PRINTS) > 0
+
+/**
+ * Gives `printBadges(tickets)`, to call with those who were just checked in. It does nothing unless this phone has
+ * "Print after check-in" on, and leaves out a badge that was printed before.
+ */
+export function usePrintAfterCheckIn() {
+  const wanted = useDoorPreferences()[0]?.printAfterCheckIn
+  const notify = useNotice()
+  const { mutate } = useBadgePrint({ onError: (error) => notify(`The badge was not printed. ${error.message}`) })
+  return useCallback(
+    (tickets) => {
+      if (!wanted) return
+      const due = tickets.filter((ticket) => !ticket.printedAt)
+      if (due.length > 0) mutate(due)
+      else notify('This badge was already printed.')
+    },
+    [wanted, mutate, notify],
+  )
 }

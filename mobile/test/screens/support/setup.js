@@ -16,6 +16,11 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 )
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'))
 jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: () => null }))
+jest.mock('expo-audio', () => {
+  const played = jest.fn()
+  const createAudioPlayer = (sound) => ({ seekTo: async () => {}, play: () => played(sound) })
+  return { played, createAudioPlayer, setAudioModeAsync: async () => {} }
+})
 jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }))
 jest.mock('expo-secure-store', () => {
   const kept = new Map()
