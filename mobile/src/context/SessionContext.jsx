@@ -5,21 +5,22 @@ import { createSessionKeeper } from '../services/sessionKeeper.js'
 
 const SessionContext = createContext(null)
 
-/** Gives `{ serverUrl, lapsed, user, api, doors, signIn, signOut, setUser }`. Signed out, there is no user. */
+/** Gives `{ serverUrl, endedBy, user, api, doors }` and the keeper's actions. Signed out, there is no user. */
 export const useSession = () => useContext(SessionContext)
 
 export default function SessionProvider({ children }) {
   const keeper = useMemo(createSessionKeeper, [])
-  const { ready, serverUrl, lapsed, user, workspace } = useSyncExternalStore(keeper.state.subscribe, keeper.state.get)
+  const { ready, serverUrl, endedBy, user, workspace } = useSyncExternalStore(keeper.state.subscribe, keeper.state.get)
   useEffect(() => {
-    keeper.restore()
+    keeper.open()
     return () => void keeper.close()
   }, [keeper])
 
   const session = useMemo(() => {
-    const { signIn, signOut, setUser } = keeper
-    return { serverUrl, lapsed, user, api: workspace?.api, doors: workspace?.doors, signIn, signOut, setUser }
-  }, [keeper, serverUrl, lapsed, user, workspace])
+    const { signIn, signOut, forgetAccount, setUser } = keeper
+    const { api, doors } = workspace ?? {}
+    return { serverUrl, endedBy, user, api, doors, signIn, signOut, forgetAccount, setUser }
+  }, [keeper, serverUrl, endedBy, user, workspace])
 
   if (!ready) return null
   return (

@@ -1,7 +1,7 @@
 // Keeps the session across restarts: the token in the secure store, the user and the server's address beside it.
-import AsyncStorage from '@react-native-async-storage/async-storage'
 import { Platform } from 'react-native'
 import { CACHE, cacheOf, removeKeys } from '../database/cacheKeys.js'
+import { storage } from '../database/storage'
 import { vault } from './vault'
 
 const TOKEN = 'session.token'
@@ -13,27 +13,29 @@ const builtInServer = () =>
 
 /** `{ serverUrl, user, token }`, with no user when signed out. A token that outlived a reinstall is not read. */
 export async function loadSession() {
-  const serverUrl = (await AsyncStorage.getItem(SERVER)) ?? builtInServer()
-  const user = JSON.parse(await AsyncStorage.getItem(USER))
-  const token = user && (await vault.getItem(TOKEN).catch(() => null))
+  // What cannot be read means signing in again, which loses nothing.
+  const unreadable = () => null
+  const serverUrl = (await storage.getItem(SERVER).catch(unreadable)) ?? builtInServer()
+  const user = await storage.getItem(USER).then(JSON.parse).catch(unreadable)
+  const token = user?.id && (await vault.getItem(TOKEN).catch(unreadable))
   return token ? { serverUrl, user, token } : { serverUrl }
 }
 
 /** Stores the signed-in user's record. */
 export function storeProfile(user) {
-  return AsyncStorage.setItem(USER, JSON.stringify(user))
+  return storage.setItem(USER, JSON.stringify(user))
 }
 
 /** Stores a new session, and removes what an earlier user's lapsed session left cached. */
 export async function saveSession({ serverUrl, user, token }) {
-  await removeKeys(AsyncStorage, (key) => key.startsWith(CACHE) && !key.startsWith(cacheOf(user.id)))
+  await removeKeys(storage, (key) => key.startsWith(CACHE) && !key.startsWith(cacheOf(user.id)))
   await vault.setItem(TOKEN, token)
-  await AsyncStorage.setItem(SERVER, serverUrl)
+  await storage.setItem(SERVER, serverUrl)
   await storeProfile(user)
 }
 
 /** Forgets the session. The server's address and the queues stay. */
 export async function forgetSession() {
-  await AsyncStorage.removeItem(USER)
+  await storage.removeItem(USER)
   await vault.removeItem(TOKEN)
 }

@@ -4,6 +4,7 @@ import NetInfo from '@react-native-community/netinfo'
 import { fireEvent, screen } from '@testing-library/react-native'
 import * as SecureStore from 'expo-secure-store'
 import { randomUUID } from 'node:crypto'
+import { Platform } from 'react-native'
 import { addMember, createEvent, scan, sell } from '../../../backend/test/support/fixtures.js'
 import { codeFor, fill, sees, server, serverUrl, startApp, tap } from './support/app.jsx'
 
@@ -21,6 +22,16 @@ test('a new phone asks for the server, signs in, and keeps its token in the secu
   expect(token).toMatch(/^ey/)
   expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toContain(token)
   expect(NetInfo.configure.mock.calls[0][0].reachabilityShouldRun()).toBe(false)
+})
+
+test('a release build says that Android needs https, where it would say that there is no network', async () => {
+  await startApp()
+  await fill('E-mail', `${randomUUID()}@example.com`)
+  await fill('Server', serverUrl)
+  const release = jest.replaceProperty(globalThis, '__DEV__', false)
+  await tap('Send code')
+  expect(await sees(Platform.OS === 'android' ? /the address needs https/ : 'Enter your code')).toBeOnTheScreen()
+  release.restore()
 })
 
 test('the dashboard follows the stream and draws its chart', async () => {

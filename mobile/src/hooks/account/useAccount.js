@@ -2,9 +2,8 @@
 import { useNavigation } from '@react-navigation/native'
 import { counted } from '@organizer/shared/text.js'
 import { useConfirm } from '../../context/ConfirmContext.jsx'
-import { useNotice } from '../../context/NoticeContext.jsx'
 import { useSession } from '../../context/SessionContext.jsx'
-import { unsentPhotosOf } from '../../database/unsentPhotos.js'
+import { useProfile } from '../../queries/profile.js'
 import { useAction } from '../useAction.js'
 import { useQueueCounts } from '../door/useQueueCounts.js'
 import { useUploads } from '../community/useUploads.js'
@@ -20,7 +19,8 @@ const notArrived = (count) => `${counted(count, 'door operation has', 'door oper
 
 function signOutQuestion(operations, photos) {
   const warnings = [
-    operations > 0 && `${notArrived(operations)} This phone keeps its queue, and sends it when you sign in here again.`,
+    operations > 0 &&
+      `${notArrived(operations)} This phone keeps its queue, and sends it when you or a colleague sign in here.`,
     photos > 0 && `${counted(photos, 'photo is', 'photos are')} not uploaded, and will be deleted from the app.`,
   ]
   const text = warnings.filter(Boolean).join('\n\n')
@@ -30,20 +30,17 @@ function signOutQuestion(operations, photos) {
 /** Gives the actions `signOut` and `deleteAccount`. */
 export function useAccount() {
   const session = useSession()
-  const { api, doors, user } = session
+  const { doors } = session
+  const profile = useProfile()
   const { unsent, attention } = useQueueCounts()
   const { uploads } = useUploads()
   const navigation = useNavigation()
   const confirm = useConfirm()
-  const notify = useNotice()
-
-  // Only this user's photos go. Those of someone whose session lapsed wait for them.
-  const endSession = () => Promise.all([unsentPhotosOf(user.id).clear(), session.signOut()])
 
   const signOut = useAction(async () => {
     const operations = unsent + attention
     if (operations + uploads.length === 0 || (await confirm(signOutQuestion(operations, uploads.length))))
-      await endSession()
+      await session.signOut()
   })
 
   async function explainRefusal(text, yes, screen, eventId) {
@@ -52,24 +49,22 @@ export function useAccount() {
   }
 
   const deleteAccount = useAction(async () => {
-    // Only its own user can send a queue, so it has to be empty first.
+    // Nobody may ever sign in on this phone again, so its queue has to be empty first.
     await doors.sendAll()
     const waiting = Object.values(doors.queues.get()).flat()
     if (waiting.length > 0) {
-      const text = `${notArrived(waiting.length)} Without your account they would be lost. Get back online, and fix or dismiss any that need attention.`
+      const text = `${notArrived(waiting.length)} Without your account they could be lost. Get back online, and fix or dismiss any that need attention.`
       return explainRefusal(text, 'Review', 'DoorHistory', waiting[0].eventId)
     }
     if (!(await confirm(DELETION))) return
     try {
-      await api.delete('/me', { timeout: 60_000 })
+      await profile.remove()
     } catch (error) {
       if (error.reason !== 'sole_owner') throw error
       const eventIds = Object.keys(error.fields)
       const yes = eventIds.length > 1 ? 'Open the first event' : 'Open the event'
-      return explainRefusal(Object.values(error.fields).join('\n\n'), yes, 'Event', eventIds[0])
+      await explainRefusal(Object.values(error.fields).join('\n\n'), yes, 'Event', eventIds[0])
     }
-    notify('Your account is deleted.')
-    await endSession()
   })
 
   return { signOut, deleteAccount }

@@ -13,18 +13,21 @@ import { useSession } from '../../context/SessionContext.jsx'
 import { useAccount } from '../../hooks/account/useAccount.js'
 import { useLeaveGuard } from '../../hooks/useLeaveGuard.js'
 import { useSchemaForm } from '../../hooks/useSchemaForm.js'
+import { useProfile, useProfileUpdates } from '../../queries/profile.js'
 import BadgeSettings from '../door/BadgeSettings.jsx'
 
 function Profile() {
-  const { api, user, setUser } = useSession()
+  const { user } = useSession()
+  const { rename } = useProfile()
+  useProfileUpdates()
   const notify = useNotice()
   const form = useSchemaForm({
     schema: profileSchema,
-    defaultValues: { displayName: user.displayName },
+    values: { displayName: user.displayName },
+    resetOptions: { keepDirtyValues: true },
     async onValid(fields) {
-      const saved = await api.patch('/me', fields)
-      await setUser(saved)
-      form.reset({ displayName: saved.displayName })
+      const saved = await rename(fields)
+      form.reset({ displayName: saved.displayName }, { keepDirtyValues: false })
       notify('Your name is saved.')
     },
   })

@@ -1,19 +1,23 @@
 // Boxes for a sign-in code. One unseen input lies over them, so pasting and the keyboard's suggestion work.
+import { chunk, range } from 'es-toolkit'
 import { StyleSheet, TextInput, View } from 'react-native'
-import { COLOR, RADIUS, SIZE, SPACE } from '../../constants/tokens.js'
+import { SIGN_IN_CODE_LENGTH } from '@organizer/shared/schemas/accounts.js'
 import Copy from '../../components/Copy.jsx'
 import Row from '../../components/Row.jsx'
+import { COLOR, RADIUS, SIZE, SPACE } from '../../constants/tokens.js'
 
 export default function CodeBoxes({ label, length, value, invalid, onChange }) {
   return (
-    <View>
-      <Row gap={6} aria-hidden>
-        {Array.from({ length }, (_, index) => (
-          <View key={index} style={[styles.box, invalid && styles.invalid, index === value.length && styles.next]}>
-            <Copy variant="title">{value[index]}</Copy>
-          </View>
-        ))}
-      </Row>
+    <View style={styles.rows}>
+      {chunk(range(length), SIGN_IN_CODE_LENGTH).map((row) => (
+        <Row key={row[0]} gap={SPACE.sm} aria-hidden>
+          {row.map((index) => (
+            <View key={index} style={[styles.box, invalid && styles.invalid, index === value.length && styles.next]}>
+              <Copy variant="title">{value[index]}</Copy>
+            </View>
+          ))}
+        </Row>
+      ))}
       <TextInput
         aria-label={label}
         value={value}
@@ -29,6 +33,7 @@ export default function CodeBoxes({ label, length, value, invalid, onChange }) {
 }
 
 const styles = StyleSheet.create({
+  rows: { gap: SPACE.sm },
   box: {
     flex: 1,
     minHeight: SIZE.control,

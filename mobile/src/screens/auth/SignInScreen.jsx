@@ -3,10 +3,9 @@ import { StatusBar } from 'expo-status-bar'
 import { useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { SIGN_IN_CODE_LENGTH } from '@organizer/shared/schemas/accounts.js'
+import { counted } from '@organizer/shared/text.js'
 import Callout from '../../components/Callout.jsx'
 import Card from '../../components/Card.jsx'
-import CodeBoxes from './CodeBoxes.jsx'
 import Copy from '../../components/Copy.jsx'
 import Hero from '../../components/Hero.jsx'
 import Icon from '../../components/Icon.jsx'
@@ -18,21 +17,23 @@ import TextField from '../../components/TextField.jsx'
 import { COLOR, SPACE } from '../../constants/tokens.js'
 import { useSession } from '../../context/SessionContext.jsx'
 import { useSignIn } from '../../hooks/auth/useSignIn.js'
+import CodeBoxes from './CodeBoxes.jsx'
+
+const ENDINGS = {
+  lapse: { tone: 'amber', text: 'Your session has ended. Unsent scans are kept, and go out when you sign in again.' },
+  deletion: { text: 'Your account is deleted.' },
+}
 
 function AddressStep({ form }) {
-  const { serverUrl, lapsed } = useSession()
-  const [editsServer, setEditsServer] = useState(serverUrl === '')
+  const { endedBy } = useSession()
+  const [asksServer, setAsksServer] = useState(form.getValues('serverUrl') === '')
+  const editsServer = asksServer || Boolean(form.formState.errors.serverUrl)
   return (
     <>
       <Copy variant="title" role="heading">
         Sign in
       </Copy>
-      {lapsed && (
-        <Callout
-          tone="amber"
-          text="Your session has ended. Unsent scans are kept, and go out when you sign in again."
-        />
-      )}
+      <Callout {...ENDINGS[endedBy]} />
       <TextField
         control={form.control}
         name="email"
@@ -50,7 +51,8 @@ function AddressStep({ form }) {
           label="Server"
           kind="url"
           placeholder="events.example.org"
-          hint="Your organizer hosts the server and knows its address. An installed Android app needs it to have https."
+          hint="Your organizer hosts the server and knows its address."
+          onFocus={() => setAsksServer(true)}
           onSubmitEditing={form.submit}
         />
       )}
@@ -61,49 +63,44 @@ function AddressStep({ form }) {
           <Copy variant="small" quiet>
             Server: {form.getValues('serverUrl')}
           </Copy>
-          <SoftButton label="Change" name="Change server" ground="none" onPress={() => setEditsServer(true)} />
+          <SoftButton label="Change" name="Change server" ground="none" onPress={() => setAsksServer(true)} />
         </Row>
       )}
     </>
   )
 }
 
-function CodeStep({ form, sent, code, busy, failure, typeCode, startOver }) {
-  const what = sent.again ? 'a new code' : 'a code'
+function whereTheCodeIs({ email, delivery, again, waitSeconds }) {
+  const what = again && !waitSeconds ? 'a new code' : 'a code'
+  const where =
+    delivery === 'email'
+      ? `We e-mailed ${what} to ${email}.`
+      : `This server sends no e-mail. It printed ${what} for ${email} in its terminal.`
+  if (!waitSeconds) return where
+  const wait = counted(Math.ceil(waitSeconds / 60), 'minute', 'minutes')
+  return `${where} That was a moment ago, and it still works. It can be sent again within ${wait}.`
+}
+
+function CodeStep({ sent, code, busy, asking, invalid, failure, typeCode, askAgain, startOver }) {
   return (
     <>
       <Copy variant="title" role="heading">
         Enter your code
       </Copy>
-      <Copy quiet>
-        {sent.delivery === 'email'
-          ? `We e-mailed ${what} to ${sent.email}.`
-          : `This server sends no e-mail. It printed ${what} for ${sent.email} in its terminal.`}
-      </Copy>
-      <CodeBoxes
-        label="Sign-in code"
-        length={SIGN_IN_CODE_LENGTH}
-        value={code}
-        invalid={Boolean(failure?.title)}
-        onChange={typeCode}
-      />
-      <Callout tone="red" {...(form.failure ? { text: form.failure } : failure)} />
-      <MainButton
-        label="Sign in"
-        busy={busy}
-        disabled={code.length < SIGN_IN_CODE_LENGTH}
-        onPress={() => typeCode(code)}
-      />
+      <Copy quiet>{whereTheCodeIs(sent)}</Copy>
+      <CodeBoxes label="Sign-in code" length={sent.codeLength} value={code} invalid={invalid} onChange={typeCode} />
+      <Callout tone="red" {...failure} />
+      <MainButton label="Sign in" busy={busy} disabled={code.length < sent.codeLength} onPress={() => typeCode(code)} />
       <Row wrap spread gap={0}>
         <SoftButton label="Change e-mail" ground="none" onPress={startOver} />
-        <SoftButton label="Send a new code" ground="none" busy={form.busy} onPress={form.submit} />
+        <SoftButton label="Send a new code" ground="none" busy={asking} onPress={askAgain} />
       </Row>
     </>
   )
 }
 
-export default function SignInScreen() {
-  const signIn = useSignIn()
+export default function SignInScreen({ route }) {
+  const signIn = useSignIn(route.params)
   const { top } = useSafeAreaInsets()
   const hero = (
     <Hero overlapped style={{ paddingTop: top + SPACE.xxl + SPACE.md }}>
