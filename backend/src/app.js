@@ -12,6 +12,7 @@ import { addDoorRoutes } from './routes/door.js'
 import { addEventRoutes } from './routes/events.js'
 import { addLinkRoutes } from './routes/links.js'
 import { addListRoutes } from './routes/lists.js'
+import { addMailingRoutes } from './routes/mailings.js'
 import { addSalesRoutes } from './routes/sales.js'
 import { addWebAppRoutes } from './routes/webApp.js'
 
@@ -54,6 +55,7 @@ export function buildApp(parts) {
   addAccountRoutes(app)
   addListRoutes(app)
   addSalesRoutes(app)
+  addMailingRoutes(app)
   addLinkRoutes(app)
   addCommunityRoutes(app)
   addWebAppRoutes(app)
