@@ -32,6 +32,6 @@ runNodeTests(['shared/test', 'backend/test', 'mobile/test/door', 'mobile/test/ru
 run(process.execPath, ['scripts/test-mariadb.js'])
 run('npx', ['jest', '--maxWorkers=2'], { cwd: path.join(ROOT, 'mobile') })
 runNodeTests(['mobile/test/builds'], 1)
-buildWebApp()
+await buildWebApp()
 // A browser test keeps about two cores busy.
 runNodeTests(['e2e'], Math.ceil(os.availableParallelism() / 2))

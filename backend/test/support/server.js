@@ -87,9 +87,13 @@ export async function startTestServer({ env, smtp, onDisk = false, ...given } = 
 
     signIn: signInAt(url, codeFor),
 
-    async restart() {
+    async restart(whileStopped) {
       await running.stop()
-      running = withFaults(await startServer({ ...settings, port: running.port }, parts), faults)
+      try {
+        await whileStopped?.()
+      } finally {
+        running = withFaults(await startServer({ ...settings, port: running.port }, parts), faults)
+      }
     },
 
     async stop() {
