@@ -3,10 +3,11 @@ import { useNavigation } from '@react-navigation/native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 import { can } from '@organizer/shared/permissions.js'
 import BlankSlate from '../components/BlankSlate.jsx'
+import Loaded from '../components/Loaded.jsx'
 import Page from '../components/Page.jsx'
 import SoftButton from '../components/SoftButton.jsx'
 import EventProvider from '../context/EventContext.jsx'
-import { useListedEvent } from '../hooks/events/useEvents.js'
+import { useEvents } from '../hooks/events/useEvents.js'
 import { useNow } from '../hooks/useNow.js'
 
 const GONE = {
@@ -18,7 +19,8 @@ const NOT_ALLOWED = { title: 'Your role does not allow this', text: 'Ask the eve
 export default function EventGate({ eventId, needs = 'viewEvent', children }) {
   const navigation = useNavigation()
   const now = useNow()
-  const event = useListedEvent(eventId)
+  const query = useEvents({ refetchOnMount: false })
+  const event = query.data?.events.find(({ id }) => id === eventId)
   if (event && can(event.role, needs)) {
     return (
       <EventProvider event={event} now={now}>
@@ -28,9 +30,13 @@ export default function EventGate({ eventId, needs = 'viewEvent', children }) {
   }
   return (
     <Page top={<SafeAreaView edges={['top']} />}>
-      <BlankSlate icon="lock" {...(event ? NOT_ALLOWED : GONE)}>
-        <SoftButton label="Back to your events" onPress={() => navigation.popToTop()} />
-      </BlankSlate>
+      <Loaded query={query} what="the event">
+        {() => (
+          <BlankSlate icon="lock" {...(event ? NOT_ALLOWED : GONE)}>
+            <SoftButton label="Back to your events" onPress={() => navigation.popToTop()} />
+          </BlankSlate>
+        )}
+      </Loaded>
     </Page>
   )
 }
