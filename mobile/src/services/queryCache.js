@@ -1,7 +1,7 @@
 // The cache of server data that screens read. Events and figures are also stored, so that the app opens offline.
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister'
 import { QueryClient } from '@tanstack/react-query'
-import { persistQueryClient } from '@tanstack/react-query-persist-client'
+import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client'
 import { cacheOf } from '../database/cacheKeys.js'
 
 const STORED = ['events', 'figures']
@@ -26,7 +26,7 @@ export async function openQueries({ storage, userId }) {
       setItem: (key, text) => open && storage.setItem(key, text),
     },
   })
-  const [unsubscribe, restored] = persistQueryClient({
+  const persisting = {
     queryClient,
     persister,
     maxAge: Infinity,
@@ -34,9 +34,10 @@ export async function openQueries({ storage, userId }) {
       shouldDehydrateQuery: ({ queryKey, state }) => STORED.includes(queryKey[0]) && state.data !== undefined,
       shouldDehydrateMutation: () => false,
     },
-  })
-  // Stored data that cannot be read is fetched again.
-  await restored.catch(() => {})
+  }
+  // Stored data that cannot be read is fetched and stored again.
+  await persistQueryClientRestore(persisting).catch(() => {})
+  const unsubscribe = persistQueryClientSubscribe(persisting)
 
   function close() {
     open = false
