@@ -34,7 +34,7 @@ test('sign-in tells a wrong code, an expired code and no network apart', async (
   await app.fill('Sign-in code', server.codeFor(email))
   await app.sees('Code expired')
   await app.tap('Send a new code')
-  await app.sees(/a new code to/)
+  await app.sees(`We e-mailed a code to ${email} again.`)
   await app.fill('Sign-in code', server.codeFor(email))
   await app.sees('No events yet')
   await app.page.reload()

@@ -71,11 +71,11 @@ function AddressStep({ form }) {
 }
 
 function whereTheCodeIs({ email, delivery, again, waitSeconds }) {
-  const what = again && !waitSeconds ? 'a new code' : 'a code'
+  const to = again && !waitSeconds ? `${email} again` : email
   const where =
     delivery === 'email'
-      ? `We e-mailed ${what} to ${email}.`
-      : `This server sends no e-mail. It printed ${what} for ${email} in its terminal.`
+      ? `We e-mailed a code to ${to}.`
+      : `This server sends no e-mail. It printed a code for ${to} in its terminal.`
   if (!waitSeconds) return where
   const wait = counted(Math.ceil(waitSeconds / 60), 'minute', 'minutes')
   return `${where} That was a moment ago, and it still works. It can be sent again within ${wait}.`
