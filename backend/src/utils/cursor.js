@@ -8,3 +8,10 @@ export const cursorField = z
   .string(UNREADABLE)
   .regex(/^(\d{1,15}_[\da-f-]{1,36})?$/, UNREADABLE)
   .optional()
+
+/** A query's `seen`: the checkpoints of an event that the caller was given, with commas between them. */
+export const seenField = z
+  .string()
+  .regex(/^(\d{1,15}_[\da-f]{1,12}(,|$)){0,100}$/, 'These checkpoints cannot be read')
+  .optional()
+  .transform((text) => text?.split(',').filter(Boolean) ?? [])

@@ -1,7 +1,11 @@
-// A user's cached lists and door histories. They give way to the queue, and then live on in memory alone.
+// A user's cached rosters and door histories. They give way to the queue, and then live on in memory alone.
+import { z } from 'zod'
 import { createTurns } from '../utils/turns.js'
 import { cacheOf, removeKeys } from './cacheKeys.js'
-import { createListStore } from './rosterStore.js'
+import { createRosterStore } from './rosterStore.js'
+import { readStored } from './stored.js'
+
+const storedHistory = z.array(z.object({ id: z.string(), type: z.string(), at: z.string() }))
 
 /** The cache of all the user's events. */
 export function createDoorCache({ storage, userId, newId }) {
@@ -12,34 +16,35 @@ export function createDoorCache({ storage, userId, newId }) {
 
   function forEvent(eventId, onLost) {
     const key = `${prefix}${eventId}/`
-    const list = createListStore({ storage, key: `${key}list`, newId })
+    const store = createRosterStore({ storage, key: `${key}list`, newId })
     let kept = true
+    let cleared = false
 
-    // A list that missed one write must not be read again: it would let a ticket in twice.
-    function giveUp() {
+    // A roster that missed one write must not be read again: it would let a ticket in twice.
+    async function giveUp() {
       kept = false
       onLost()
-      return list.clear()
+      if (!cleared) await store.clear()
+      cleared = true
     }
     opened.set(eventId, giveUp)
 
-    const write = (work) =>
-      inTurn(() => {
-        if (closed) throw new Error('The cache is closed')
-        return kept ? work().catch(giveUp) : list.clear()
-      })
-
     return {
-      loadList: () => inTurn(() => list.load().catch(() => list.clear())),
-      clearList: () => inTurn(list.clear),
-      /** Resolves once no stored list lacks these tickets. */
-      saveList: (...change) => write(() => list.save(...change)),
-      replaceList: (...whole) => write(() => list.replace(...whole)),
-      loadHistory: () =>
-        storage
-          .getItem(`${key}history`)
-          .then(JSON.parse)
-          .catch(() => null),
+      loadRoster: () => inTurn(store.load),
+      clearRoster: () => inTurn(store.clear),
+
+      /**
+       * Stores what `takeUnsaved()` gives when its turn comes, if anything, so changes that wait share one write.
+       * It resolves once no stored roster lacks them.
+       */
+      saveRoster: (takeUnsaved) =>
+        inTurn(() => {
+          if (closed) throw new Error('The cache is closed')
+          const unsaved = takeUnsaved()
+          return kept ? unsaved && store.save(unsaved).catch(giveUp) : giveUp()
+        }),
+
+      loadHistory: () => readStored(storage, `${key}history`, storedHistory),
       saveHistory: (rows) => inTurn(() => kept && !closed && storage.setItem(`${key}history`, JSON.stringify(rows))),
     }
   }
@@ -54,7 +59,7 @@ export function createDoorCache({ storage, userId, newId }) {
         await removeKeys(storage, (key) => key.startsWith(prefix))
       }),
 
-    /** Removes the lists of all events but these and the open ones. */
+    /** Removes the rosters of all events but these and the open ones. */
     keepOnly(eventIds) {
       const isWanted = (eventId) => eventIds.includes(eventId) || opened.has(eventId)
       return inTurn(() =>

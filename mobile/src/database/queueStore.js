@@ -1,21 +1,39 @@
-// Stores a user's unsent operations, one key each, so that a scan costs one small write however long the queue is.
+// Stores the phone's unsent operations, one key each, so that a scan never writes the rest of the queue again.
+// On iOS, AsyncStorage itself keeps all small values in one file, which each write rewrites.
+import { z } from 'zod'
+import { keysUnder, readStored } from './stored.js'
 
-/** The stored queue. When storage is full it calls `makeRoom()` and tries once more. */
-export function createQueueStore({ storage, userId, makeRoom }) {
-  const prefix = `queue/1/${userId}/`
-  const keyOf = (entry) => prefix + entry.operation.id
+const PREFIX = 'queue/1/'
+
+/** The least that a stored operation must have to be shown and sent. */
+export const storedOperation = z
+  .object({ id: z.string(), type: z.string(), at: z.string() })
+  .and(z.union([z.object({ code: z.string() }), z.object({ tempCode: z.string() })]))
+
+const storedEntry = z.object({ eventId: z.string(), position: z.number(), operation: storedOperation })
+
+/**
+ * The stored queue of all who used this phone. An entry without a `userId` is stored as this user's. When storage is
+ * full, each of `waysToMakeRoom` is tried in turn.
+ */
+export function createQueueStore({ storage, userId, waysToMakeRoom }) {
+  const keyOf = (entry) => `${PREFIX}${entry.userId ?? userId}/${entry.operation.id}`
+
+  async function read(key) {
+    const entry = await readStored(storage, key, storedEntry)
+    return entry ? { ...entry, userId: key.slice(PREFIX.length).split('/')[0] } : []
+  }
 
   return {
-    /** The entries of all events, in the order in which they were made. */
+    /** The entries of all events, in the order in which they were made. One that cannot be read is left where it is. */
     async load() {
-      const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix))
-      const pairs = keys.length > 0 ? await storage.multiGet(keys) : []
-      return pairs.flatMap(([, text]) => JSON.parse(text) ?? []).sort((a, b) => a.position - b.position)
+      const entries = await Promise.all((await keysUnder(storage, PREFIX)).map(read))
+      return entries.flat().sort((a, b) => a.position - b.position)
     },
 
-    async save(entry) {
+    save(entry) {
       const write = () => storage.setItem(keyOf(entry), JSON.stringify(entry))
-      await write().catch(() => makeRoom().then(write))
+      return waysToMakeRoom.reduce((written, makeRoom) => written.catch(() => makeRoom().then(write)), write())
     },
 
     async remove(entries) {

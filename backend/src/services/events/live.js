@@ -1,9 +1,10 @@
-// Streams figures to open dashboards. It watches revisions in the database, so any process's change is seen.
-import { memoize } from 'es-toolkit'
-import { can } from '../../../../shared/src/permissions.js'
+// Streams an event's changes to open phones. It watches revisions in the database, so any process's change is seen.
+import { groupBy } from 'es-toolkit'
 import { selectIn } from '../../db/bulk.js'
 import { startWorker } from '../../utils/worker.js'
-import { loadEvent } from './events.js'
+import { checkpointOf } from './checkpoints.js'
+import { readEvent } from './events.js'
+import { createMessages } from './liveMessages.js'
 
 const POLL_MS = 100
 // A burst of changes becomes one message.
@@ -12,7 +13,8 @@ const ACCESS_CHECK_MS = 1000
 const HEARTBEAT_MS = 10_000
 
 /** Starts the live updates. `subscribe(res, viewer)` streams to a reply, and `wake()` follows a change. */
-export function startLive({ db, figuresOf, log }) {
+export function startLive(parts) {
+  const { db, log } = parts
   const streams = new Set()
 
   function end(stream) {
@@ -22,7 +24,7 @@ export function startLive({ db, figuresOf, log }) {
     else stream.res.end()
   }
 
-  // Nothing is written to a reader that is behind. It gets the latest figures when it catches up.
+  // Nothing is written to a reader that is behind. It gets what it missed as one message when it catches up.
   function write(stream, text) {
     if (!streams.has(stream) || stream.res.writableNeedDrain) return false
     stream.res.write(text)
@@ -47,28 +49,28 @@ export function startLive({ db, figuresOf, log }) {
     }
   }
 
+  async function tell(event, stale) {
+    const nextFor = createMessages(parts, event)
+    for (const stream of stale) {
+      const next = await nextFor(stream)
+      if (!next) end(stream)
+      else if (write(stream, next.bytes)) stream.told = next.told
+    }
+  }
+
   async function update() {
     const open = [...streams]
-    const events = await selectIn(
-      () => db('events').select('id', 'revision'),
+    const rows = await selectIn(
+      () => db('events'),
       'id',
       open.map((stream) => stream.eventId),
     )
-    const revisions = new Map(events.map((event) => [event.id, event.revision]))
-    const isStale = (stream) => !stream.res.writableNeedDrain && stream.revision !== revisions.get(stream.eventId)
-    const stale = open.filter(isStale)
+    const checkpoints = new Map(rows.map((row) => [row.id, checkpointOf(row)]))
+    const isStale = (stream) =>
+      !stream.res.writableNeedDrain && stream.told.checkpoint !== checkpoints.get(stream.eventId)
+    const stale = groupBy(open.filter(isStale), (stream) => stream.eventId)
     await endLapsed(open.filter((stream) => isStale(stream) || performance.now() - stream.checkedAt > ACCESS_CHECK_MS))
-
-    const messagesOf = memoize((eventId) =>
-      memoize(async (withSales) => {
-        const figures = await figuresOf(await loadEvent(db, eventId), withSales)
-        return { revision: figures.revision, bytes: Buffer.from(`data: ${JSON.stringify(figures)}\n\n`) }
-      }),
-    )
-    for (const stream of stale.filter((candidate) => streams.has(candidate))) {
-      const { revision, bytes } = await messagesOf(stream.eventId)(can(stream.role, 'viewSales'))
-      if (write(stream, bytes)) stream.revision = revision
-    }
+    for (const row of rows) if (stale[row.id]) await tell(readEvent(row), stale[row.id])
     for (const stream of open) if (performance.now() - stream.writtenAt > HEARTBEAT_MS) write(stream, ': alive\n\n')
   }
 
@@ -77,7 +79,7 @@ export function startLive({ db, figuresOf, log }) {
   return {
     wake: worker.wake,
 
-    subscribe(res, { eventId, sessionId, role }) {
+    subscribe(res, { cursor, ...viewer }) {
       // The client may have left while its access was checked, and then no `close` follows.
       if (res.destroyed) return
       // `no-transform` keeps compression, ours or a proxy's, from holding messages back.
@@ -87,7 +89,8 @@ export function startLive({ db, figuresOf, log }) {
         'X-Accel-Buffering': 'no',
       })
       res.flushHeaders()
-      const stream = { res, eventId, sessionId, role, revision: null, checkedAt: 0, writtenAt: performance.now() }
+      const told = { checkpoint: null, cursor }
+      const stream = { ...viewer, res, told, hasCursor: cursor !== undefined, checkedAt: 0, writtenAt: performance.now() }
       streams.add(stream)
       res.on('close', () => streams.delete(stream))
       worker.wake()

@@ -1,12 +1,9 @@
 // How much this phone has not yet got to the server.
 import { useSession } from '../../context/SessionContext.jsx'
+import { countEntries } from '../../services/door/queue.js'
 import { useStore } from '../useStore.js'
 
-/** Of queue entries, how many are `unsent` and how many need `attention`. */
-export function countEntries(entries) {
-  const attention = entries.filter((entry) => entry.problem).length
-  return { unsent: entries.length - attention, attention }
-}
+export { countEntries }
 
 /** The counts for one event, or without an id for all, and whether the server is `online`. */
 export function useQueueCounts(eventId) {

@@ -1,4 +1,4 @@
-// Says when this phone's list is unfinished, or is not kept across a restart.
+// Says when this phone's roster is unfinished, knows more than the server, or is not kept across a restart.
 import { counted } from '@organizer/shared/text.js'
 import Callout from '../../components/Callout.jsx'
 import { useSession } from '../../context/SessionContext.jsx'
@@ -7,8 +7,10 @@ import { useStore } from '../../hooks/useStore.js'
 /** `state` is the door's. */
 export default function ListNotes({ state }) {
   const { online } = useStore(useSession().api.connection)
-  const { loaded, complete, stored, counts } = state
+  const { loaded, complete, stored, removed, remembered, counts } = state
   const soFar = `This phone has ${counted(counts.valid + counts.cancelled, 'ticket')} so far.`
+  if (removed)
+    return <Callout tone="amber" icon="lock" text="You are no longer in this event, so its list is off this phone." />
   return (
     <>
       {loaded && !complete && (
@@ -17,6 +19,14 @@ export default function ListNotes({ state }) {
           icon="download-cloud"
           title={online ? 'Downloading the list' : 'The list is incomplete'}
           text={online ? soFar : `${soFar} The rest comes when there is a network.`}
+        />
+      )}
+      {remembered > 0 && (
+        <Callout
+          tone="amber"
+          icon="rotate-ccw"
+          title="The server was restored from a backup"
+          text={`It still lacks ${counted(remembered, 'check-in')} that this phone counts. Bring every door’s phone online, and they come back.`}
         />
       )}
       {!stored && (

@@ -15,8 +15,8 @@ function describe({ unsent, attention, online }) {
     }
   if (unsent > 0) return { label: `${unsent} unsent`, tone: 'amber', icon: online ? 'upload-cloud' : 'wifi-off' }
   return online
-    ? { label: 'Scans sent', tone: 'green', icon: 'check' }
-    : { label: '0 unsent', tone: 'grey', icon: 'wifi-off' }
+    ? { label: 'Up to date', tone: 'green', icon: 'check' }
+    : { label: 'Offline', tone: 'grey', icon: 'wifi-off' }
 }
 
 export default function QueuePill({ eventId }) {

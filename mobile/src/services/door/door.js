@@ -1,40 +1,49 @@
-// One event's door on this phone: its list, its queue, and the jobs that keep both in step with the server.
+// One event's door on this phone: its roster, its queue, and the jobs that keep both in step with the server.
+import { difference } from 'es-toolkit'
 import { createStore } from '../../utils/store.js'
-import { createJob } from '../../utils/turns.js'
+import { createJob, createTurns } from '../../utils/turns.js'
 import { createActions } from './actions.js'
 import { createHistory } from './history.js'
-import { createList } from './rosterSync.js'
-import { createQueue } from './queue.js'
+import { countEntries, createQueue } from './queue.js'
+import { createRosterSync } from './rosterSync.js'
 import { createSender } from './sender.js'
 
-/** Opens the door from its stored queue `entries` and cached list. `state` changes whenever anything shown does. */
-export function createDoor({ eventId, entries, queueStore, doorCache, getUser, retryMs, ...given }) {
+/** Opens the door from its stored queue `entries` and cached roster. `state` changes whenever anything shown does. */
+export function createDoor({ eventId, entries, queueStore, sentStore, doorCache, getUser, retryMs, ...given }) {
   const state = createStore({
     loaded: false,
-    // False once the list lives only in memory, for lack of storage.
+    // False once the roster lives only in memory, for lack of storage.
     stored: true,
     complete: false,
+    // Whether the server has said that the user is not in the event, or that it is gone.
+    removed: false,
+    // How many tickets this phone knows to be checked in, though the restored server does not.
+    remembered: 0,
     syncedAt: null,
     counts: { valid: 0, present: 0, cancelled: 0 },
     entries,
     history: [],
   })
   const cache = doorCache.forEvent(eventId, () => state.set({ stored: false }))
-  const queue = createQueue({ eventId, store: queueStore, entries, isListed: (code) => list.roster().isListed(code) })
+  const queue = createQueue({ eventId, store: queueStore, entries, isListed: (code) => sync.roster().isListed(code) })
   const history = createHistory(cache)
-  const parts = { ...given, eventId, cache, queue, history, onChange }
-  const list = createList(parts)
+  const sent = sentStore.forEvent(eventId)
+  const parts = { ...given, eventId, cache, queue, sent, history, inTurn: createTurns(), onChange }
+  const sync = createRosterSync({ ...parts, onBehind: () => pulling.run() })
 
   function onChange() {
-    const roster = list.roster()
+    const roster = sync.roster()
+    const sendable = queue.sendable()
     roster.overlay(
-      queue.sendable().map((entry) => entry.operation),
+      sendable.map((entry) => entry.operation),
       getUser(),
+      difference(queue.all(), sendable),
     )
-    const { complete, syncedAt } = list.progress()
+    const { complete, syncedAt } = sync.progress()
     state.set({
       loaded: true,
       complete,
+      remembered: sync.rememberedCount(),
       syncedAt,
       counts: roster.counts(),
       entries: queue.all(),
@@ -42,43 +51,61 @@ export function createDoor({ eventId, entries, queueStore, doorCache, getUser, r
     })
   }
 
-  async function pullList() {
+  async function pullRoster() {
     try {
-      await list.pull()
-      // The server answers, and the list may have freed operations that waited with a walk-in.
+      await sync.pull()
+      state.set({ removed: false })
+      // The server answers, and the roster may have freed operations that waited for a ticket.
       sending.run()
     } catch (error) {
+      if (error.status !== 403 && error.status !== 404) throw error
       // Someone who is no longer a member keeps their queue, but not the attendees' details.
-      if (error.status === 403 || error.status === 404) await list.reset()
-      else throw error
+      state.set({ removed: true })
+      history.clear()
+      await sync.reset()
     }
   }
 
-  // A cache that cannot be read is downloaded again.
-  const ready = Promise.allSettled([list.load(), history.load()]).then(onChange)
-  const sendAll = createSender({ ...parts, takeTickets: list.take })
+  const ready = Promise.allSettled([sync.load(), history.load()]).then(onChange)
+  const sendAll = createSender({ ...parts, sync })
   const sending = createJob(() => ready.then(sendAll), retryMs)
-  const pulling = createJob(() => ready.then(pullList), retryMs)
+  const pulling = createJob(() => ready.then(pullRoster), retryMs)
 
   return {
     state,
     ready,
-    ...createActions({ ...parts, ready, list, send: sending.run }),
-    find: (text) => list.roster().find(text),
-    search: (query, filter) => list.roster().search(query, filter),
-    soldByType: () => list.roster().soldByType(),
+    ...createActions({ ...parts, ready, list: sync, send: sending.run }),
+    roster: sync.roster,
+    find: (text) => sync.roster().find(text),
+    search: (...query) => sync.roster().search(...query),
+    soldByType: () => sync.roster().soldByType(),
 
     /** Takes in tickets that another call returned. */
-    takeTickets: (tickets) => ready.then(() => list.take(tickets)),
+    takeTickets: (tickets) => ready.then(() => sync.take(tickets)),
 
     /** Each gives whether it got through. After a failure it keeps trying by itself. */
     send: sending.run,
     pull: pulling.run,
 
-    /** Downloads the list anew, as is needed after the server was restored from a backup. */
-    downloadAgain() {
-      list.wantRenewal()
-      return pulling.run()
+    /** Sends and pulls, and gives whether both `reached` the server, and what is left `unsent` or needs `attention`. */
+    async syncNow() {
+      sending.run()
+      const reached = (await pulling.run()) && (await sending.run())
+      return { reached, ...countEntries(queue.all()) }
+    },
+
+    /** Where a stream starts, and what takes its messages. Call it once the door is ready. */
+    openFeed() {
+      const feed = sync.openFeed()
+      return {
+        ...feed,
+        params: { ...feed.params, deviceId: given.deviceId },
+        take(message) {
+          feed.take(message)
+          // The ticket that an operation waited for may have come.
+          if (message.tickets.length > 0 && queue.all().some((entry) => entry.problem)) sending.run()
+        },
+      }
     },
 
     stop() {

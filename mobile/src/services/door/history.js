@@ -27,6 +27,11 @@ export function createHistory(cache) {
       timer ??= setTimeout(save, SAVE_DELAY_MS)
     },
 
+    clear() {
+      rows = []
+      timer ??= setTimeout(save, SAVE_DELAY_MS)
+    },
+
     stop: () => clearTimeout(timer),
   }
 }

@@ -1,8 +1,14 @@
 // One event's unsent operations. Each change is stored before it shows.
 
+/** Of queue entries, how many are `unsent` and how many need `attention`. */
+export function countEntries(entries) {
+  const attention = entries.filter((entry) => entry.problem).length
+  return { unsent: entries.length - attention, attention }
+}
+
 /**
- * The queue, starting from stored `entries`: `{ eventId, position, operation, name, offline, problem }`.
- * `isListed(code)` says whether the server's list has that ticket.
+ * The queue, starting from stored `entries`: `{ eventId, position, operation, name, offline, problem }`, and
+ * `again` on one that the server had acknowledged before. `isListed(code)` says whether the server's roster has that ticket.
  */
 export function createQueue({ eventId, store, entries: loaded, isListed }) {
   let entries = loaded
@@ -20,7 +26,7 @@ export function createQueue({ eventId, store, entries: loaded, isListed }) {
   async function replace(entry, fields) {
     const next = { ...entry, ...fields }
     await store.save(next)
-    entries = entries.map((other) => (other === entry ? next : other))
+    entries = entries.map((other) => (other.operation.id === entry.operation.id ? next : other))
   }
 
   async function remove(gone) {
@@ -37,7 +43,9 @@ export function createQueue({ eventId, store, entries: loaded, isListed }) {
     /** The entries to send, in order. Operations on a refused walk-in wait with it. */
     sendable() {
       const held = refusedWalkIns()
-      return entries.filter(({ problem, operation }) => !problem && !held.has(operation.code))
+      return entries.filter(
+        ({ problem, operation: { code } }) => (!problem || (problem.untilListed && isListed(code))) && !held.has(code),
+      )
     },
 
     async add(operation, details) {
@@ -46,9 +54,36 @@ export function createQueue({ eventId, store, entries: loaded, isListed }) {
       entries = [...entries, entry]
     },
 
-    /** Moves an entry to "Needs attention", unless it only failed along with its walk-in or was dismissed with it. */
+    /** Puts acknowledged operations, each `{ operation, name }`, in front of the queue. */
+    async putBack(items) {
+      let position = entries[0]?.position ?? nextPosition
+      const added = new Map()
+      for (const item of [...items].reverse()) {
+        const { id } = item.operation
+        const entry = { ...find(id), eventId, position: --position, ...item, problem: null, again: true }
+        await store.save(entry)
+        added.set(id, entry)
+      }
+      entries = [...added.values()].reverse().concat(entries.filter(({ operation }) => !added.has(operation.id)))
+    },
+
+    /** Gives each entry the code that `codeFor(code)` names. */
+    async rename(codeFor) {
+      for (const { operation: { id, code } } of entries) {
+        const entry = code && codeFor(code) !== code && find(id)
+        if (entry) await replace(entry, { operation: { ...entry.operation, code: codeFor(code) } })
+      }
+    },
+
+    /**
+     * Moves an entry to "Needs attention", unless it only failed along with its walk-in or was dismissed with it.
+     * One whose ticket is missing, as after a restore, is sent again by itself when the ticket is back.
+     */
     async turnDown(entry, problem) {
-      if (entries.includes(entry) && !refusedWalkIns().has(entry.operation.code)) await replace(entry, { problem })
+      const { code } = entry.operation
+      if (!entries.includes(entry) || refusedWalkIns().has(code)) return
+      const untilListed = problem.reason === 'not_found' && !isListed(code)
+      await replace(entry, { problem: { ...problem, untilListed } })
     },
 
     /** Puts a turned-down entry back in its place in the queue, with corrections. */

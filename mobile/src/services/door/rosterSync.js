@@ -1,99 +1,190 @@
-// Keeps the phone's list in step with the server's and with its stored copy.
+// Keeps the phone's roster in step with the server's and with its stored copy.
+import { difference, union } from 'es-toolkit'
+import { isBefore } from '@organizer/shared/cursors.js'
 import { LIMITS } from '@organizer/shared/limits.js'
+import { toIso } from '@organizer/shared/times.js'
+import { sendAgain, withLostCheckIns } from './healing.js'
 import { createRoster } from './roster.js'
 
 const PAGE_TIMEOUT_MS = 30_000
-const LOOKUP_MS = 800
-const NOT_STARTED = { cursor: '', complete: false, syncedAt: null }
+const LOOKUP_MS = 8000
+// `seen` holds the checkpoints of the replies that no later reply is known to follow. An `outdated` roster has to be
+// downloaded anew, since the server lacks one of them or tickets have other fields now.
+const NOT_STARTED = { cursor: '', complete: false, syncedAt: null, seen: [], outdated: false }
 
-/** The list of one event. `onChange` is called as soon as its tickets or its progress differ. */
-export function createList({ eventId, api, clock, cache, onChange }) {
+const wasRestored = (error) => error.reason === 'restored'
+
+/**
+ * The roster of one event. `onChange` is called as soon as its tickets or its progress differ, and `onBehind` when
+ * it needs a pull. `inTurn` keeps the sender's replies apart from the swap to a new roster.
+ */
+export function createRosterSync({ eventId, api, clock, cache, queue, sent, inTurn, onChange, onBehind }) {
   const path = `/events/${eventId}/roster`
   let roster = createRoster()
   let progress = NOT_STARTED
-  let renewalWanted = false
-  let renewed = null
+  let remembered = new Set()
+  let renewal = null
+  // The tickets that wait to be stored. Null stands for the whole roster.
+  let unsaved = []
+  let savedProgress = progress
 
-  function take(tickets, reached = progress) {
-    renewed?.merge(tickets)
-    const newer = roster.merge(tickets)
-    progress = reached
-    onChange()
-    return cache.saveList(newer, progress, roster)
+  function takeUnsaved() {
+    if (unsaved?.length === 0 && progress === savedProgress) return null
+    const changed = unsaved
+    unsaved = []
+    savedProgress = progress
+    return { changed, progress, roster }
   }
 
-  const pageAfter = (cursor) => clock.measure(() => api.get(path, { params: { cursor }, timeout: PAGE_TIMEOUT_MS }))
+  function merge(tickets) {
+    const newer = roster.merge(tickets)
+    for (const { id, remembered: isLost } of newer) remembered[isLost ? 'add' : 'delete'](id)
+    return newer
+  }
+
+  function take(tickets, reached) {
+    const newer = merge(tickets.map((ticket) => withLostCheckIns(ticket, roster.listed(ticket.id))))
+    unsaved &&= unsaved.concat(newer)
+    progress = { ...progress, ...reached }
+    onChange()
+    return cache.saveRoster(takeUnsaved)
+  }
+
+  function startOver(tickets, reached) {
+    roster = createRoster()
+    remembered = new Set()
+    renewal = null
+    unsaved = []
+    merge(tickets)
+    progress = { ...NOT_STARTED, ...reached }
+  }
+
+  // A reply moves the cursor only if it leaves no gap. While pages are missing, an unknown code may be on one of them.
+  function reachedBy({ after, cursor, more = false }) {
+    if (!cursor || isBefore(progress.cursor, after) || isBefore(cursor, progress.cursor)) return {}
+    return { cursor, complete: !more, syncedAt: more ? progress.syncedAt : toIso(clock.now()) }
+  }
+
+  // One request, or one stream. The server checks what the phone had seen, so its checkpoint then stands for those.
+  function contact() {
+    const started = roster
+    let { seen } = progress
+    const params = { seen: seen.join() }
+    return {
+      params,
+
+      async ask(call) {
+        try {
+          return await clock.measure(() => call(params))
+        } catch (error) {
+          if (wasRestored(error) && roster === started) {
+            progress = { ...progress, outdated: true }
+            onBehind()
+          }
+          throw error
+        }
+      },
+
+      /** Takes in a reply's tickets at once, and resolves when they are stored. */
+      take(reply) {
+        if (roster !== started) throw new Error('The roster was replaced since this was asked for')
+        const replaced = reply.checkpoint ? seen : []
+        seen = reply.checkpoint ? [reply.checkpoint] : []
+        return take(reply.tickets, { ...reachedBy(reply), seen: union(difference(progress.seen, replaced), seen) })
+      },
+    }
+  }
+
+  const getPage = (params) => api.get(path, { params, timeout: PAGE_TIMEOUT_MS })
 
   async function pullChanges() {
-    for (let more = true; more;) {
-      const page = await pageAfter(progress.cursor)
+    for (let more = true; more; ) {
+      const [asking, after] = [contact(), progress.cursor]
+      const page = await asking.ask((params) => getPage({ ...params, cursor: after }))
+      await asking.take({ ...page, after })
       more = page.more
-      // While pages are missing, an unknown code may be on one of them.
-      await take(page.tickets, {
-        cursor: page.cursor,
-        complete: !more,
-        syncedAt: more ? progress.syncedAt : page.serverTime,
-      })
     }
   }
 
-  // The old list serves the door until the new one is whole, and what arrives meanwhile goes into both.
+  // The old roster serves the door until the new one is whole. After a failure the download goes on where it was.
   async function renew() {
-    renewalWanted = false
-    renewed = createRoster()
+    renewal ??= { fresh: createRoster(), page: { cursor: '', more: true } }
     try {
-      let page = { cursor: NOT_STARTED.cursor, more: true }
-      while (page.more) {
-        page = await pageAfter(page.cursor)
-        renewed.merge(page.tickets)
-      }
-      roster = renewed
-      progress = { cursor: page.cursor, complete: true, syncedAt: page.serverTime }
+      do {
+        const { cursor, checkpoint } = renewal.page
+        renewal.page = await clock.measure(() => getPage({ cursor, seen: checkpoint }))
+        renewal.fresh.merge(renewal.page.tickets)
+      } while (renewal.page.more)
     } catch (error) {
-      renewalWanted = true
+      if (wasRestored(error)) renewal = null
       throw error
-    } finally {
-      renewed = null
     }
-    onChange()
-    await cache.replaceList(progress, roster)
+    await inTurn(async () => {
+      const { fresh, page } = renewal
+      await sendAgain({ queue, sent }, roster, fresh)
+      const tickets = fresh.all().map((ticket) => withLostCheckIns(ticket, roster.listed(ticket.id)))
+      startOver(tickets, { cursor: page.cursor, seen: [page.checkpoint] })
+      unsaved = null
+      await take([], reachedBy({ ...page, after: page.cursor }))
+    })
   }
 
   return {
-    take,
+    contact,
     roster: () => roster,
     progress: () => progress,
+    rememberedCount: () => remembered.size,
+
+    /** Takes in tickets that came with no checkpoint. */
+    take: (tickets) => take(tickets),
 
     async load() {
-      const stored = await cache.loadList()
-      if (!stored) return
-      roster.merge(stored.tickets)
-      progress = stored.progress
+      const [stored, seenAtLastSend] = await Promise.all([cache.loadRoster().catch(() => null), sent.load()])
+      const seen = union(stored?.progress.seen ?? [], seenAtLastSend)
+      startOver(stored?.tickets ?? [], { ...stored?.progress, seen })
     },
 
     /** Pulls what changed after the cursor: at first, everything. Calls must not overlap. */
-    pull: () => (renewalWanted ? renew() : pullChanges()),
+    pull: () => (progress.outdated ? renew() : pullChanges()),
 
-    /** Makes the next pull replace the whole list. */
-    wantRenewal() {
-      renewalWanted = true
+    /** What a stream needs: its `params`, `take(message)`, which throws if it has to be opened anew, and `alive()`. */
+    openFeed() {
+      const feed = contact()
+      let { cursor } = progress
+      return {
+        params: { ...feed.params, cursor },
+        take(message) {
+          feed.take(message).catch(() => {})
+          cursor = message.cursor
+          if (isBefore(progress.cursor, cursor)) onBehind()
+        },
+        alive() {
+          if (!progress.complete || isBefore(progress.cursor, cursor)) return
+          progress = { ...progress, syncedAt: toIso(clock.now()) }
+          onChange()
+        },
+      }
     },
 
-    /** Asks the server about a code that the list lacks, briefly. Gives whether it answered in time. */
+    /** Asks the server about a code that the roster lacks. Gives whether it answered in time. */
     async lookUp(code) {
       if (code.length > LIMITS.scannedLength) return true
-      const reply = await api.get(path, { params: { code }, timeout: LOOKUP_MS }).catch(() => null)
-      // The next pull brings the ticket again, so its verdict need not wait for it to be stored.
-      if (reply?.tickets.length > 0) take(reply.tickets).catch(() => {})
-      return reply !== null
+      const asking = contact()
+      try {
+        const reply = await asking.ask((params) => api.get(path, { params: { ...params, code }, timeout: LOOKUP_MS }))
+        // The next pull brings the ticket again, so its verdict need not wait for it to be stored.
+        if (reply.tickets.length > 0) asking.take(reply).catch(() => {})
+        return true
+      } catch {
+        return false
+      }
     },
 
-    /** Forgets the list, so that the next pull starts over. */
+    /** Forgets the tickets, so that the next pull starts over. */
     reset() {
-      roster = createRoster()
-      progress = NOT_STARTED
+      startOver([], { seen: progress.seen })
       onChange()
-      return cache.clearList()
+      return cache.clearRoster()
     },
   }
 }

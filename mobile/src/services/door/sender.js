@@ -1,11 +1,9 @@
 // Sends the queue in order. An operation leaves it only when the server's reply names its id.
 import { compact, groupBy, partition, unzip } from 'es-toolkit'
+import { REFUSALS, RESULTS } from '@organizer/shared/doorOperations.js'
 import { LIMITS } from '@organizer/shared/limits.js'
-import { REFUSALS } from '@organizer/shared/schemas/door.js'
 import { historyRow } from './history.js'
 
-const APPLIED = ['checked_in', 'duplicate', 'undone', 'recorded']
-const TURNED_DOWN = ['refused', 'not_found', 'cancelled']
 // Sending these again unchanged would never help. Any other failure is the network's, the server's or the session's.
 const BATCH_REFUSALS = [403, 404, 413, 422]
 // A weak link may never carry a full batch in time, so after a failure batches start small and grow again.
@@ -17,19 +15,20 @@ function problemOf({ result, reason = result, message = REFUSALS[reason], fields
 }
 
 /** Gives `sendAll()`, which resolves when nothing is left to send and rejects when it should be tried again. */
-export function createSender({ eventId, deviceId, api, clock, queue, history, takeTickets, onChange }) {
+export function createSender({ eventId, deviceId, api, queue, sent, sync, history, inTurn, onChange }) {
   let batchSize = LIMITS.operationsPerRequest
 
-  async function post(batch) {
+  async function post(batch, contact) {
     const body = { deviceId, operations: batch.map((entry) => entry.operation) }
     try {
-      const { results } = await clock.measure(() => api.post(`/events/${eventId}/checkins`, body))
+      const reply = await contact.ask((params) => api.post(`/events/${eventId}/checkins`, body, { params }))
       batchSize = Math.min(batchSize * BATCH_GROWTH, LIMITS.operationsPerRequest)
-      return results
+      return reply
     } catch (error) {
       if (error.reason === 'offline') batchSize = SMALL_BATCH
       if (!BATCH_REFUSALS.includes(error.status)) throw error
-      return body.operations.map(({ id }) => ({ id, result: 'refused', reason: error.reason, message: error.message }))
+      const { reason, message } = error
+      return { results: body.operations.map(({ id }) => ({ id, result: 'refused', reason, message })) }
     }
   }
 
@@ -40,21 +39,22 @@ export function createSender({ eventId, deviceId, api, clock, queue, history, ta
       await queue.remove(compact(oldest).map(({ entry }) => entry))
     }
     history.add(
-      applied.map(({ entry, result, link }) => ({
+      applied.filter(({ entry }) => !entry.again).map(({ entry, result, link }) => ({
         ...historyRow(entry, result === 'duplicate' ? 'beaten' : result),
         link,
       })),
     )
   }
 
-  async function settle(batch, results) {
+  async function settle(batch, { results, checkpoint }, contact) {
     const resultOf = new Map(results.map((result) => [result.id, result]))
     const answers = batch.map((entry) => ({ ...resultOf.get(entry.operation.id), entry }))
-    const [applied, turnedDown] = [APPLIED, TURNED_DOWN].map((kinds) =>
-      answers.filter(({ result }) => kinds.includes(result)),
+    const [applied, turnedDown] = [true, false].map((wanted) =>
+      answers.filter(({ result }) => RESULTS[result]?.applied === wanted),
     )
-    // The tickets are stored first, so a restart finds each check-in in the list or in the queue.
-    await takeTickets(results.flatMap((result) => result.ticket ?? []))
+    // The tickets are stored first, so a restart finds each check-in in the roster or in the queue.
+    await contact.take({ tickets: results.flatMap((result) => result.ticket ?? []), checkpoint })
+    await sent.add(applied.map(({ entry }) => entry.operation), sync.progress().seen)
     // A refused undo must be set aside before the check-in after it leaves. The rest leave first, to make room.
     const disputed = new Set(turnedDown.flatMap(({ entry }) => entry.operation.code ?? []))
     const [last, first] = partition(
@@ -71,7 +71,9 @@ export function createSender({ eventId, deviceId, api, clock, queue, history, ta
     for (;;) {
       const batch = queue.sendable().slice(0, batchSize)
       if (batch.length === 0) return
-      await settle(batch, await post(batch)).finally(onChange)
+      const contact = sync.contact()
+      const reply = await post(batch, contact)
+      await inTurn(() => settle(batch, reply, contact)).finally(onChange)
     }
   }
 }

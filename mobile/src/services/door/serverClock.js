@@ -9,7 +9,7 @@ export function createServerClock({ storage, phoneNow }) {
     now: () => phoneNow() + offset,
 
     async load() {
-      offset = Number(await storage.getItem(KEY).catch(() => 0))
+      offset = Number(await storage.getItem(KEY).catch(() => 0)) || 0
     },
 
     /** Makes a call whose reply has `serverTime`, and learns from it. */
