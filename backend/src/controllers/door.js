@@ -1,5 +1,6 @@
 // The door: the roster that phones keep, and the operations that they send.
 import { z } from 'zod'
+import { codesInLink } from '../../../shared/src/codes.js'
 import { cursorPast } from '../../../shared/src/cursors.js'
 import { LIMITS } from '../../../shared/src/limits.js'
 import { batchSchema, operationSchema } from '../../../shared/src/schemas/door.js'
@@ -15,7 +16,7 @@ import { cursorField, seenField } from '../utils/cursor.js'
 
 const ROSTER_PAGE = 2500
 
-const rosterQuery = z.object({ code: scannedText.optional(), cursor: cursorField, seen: seenField })
+const rosterQuery = z.object({ code: scannedText.optional(), cursor: cursorField, seen: seenField, deviceId: batchSchema.shape.deviceId.optional() })
 const seenQuery = z.object({ seen: seenField })
 
 async function rosterPage(db, event, cursor = '') {
@@ -32,11 +33,12 @@ async function rosterPage(db, event, cursor = '') {
 
 /** A page of the tickets that changed after a cursor, or the ticket that a scanned text names. */
 export async function roster(req, res) {
-  const { db, now } = req.app.locals
-  const { code, cursor, seen } = validate(rosterQuery, req.query)
+  const { db, live, now } = req.app.locals
+  const { code, cursor, seen, deviceId } = validate(rosterQuery, req.query)
   await assertSameHistory(db, req.event, seen)
+  if (deviceId) live.heardFrom(req.event.id, deviceId)
   const found = code
-    ? { tickets: await presentTickets(db, await ticketsScannedAs(db, req.event.id, [code])) }
+    ? { tickets: await presentTickets(db, await ticketsScannedAs(db, req.event.id, [code, ...codesInLink(code)])) }
     : await rosterPage(db, req.event, cursor)
   // The event is read again, since the checkpoint must not be older than any of the tickets.
   res.json({ ...found, checkpoint: checkpointOf(await loadEvent(db, req.event.id)), serverTime: toIso(now()) })
@@ -51,17 +53,13 @@ export async function submit(req, res) {
   await assertSameHistory(db, req.event, validate(seenQuery, req.query).seen)
   const checks = operations.map((operation) => operationSchema.safeParse(operation))
   const actor = { userId: req.user.id, role: req.role, deviceId }
-  const applied = (
-    await desk.submit(
-      req.event.id,
-      actor,
-      checks.flatMap((check) => check.data ?? []),
-    )
-  ).values()
+  const valid = checks.flatMap((check) => check.data ?? [])
+  const served = await desk.submit(req.event.id, actor, valid)
+  const applied = served.results.values()
   const results = checks.map(({ error }, index) => {
     const sentId = operations[index]?.id
     const result = error ? { ...refused('invalid', describeIssues(error)), ticket: null } : applied.next().value
     return { ...result, id: typeof sentId === 'string' ? sentId : null }
   })
-  res.json({ results, checkpoint: checkpointOf(await loadEvent(db, req.event.id)), serverTime: toIso(now()) })
+  res.json({ results, checkpoint: checkpointOf(served.event), serverTime: toIso(now()) })
 }

@@ -6,6 +6,8 @@ import { patched } from '@organizer/shared/patches.js'
 const SILENCE_MS = 25_000
 const RETRY_MS = [250, 1000, 2000, 5000]
 const POLL_MS = 10_000
+// A pull is also the phone's sign of life, and sets its clock.
+const PULL_MS = 60_000
 const TOPICS = ['figures', 'event', 'team', 'announcements', 'gallery', 'mailings']
 
 /**
@@ -79,6 +81,7 @@ export function followEvent({ fetch, api, door, eventId, onFigures, onStale }) {
     timer = setTimeout(connect, RETRY_MS[failures++] ?? RETRY_MS.at(-1))
   }
 
+  const pulling = setInterval(door.pull, PULL_MS)
   door.pull()
   connect()
 
@@ -93,6 +96,7 @@ export function followEvent({ fetch, api, door, eventId, onFigures, onStale }) {
       stopped = true
       clearTimeout(timer)
       clearInterval(polling)
+      clearInterval(pulling)
       attempt.abort()
     },
   }

@@ -3,6 +3,7 @@ import { randomBytes, randomUUID } from 'node:crypto'
 import axios from 'axios'
 import { createApi } from '../../src/services/api.js'
 import { openDoors } from '../../src/services/door/doors.js'
+import { followEvent } from '../../src/services/liveStream.js'
 
 /** AsyncStorage's calls on a map. A write that would grow it past `capacity` characters fails. */
 export function createMemoryStorage() {
@@ -52,9 +53,10 @@ export async function startPhone(serverUrl, client, eventId, { storage = createM
   const adapter = (config) => phone.network(() => overHttp(config), config)
 
   phone.start = async (signedIn = client) => {
+    phone.api = createApi({ serverUrl, token: signedIn.token, defaults: { adapter, proxy: false } })
     phone.doors = await openDoors({
       storage,
-      api: createApi({ serverUrl, token: signedIn.token, defaults: { adapter, proxy: false } }),
+      api: phone.api,
       getUser: () => signedIn.user,
       deviceId: phone.deviceId,
       phoneNow: () => Date.now() + phone.clockError,
@@ -65,9 +67,26 @@ export async function startPhone(serverUrl, client, eventId, { storage = createM
     phone.door = phone.doors.forEvent(eventId)
     await phone.door.ready
   }
-  phone.stop = () => phone.doors.close()
+
+  /** Opens the event, as its screens do. The phone then has `figures`, and the `stale` topics that it would fetch. */
+  phone.follow = (fetch = globalThis.fetch) => {
+    phone.stale = []
+    phone.live = followEvent({
+      fetch,
+      api: phone.api,
+      door: phone.door,
+      eventId,
+      onFigures: (figures) => (phone.figures = figures),
+      onStale: (topic) => phone.stale.push(topic),
+    })
+  }
+
+  phone.stop = () => {
+    phone.live?.stop()
+    return phone.doors.close()
+  }
   phone.restart = (signedIn) => phone.stop().then(() => phone.start(signedIn))
-  phone.sync = async () => (await phone.door.send()) && phone.door.pull()
+  phone.sync = async () => (await phone.door.syncNow()).reached
 
   await phone.start()
   return phone

@@ -49,7 +49,10 @@ async function applyGroup(parts, change, requests) {
   )
 }
 
-/** The desk, whose `submit(eventId, actor, operations)` gives one result per operation once they are on disk. */
+/**
+ * The desk. Its `submit(eventId, actor, operations)` gives `{ results, event }` once they are on disk: one result per
+ * operation, and the event as they left it.
+ */
 export function createDesk(parts) {
   const lines = new Map()
 
@@ -58,8 +61,11 @@ export function createDesk(parts) {
     for (await nextTurn(); waiting.length > 0; await nextTurn()) {
       const group = takeGroup(waiting)
       try {
-        const results = await changeEvent(parts, eventId, (change) => applyGroup(parts, change, group))
-        group.forEach((request, index) => request.resolve(results[index]))
+        const { results, event } = await changeEvent(parts, eventId, async (change) => ({
+          results: await applyGroup(parts, change, group),
+          event: change.event,
+        }))
+        group.forEach((request, index) => request.resolve({ results: results[index], event }))
       } catch (error) {
         for (const request of group) request.reject(error)
       }

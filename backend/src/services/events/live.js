@@ -2,6 +2,7 @@
 import { groupBy } from 'es-toolkit'
 import { selectIn } from '../../db/bulk.js'
 import { startWorker } from '../../utils/worker.js'
+import { notePhonesHeard } from '../door/doorPhones.js'
 import { checkpointOf } from './checkpoints.js'
 import { readEvent } from './events.js'
 import { createMessages } from './liveMessages.js'
@@ -11,11 +12,13 @@ const POLL_MS = 100
 const REST_MS = 50
 const ACCESS_CHECK_MS = 1000
 const HEARTBEAT_MS = 10_000
+const NOTE_HEARD_MS = 5000
 
 /** Starts the live updates. `subscribe(res, viewer)` streams to a reply, and `wake()` follows a change. */
 export function startLive(parts) {
   const { db, log } = parts
   const streams = new Set()
+  const heard = new Map()
 
   function end(stream) {
     streams.delete(stream)
@@ -74,10 +77,21 @@ export function startLive(parts) {
     for (const stream of open) if (performance.now() - stream.writtenAt > HEARTBEAT_MS) write(stream, ': alive\n\n')
   }
 
+  async function noteHeard() {
+    for (const [eventId, deviceIds] of heard) {
+      heard.delete(eventId)
+      await notePhonesHeard(parts, eventId, [...deviceIds])
+    }
+  }
+
   const worker = startWorker(update, { everyMs: POLL_MS, restMs: REST_MS, log })
+  const noting = startWorker(noteHeard, { everyMs: NOTE_HEARD_MS, log })
 
   return {
     wake: worker.wake,
+
+    /** Takes a phone's sign of life. An open stream is none, since it outlasts a lost network by minutes. */
+    heardFrom: (eventId, deviceId) => heard.set(eventId, (heard.get(eventId) ?? new Set()).add(deviceId)),
 
     subscribe(res, { cursor, ...viewer }) {
       // The client may have left while its access was checked, and then no `close` follows.
@@ -97,7 +111,7 @@ export function startLive(parts) {
     },
 
     async stop() {
-      await worker.stop()
+      await Promise.all([worker.stop(), noting.stop()])
       streams.forEach(end)
     },
   }

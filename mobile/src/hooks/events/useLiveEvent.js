@@ -1,6 +1,6 @@
 // Keeps all that the screens show of the open event current.
 import { useQueryClient } from '@tanstack/react-query'
-import { throttle } from 'es-toolkit'
+import { delay } from 'es-toolkit'
 import { fetch } from 'expo/fetch'
 import { useEffect } from 'react'
 import { useEvent } from '../../context/EventContext.jsx'
@@ -8,6 +8,7 @@ import { useSession } from '../../context/SessionContext.jsx'
 import { putFigures } from '../../queries/figures.js'
 import { followEvent } from '../../services/liveStream.js'
 import { onNetworkHint } from '../../services/network.js'
+import { createJob } from '../../utils/turns.js'
 
 export { useFigures } from '../../queries/figures.js'
 
@@ -22,23 +23,22 @@ export function useLiveEvent() {
   const eventId = event.id
 
   useEffect(() => {
-    const leaving = new AbortController()
     const refetches = {}
     const refetchOf = (queryKey) =>
-      throttle(() => queryClient.invalidateQueries({ queryKey }), REFETCH_MS, { signal: leaving.signal })
+      createJob(() => Promise.all([queryClient.invalidateQueries({ queryKey }), delay(REFETCH_MS)]), [REFETCH_MS])
     const live = followEvent({
       fetch,
       api,
       door,
       eventId,
       onFigures: (figures) => putFigures(queryClient, eventId, figures),
-      onStale: (topic) => (refetches[topic] ??= refetchOf(topic === 'event' ? ['events'] : [topic, eventId]))(),
+      onStale: (topic) => (refetches[topic] ??= refetchOf(topic === 'event' ? ['events'] : [topic, eventId])).run(),
     })
     const stopHints = onNetworkHint(live.reconnect)
     return () => {
       stopHints()
       live.stop()
-      leaving.abort()
+      for (const job of Object.values(refetches)) job.stop()
     }
   }, [api, door, eventId, queryClient])
 }

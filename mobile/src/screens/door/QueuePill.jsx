@@ -1,12 +1,14 @@
-// The count of this phone's unsent operations, always in the header. It opens the phone's history.
+// Whether this phone is up to date, or how much it has not sent, always in the header. It opens the phone's history.
 import { useNavigation } from '@react-navigation/native'
 import { StyleSheet } from 'react-native'
 import Tag from '../../components/Tag.jsx'
 import Tap from '../../components/Tap.jsx'
 import { SIZE, SPACE } from '../../constants/tokens.js'
+import { useSession } from '../../context/SessionContext.jsx'
 import { useQueueCounts } from '../../hooks/door/useQueueCounts.js'
+import { useStore } from '../../hooks/useStore.js'
 
-function describe({ unsent, attention, online }) {
+function describe({ unsent, attention, online }, { complete }) {
   if (attention > 0)
     return {
       label: unsent > 0 ? `${attention} to fix, ${unsent} unsent` : `${attention} to fix`,
@@ -14,14 +16,16 @@ function describe({ unsent, attention, online }) {
       icon: 'alert-circle',
     }
   if (unsent > 0) return { label: `${unsent} unsent`, tone: 'amber', icon: online ? 'upload-cloud' : 'wifi-off' }
-  return online
+  if (!online) return { label: 'Offline', tone: 'grey', icon: 'wifi-off' }
+  return complete
     ? { label: 'Up to date', tone: 'green', icon: 'check' }
-    : { label: 'Offline', tone: 'grey', icon: 'wifi-off' }
+    : { label: 'Updating', tone: 'grey', icon: 'download-cloud' }
 }
 
 export default function QueuePill({ eventId }) {
   const navigation = useNavigation()
-  const tag = describe(useQueueCounts(eventId))
+  const door = useSession().doors.forEvent(eventId)
+  const tag = describe(useQueueCounts(eventId), useStore(door.state))
   return (
     <Tap
       label={`This phone: ${tag.label}`}

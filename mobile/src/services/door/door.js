@@ -99,7 +99,6 @@ export function createDoor({ eventId, entries, queueStore, sentStore, doorCache,
       const feed = sync.openFeed()
       return {
         ...feed,
-        params: { ...feed.params, deviceId: given.deviceId },
         take(message) {
           feed.take(message)
           // The ticket that an operation waited for may have come.

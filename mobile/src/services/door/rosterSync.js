@@ -18,7 +18,7 @@ const wasRestored = (error) => error.reason === 'restored'
  * The roster of one event. `onChange` is called as soon as its tickets or its progress differ, and `onBehind` when
  * it needs a pull. `inTurn` keeps the sender's replies apart from the swap to a new roster.
  */
-export function createRosterSync({ eventId, api, clock, cache, queue, sent, inTurn, onChange, onBehind }) {
+export function createRosterSync({ eventId, deviceId, api, clock, cache, queue, sent, inTurn, onChange, onBehind }) {
   const path = `/events/${eventId}/roster`
   let roster = createRoster()
   let progress = NOT_STARTED
@@ -42,8 +42,10 @@ export function createRosterSync({ eventId, api, clock, cache, queue, sent, inTu
     return newer
   }
 
+  const keepingCheckIns = (ticket) => withLostCheckIns(ticket, roster.listed(ticket.id))
+
   function take(tickets, reached) {
-    const newer = merge(tickets.map((ticket) => withLostCheckIns(ticket, roster.listed(ticket.id))))
+    const newer = merge(tickets.map((ticket) => (remembered.has(ticket.id) ? keepingCheckIns(ticket) : ticket)))
     unsaved &&= unsaved.concat(newer)
     progress = { ...progress, ...reached }
     onChange()
@@ -95,7 +97,7 @@ export function createRosterSync({ eventId, api, clock, cache, queue, sent, inTu
     }
   }
 
-  const getPage = (params) => api.get(path, { params, timeout: PAGE_TIMEOUT_MS })
+  const getPage = (params) => api.get(path, { params: { ...params, deviceId }, timeout: PAGE_TIMEOUT_MS })
 
   async function pullChanges() {
     for (let more = true; more; ) {
@@ -122,7 +124,7 @@ export function createRosterSync({ eventId, api, clock, cache, queue, sent, inTu
     await inTurn(async () => {
       const { fresh, page } = renewal
       await sendAgain({ queue, sent }, roster, fresh)
-      const tickets = fresh.all().map((ticket) => withLostCheckIns(ticket, roster.listed(ticket.id)))
+      const tickets = fresh.all().map(keepingCheckIns)
       startOver(tickets, { cursor: page.cursor, seen: [page.checkpoint] })
       unsaved = null
       await take([], reachedBy({ ...page, after: page.cursor }))
