@@ -11,6 +11,7 @@ const MUST_HAPPEN = [
   'green', 'undo', 'edit', 'print', 'resent', 'dismissed', 'corrected', 'ticket cancel', 'request dropped',
   'request timedOut', 'request late', 'request loginPage', 'reply lost', 'reply out of order', 'killed while writing',
   'storage full', 'verdict not_saved', 'clock changed', 'session ended', 'member removed', 'left needing attention',
+  'server restored', 'colleague signed in', 'same person', 'verdict needs_attention', 'stream message',
 ]
 
 test('nothing is lost, whatever goes wrong', async () => {
@@ -37,6 +38,8 @@ const SABOTAGE = {
     { storage: skipping((key) => key.startsWith('queue/')) },
     /lost an operation|green twice/,
   ],
+
+  'acknowledged operations are not kept': [{ storage: skipping((key) => key.startsWith('sent/')) }, /lost an operation/],
 
   'an operation leaves the queue without a reply': [
     {

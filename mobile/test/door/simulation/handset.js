@@ -23,9 +23,9 @@ function gatedStorage(disk, app, random) {
   }
 }
 
-/** A phone of the signed-in `client`. Its `app.door` is null until the app has opened. */
-export function createHandset({ name, client, role, clockError }, { server, event, network, random, sabotage, fail }) {
-  const phone = { name, client, role, clockError, disk: createMemoryStorage(), turnedDown: new Set(), app: null }
+/** A phone that two colleagues of one role share, with the first of their `clients` signed in. Its `app.door` is null until the app has opened. */
+export function createHandset({ name, clients, role, clockError }, { server, event, network, random, sabotage, fail }) {
+  const phone = { name, client: clients[0], users: clients.map(({ user }) => user), role, clockError, disk: createMemoryStorage(), turnedDown: new Set(), app: null }
 
   function noteProblems({ entries }) {
     for (const { problem, operation } of entries) if (problem) phone.turnedDown.add(operation.id)
@@ -52,13 +52,16 @@ export function createHandset({ name, client, role, clockError }, { server, even
   }
 
   phone.start = () => {
-    phone.app = { writes: [], killed: false, door: null, unfinished: new Set() }
+    phone.app = { user: phone.client.user, writes: [], killed: false, door: null, unfinished: new Set() }
     open(phone.app).catch(fail)
   }
 
   phone.letWriteThrough = () => {
     const { land, resolve, reject } = phone.app.writes.shift()
-    return land().then(resolve, reject)
+    return land().then(resolve, (error) => {
+      phone.staff.storageFailed()
+      reject(error)
+    })
   }
 
   /** Ends the app where it stands. The write under way may land without the app ever hearing of it. */

@@ -1,28 +1,52 @@
 // What happens around the doors: faults of the phones, and the organizer's changes.
 import { HOUR } from '@organizer/shared/times.js'
+import { takeBackup } from '../../../../backend/test/support/backup.js'
 import { sell } from '../../../../backend/test/support/fixtures.js'
+import { CACHE, removeKeys } from '../../../src/database/cacheKeys.js'
 
-const WEIGHTS = { kill: 3, signal: 6, storage: 3, session: 2, clock: 0.3, role: 2, status: 3, sale: 1 }
+const WEIGHTS = { kill: 3, signal: 6, storage: 3, session: 2, clock: 0.3, role: 2, status: 3, sale: 1, backup: 0.5, restore: 1.5 }
 // A lasting trouble ends more readily than it starts, so that most of the time the doors get work done.
 const STARTS = 0.35
 
 /** Gives `happen(phone)`, for one mishap, and `mend(phone)`, which ends those that last. */
-export function createMishaps({ server, owner, event, oracle, random, note, sold, busyCodes }) {
+export async function createMishaps({ server, owner, event, oracle, random, note, phones, sold, busyCodes }) {
+  async function backUp() {
+    const [restoreServer, restoreOracle, soldCount] = [await takeBackup(server), oracle.backUp(), sold.length]
+    const then = phones.map(({ role, client, signedOut }) => ({ role, client, signedOut }))
+    return async () => {
+      await restoreServer()
+      restoreOracle()
+      sold.length = soldCount
+      for (const [index, phone] of phones.entries()) {
+        phone.role = then[index].role
+        phone.signedOut = then[index].signedOut || phone.client !== then[index].client
+        phone.staff.serverRestored()
+      }
+    }
+  }
+  let restore = await backUp()
+
   async function restart(phone) {
     await phone.kill()
     phone.start()
   }
 
   async function signInAgain(phone) {
-    phone.client = await server.signIn(phone.client.user.email)
+    const user = random.pick(phone.users)
+    await phone.kill()
+    if (user.id !== phone.client.user.id) {
+      await removeKeys(phone.disk, (key) => key.startsWith(CACHE))
+      note('colleague signed in', phone)
+    }
+    phone.client = await server.signIn(user.email)
     phone.signedOut = false
-    await restart(phone)
+    phone.start()
   }
 
   function setRole(phone, role) {
     phone.role = role
     const fields = role ? { role, state: 'active' } : { state: 'removed' }
-    return server.app.locals.db('memberships').where({ userId: phone.client.user.id }).update(fields)
+    return server.app.locals.db('memberships').whereIn('userId', phone.users.map((user) => user.id)).update(fields)
   }
 
   const mishaps = {
@@ -73,6 +97,15 @@ export function createMishaps({ server, owner, event, oracle, random, note, sold
       ])
       oracle.statusSet(await owner.ok.post(`${event.path}/tickets/${id}/${call}`), status)
       note(`ticket ${call}`)
+    },
+
+    async backup() {
+      restore = await backUp()
+    },
+
+    restore() {
+      note('server restored')
+      return restore()
     },
 
     async sale() {

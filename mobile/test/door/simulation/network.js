@@ -17,12 +17,12 @@ export function createNetwork({ server, oracle, random, note }) {
   const late = []
   const take = (from) => from.splice(random.below(from.length), 1)[0]
 
-  async function deliver({ phone, config }) {
+  async function deliver({ phone, app, config }) {
     const reply = await overHttp({ ...config, timeout: 0 })
     if (reply.status >= 500) throw new Error(`The server failed: ${reply.data}`)
     if (config.method === 'post' && reply.status === 200) {
-      const { deviceId, operations } = JSON.parse(config.data)
-      const caller = { userId: phone.client.user.id, role: phone.role, deviceId, now: server.clock.now() }
+      const { operations } = JSON.parse(config.data)
+      const caller = { userId: app.user.id, role: phone.role, now: server.clock.now() }
       oracle.received(operations, caller, JSON.parse(reply.data).results)
     }
     return reply

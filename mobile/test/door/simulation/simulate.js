@@ -12,6 +12,7 @@ import { createNetwork } from './network.js'
 import { createOracle } from './oracle.js'
 import { createRandom } from './random.js'
 import { createStaff } from './staff.js'
+import { createStreams } from './stream.js'
 
 const STEPS = 1500
 const STEPS_TO_REST = 10_000
@@ -36,9 +37,10 @@ async function setUp(world) {
   world.busyCodes = world.sold.map((ticket) => ticket.code)
   for (let left = 2 + random.below(3); left > 0; left--) {
     const role = random.pick(['admin', 'admin', 'admin', 'checkin_staff'])
-    const client = await addMember(server, world.owner, world.event, role, 'Staff')
+    const member = () => addMember(server, world.owner, world.event, role, 'Staff')
+    const clients = [await member(), await member()]
     const phone = createHandset(
-      { name: `door-${left}`, client, role, clockError: random.pick([-HOUR, 0, HOUR]) },
+      { name: `door-${left}`, clients, role, clockError: random.pick([-HOUR, 0, HOUR]) },
       world,
     )
     phone.staff = createStaff(phone, world)
@@ -49,13 +51,15 @@ async function setUp(world) {
 
 async function run(world, failures) {
   const { server, random, phones, network } = world
-  const mishaps = createMishaps(world)
+  const mishaps = await createMishaps(world)
+  const moveStream = createStreams(world)
   const writing = () => phones.filter((phone) => phone.app.writes.length > 0)
   const moves = {
     write: () => random.pick(writing()).letWriteThrough(),
     killInWrite: () => mishaps.kill(random.pick(writing())),
     network: network.move,
     late: network.deliverLate,
+    stream: () => moveStream(random.pick(phones)),
     staff: () => random.pick(phones).staff.doSomething(),
     mishap: () => mishaps.happen(random.pick(phones)),
   }
@@ -81,15 +85,15 @@ async function run(world, failures) {
 
   await rest()
   // Seeds differ in how slow the disk and the network are beside the staff.
-  const pace = { write: random.pick([8, 20, 40]), network: random.pick([3, 8, 16]), late: 0.15, staff: 5 }
+  const pace = { write: random.pick([8, 20, 40]), network: random.pick([3, 8, 16]), late: 0.15, staff: 5, stream: random.pick([0, 2, 8]) }
   const weights = { ...pace, killInWrite: pace.write / random.pick([12, 50]), mishap: random.pick([0.4, 1, 2]) }
   for (let count = 0; count < STEPS; count++) await step(weights, false)
 
   await nextTurn()
   for (const phone of phones) await mishaps.mend(phone)
   await rest()
-  // A pull can free operations that waited with a walk-in. In the app, the stream then makes the others pull again.
-  for (const job of ['send', 'pull', 'pull']) {
+  // A pull can free operations that waited for a ticket. In the app, the stream then tells the others.
+  for (const job of ['send', 'pull', 'pull', 'pull']) {
     for (const phone of phones) phone.app.door[job]()
     await rest()
   }

@@ -3,7 +3,10 @@ import assert from 'node:assert/strict'
 
 const EMAILS = 12
 
-/** The staff of one phone. `promised` holds each operation that the phone confirmed and nobody dismissed, by id. */
+/**
+ * The staff of one phone. `promised` holds each operation that the phone confirmed and nobody dismissed, by id. One is
+ * `excused` if it may have given way to the queue in full storage, and was then taken back by a restore.
+ */
 export function createStaff(phone, { server, event, oracle, random, note, fail, busyCodes }) {
   const promised = new Map()
   const lastGreen = new Map()
@@ -30,7 +33,7 @@ export function createStaff(phone, { server, event, oracle, random, note, fail, 
 
   function green(id, ticket) {
     const earlier = lastGreen.get(keyOf(ticket))
-    const mayRepeat = !earlier || oracle.isVoided(earlier) || phone.turnedDown.has(earlier)
+    const mayRepeat = !earlier || oracle.wasEverUndone(earlier) || phone.turnedDown.has(earlier) || promised.get(earlier)?.excused
     assert.ok(mayRepeat, `${phone.name} gave green twice for one ticket: ${earlier}, then ${id}`)
     lastGreen.set(keyOf(ticket), id)
     promise('green', id, ticket)
@@ -54,6 +57,11 @@ export function createStaff(phone, { server, event, oracle, random, note, fail, 
     countryCode: 'NZ',
     allowDuplicateEmail: random.chance(0.3),
   })
+
+  // Edits that waited with a walk-in become part of it, or are dropped with it.
+  function forgetEdits({ tempCode }) {
+    for (const [id, { type, key }] of promised) if (type === 'edit' && key === tempCode) promised.delete(id)
+  }
 
   function walkIn(correctedId) {
     act(door().walkIn(person(), random.pick(event.ticketTypes), correctedId), ({ refusal, ticket, operationId }) => {
@@ -96,9 +104,12 @@ export function createStaff(phone, { server, event, oracle, random, note, fail, 
     walkIn: () => walkIn(),
 
     attend() {
-      const operation = anyProblem()?.operation
+      const { operation, problem } = anyProblem() ?? {}
       if (!operation) return
-      const choice = random.pick(['resend', 'dismiss', 'correct'])
+      const choice = random.pick(['resend', 'dismiss', 'correct', 'same person'])
+      if (operation.type === 'walk_in') forgetEdits(operation)
+      if (choice === 'same person' && operation.type === 'walk_in' && problem.reason === 'email_exists')
+        return act(door().admitAsHolder(operation.id), () => note('same person', phone))
       if (choice === 'correct' && operation.type === 'walk_in') return walkIn(operation.id)
       if (choice !== 'dismiss') {
         const undone = operation.type === 'undo' && keyOf(oracle.named(operation.code) ?? operation)
@@ -118,9 +129,13 @@ export function createStaff(phone, { server, event, oracle, random, note, fail, 
 
     send: () => door().send(),
     pull: () => door().pull(),
-    downloadAgain: () => act(door().downloadAgain(), (done) => done && note('downloaded again', phone)),
   }
 
-  const WEIGHTS = { scan: 10, undo: 5, edit: 1, print: 1, walkIn: 2, attend: 3, send: 3, pull: 3, downloadAgain: 0.4 }
-  return { promised, doSomething: () => void (door() && actions[random.weighted(WEIGHTS)]()) }
+  const WEIGHTS = { scan: 10, undo: 5, edit: 1, print: 1, walkIn: 2, attend: 3, send: 3, pull: 3 }
+  return {
+    promised,
+    doSomething: () => void (door() && actions[random.weighted(WEIGHTS)]()),
+    storageFailed: () => promised.forEach((made) => (made.gaveWay = true)),
+    serverRestored: () => promised.forEach((made, id) => (made.excused ||= made.gaveWay && !oracle.hasApplied(id))),
+  }
 }
