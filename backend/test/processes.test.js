@@ -39,6 +39,21 @@ describe('two processes', { skip: !process.env.DATABASE_URL && 'needs DATABASE_U
     assert.equal(await stream.next(), null)
   })
 
+  test('a stream with a cursor misses no scan of either, and each knows the other’s checkpoints', async (t) => {
+    const event = await createEvent(first)
+    const tickets = await sell(first, event, 40)
+    const { cursor, checkpoint } = await first.ok.get(`${event.path}/roster`)
+    const stream = await second.stream(`${event.path}/stream?cursor=${cursor}&seen=${checkpoint}`)
+    t.after(stream.close)
+    await alternately(40, (client, index) => scan(client, event, tickets[index].code))
+    const present = new Set()
+    const last = await stream.until((message) => {
+      for (const ticket of message.tickets) present.add(ticket.id)
+      return present.size === 40
+    })
+    await first.ok.get(`${event.path}/roster?seen=${checkpoint},${last.checkpoint}`)
+  })
+
   test('20 racing walk-ins take the last place once', async () => {
     for (let round = 0; round < 5; round++) {
       const event = await createEvent(first, { ticketTypes: [{ ...GENERAL, capacity: 2 }] })
@@ -65,7 +80,7 @@ describe('two processes', { skip: !process.env.DATABASE_URL && 'needs DATABASE_U
     assert.equal((await second.ok.get(`${event.path}/figures`)).attendance.checkedIn, 2)
   })
 
-  test('a list that is pulled while both write misses no change', async () => {
+  test('a roster that is pulled while both write misses no change', async () => {
     const event = await createEvent(first)
     const tickets = await sell(first, event, 200)
     const present = new Set()
