@@ -39,7 +39,10 @@ const SABOTAGE = {
     /lost an operation|green twice/,
   ],
 
-  'acknowledged operations are not kept': [{ storage: skipping((key) => key.startsWith('sent/')) }, /lost an operation/],
+  'acknowledged operations are not kept': [
+    { storage: skipping((key) => key.startsWith('sent/')) },
+    /lost an operation/,
+  ],
 
   'an operation leaves the queue without a reply': [
     {

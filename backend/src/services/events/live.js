@@ -104,7 +104,14 @@ export function startLive(parts) {
       })
       res.flushHeaders()
       const told = { checkpoint: null, cursor }
-      const stream = { ...viewer, res, told, hasCursor: cursor !== undefined, checkedAt: 0, writtenAt: performance.now() }
+      const stream = {
+        ...viewer,
+        res,
+        told,
+        hasCursor: cursor !== undefined,
+        checkedAt: 0,
+        writtenAt: performance.now(),
+      }
       streams.add(stream)
       res.on('close', () => streams.delete(stream))
       worker.wake()

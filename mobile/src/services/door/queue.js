@@ -69,7 +69,9 @@ export function createQueue({ eventId, store, entries: loaded, isListed }) {
 
     /** Gives each entry the code that `codeFor(code)` names. */
     async rename(codeFor) {
-      for (const { operation: { id, code } } of entries) {
+      for (const {
+        operation: { id, code },
+      } of entries) {
         const entry = code && codeFor(code) !== code && find(id)
         if (entry) await replace(entry, { operation: { ...entry.operation, code: codeFor(code) } })
       }

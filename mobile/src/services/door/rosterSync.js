@@ -100,7 +100,7 @@ export function createRosterSync({ eventId, deviceId, api, clock, cache, queue, 
   const getPage = (params) => api.get(path, { params: { ...params, deviceId }, timeout: PAGE_TIMEOUT_MS })
 
   async function pullChanges() {
-    for (let more = true; more; ) {
+    for (let more = true; more;) {
       const [asking, after] = [contact(), progress.cursor]
       const page = await asking.ask((params) => getPage({ ...params, cursor: after }))
       await asking.take({ ...page, after })

@@ -39,10 +39,12 @@ export function createSender({ eventId, deviceId, api, queue, sent, sync, histor
       await queue.remove(compact(oldest).map(({ entry }) => entry))
     }
     history.add(
-      applied.filter(({ entry }) => !entry.again).map(({ entry, result, link }) => ({
-        ...historyRow(entry, result === 'duplicate' ? 'beaten' : result),
-        link,
-      })),
+      applied
+        .filter(({ entry }) => !entry.again)
+        .map(({ entry, result, link }) => ({
+          ...historyRow(entry, result === 'duplicate' ? 'beaten' : result),
+          link,
+        })),
     )
   }
 
@@ -54,7 +56,10 @@ export function createSender({ eventId, deviceId, api, queue, sent, sync, histor
     )
     // The tickets are stored first, so a restart finds each check-in in the roster or in the queue.
     await contact.take({ tickets: results.flatMap((result) => result.ticket ?? []), checkpoint })
-    await sent.add(applied.map(({ entry }) => entry.operation), sync.progress().seen)
+    await sent.add(
+      applied.map(({ entry }) => entry.operation),
+      sync.progress().seen,
+    )
     // A refused undo must be set aside before the check-in after it leaves. The rest leave first, to make room.
     const disputed = new Set(turnedDown.flatMap(({ entry }) => entry.operation.code ?? []))
     const [last, first] = partition(

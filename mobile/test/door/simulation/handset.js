@@ -25,7 +25,16 @@ function gatedStorage(disk, app, random) {
 
 /** A phone that two colleagues of one role share, with the first of their `clients` signed in. Its `app.door` is null until the app has opened. */
 export function createHandset({ name, clients, role, clockError }, { server, event, network, random, sabotage, fail }) {
-  const phone = { name, client: clients[0], users: clients.map(({ user }) => user), role, clockError, disk: createMemoryStorage(), turnedDown: new Set(), app: null }
+  const phone = {
+    name,
+    client: clients[0],
+    users: clients.map(({ user }) => user),
+    role,
+    clockError,
+    disk: createMemoryStorage(),
+    turnedDown: new Set(),
+    app: null,
+  }
 
   function noteProblems({ entries }) {
     for (const { problem, operation } of entries) if (problem) phone.turnedDown.add(operation.id)

@@ -4,7 +4,18 @@ import { takeBackup } from '../../../../backend/test/support/backup.js'
 import { sell } from '../../../../backend/test/support/fixtures.js'
 import { CACHE, removeKeys } from '../../../src/database/cacheKeys.js'
 
-const WEIGHTS = { kill: 3, signal: 6, storage: 3, session: 2, clock: 0.3, role: 2, status: 3, sale: 1, backup: 0.5, restore: 1.5 }
+const WEIGHTS = {
+  kill: 3,
+  signal: 6,
+  storage: 3,
+  session: 2,
+  clock: 0.3,
+  role: 2,
+  status: 3,
+  sale: 1,
+  backup: 0.5,
+  restore: 1.5,
+}
 // A lasting trouble ends more readily than it starts, so that most of the time the doors get work done.
 const STARTS = 0.35
 
@@ -46,7 +57,13 @@ export async function createMishaps({ server, owner, event, oracle, random, note
   function setRole(phone, role) {
     phone.role = role
     const fields = role ? { role, state: 'active' } : { state: 'removed' }
-    return server.app.locals.db('memberships').whereIn('userId', phone.users.map((user) => user.id)).update(fields)
+    return server.app.locals
+      .db('memberships')
+      .whereIn(
+        'userId',
+        phone.users.map((user) => user.id),
+      )
+      .update(fields)
   }
 
   const mishaps = {

@@ -16,7 +16,14 @@ export function createOracle(event) {
   const counting = (ticket) => ticket.scans.filter((one) => !one.voided).sort((a, b) => a.at - b.at)[0]
 
   function add(fields) {
-    const ticket = { status: 'valid', ticketTypeId: fields.ticketTypeId, extraCodes: [], scans: [], undos: [], prints: [] }
+    const ticket = {
+      status: 'valid',
+      ticketTypeId: fields.ticketTypeId,
+      extraCodes: [],
+      scans: [],
+      undos: [],
+      prints: [],
+    }
     for (const name of [...CONTACT, 'code', 'tempCode']) ticket[name] = fields[name] ?? null
     tickets.push(ticket)
     return ticket

@@ -85,7 +85,13 @@ async function run(world, failures) {
 
   await rest()
   // Seeds differ in how slow the disk and the network are beside the staff.
-  const pace = { write: random.pick([8, 20, 40]), network: random.pick([3, 8, 16]), late: 0.15, staff: 5, stream: random.pick([0, 2, 8]) }
+  const pace = {
+    write: random.pick([8, 20, 40]),
+    network: random.pick([3, 8, 16]),
+    late: 0.15,
+    staff: 5,
+    stream: random.pick([0, 2, 8]),
+  }
   const weights = { ...pace, killInWrite: pace.write / random.pick([12, 50]), mishap: random.pick([0.4, 1, 2]) }
   for (let count = 0; count < STEPS; count++) await step(weights, false)
 

@@ -33,7 +33,8 @@ export function createStaff(phone, { server, event, oracle, random, note, fail, 
 
   function green(id, ticket) {
     const earlier = lastGreen.get(keyOf(ticket))
-    const mayRepeat = !earlier || oracle.wasEverUndone(earlier) || phone.turnedDown.has(earlier) || promised.get(earlier)?.excused
+    const mayRepeat =
+      !earlier || oracle.wasEverUndone(earlier) || phone.turnedDown.has(earlier) || promised.get(earlier)?.excused
     assert.ok(mayRepeat, `${phone.name} gave green twice for one ticket: ${earlier}, then ${id}`)
     lastGreen.set(keyOf(ticket), id)
     promise('green', id, ticket)
