@@ -38,14 +38,12 @@ export function createSentStore({ storage }) {
 
       /** With storage full they are not kept. */
       async add(added, seen) {
-        const [first, ...others] = chunk(last.operations.concat(added), PAGE_OPERATIONS)
-        try {
-          for (const operations of [first, ...others]) {
-            const number = last.number + (operations === first ? 0 : 1)
-            await storage.setItem(prefix + number, JSON.stringify({ seen, operations }))
-            last = { number, operations }
-          }
-        } catch {}
+        const from = last.number
+        const pages = added.length > 0 ? chunk(last.operations.concat(added), PAGE_OPERATIONS) : []
+        for (const [index, operations] of pages.entries()) {
+          last = { number: from + index, operations }
+          await storage.setItem(prefix + last.number, JSON.stringify({ seen, operations })).catch(() => {})
+        }
       },
 
       /** Hands the pages to `take(operations)`, newest first, and removes each once it is taken. */
