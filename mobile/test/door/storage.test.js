@@ -35,10 +35,11 @@ test('every field of a ticket is there after a restart, and the shop’s barcode
 
 test('version 0.1’s roster and queue serve offline, and the roster gains its new fields by itself', async (t) => {
   const event = await createEvent(owner)
-  const [first, second] = await sell(owner, event, [{ note: 'Diet: nuts', altCode: 'bar-1' }, {}])
+  const [first, second] = await sell(owner, event, [{ altCode: 'bar-1' }, {}])
+  await server.app.locals.db('tickets').where({ id: first.id }).update({ note: 'Diet: nuts' })
   // prettier-ignore
-  const rowOf = (t) => [
-    t.id, t.revision, t.code, t.altCode, null, 'valid', t.ticketTypeId, t.firstName, t.lastName, t.email,
+  const rowOf = ({ id, revision, code, altCode, ticketTypeId, firstName, lastName, email }) => [
+    id, revision, code, altCode, null, 'valid', ticketTypeId, firstName, lastName, email,
     null, null, 'registration', null, null, null, null,
   ]
   const storage = createMemoryStorage()
