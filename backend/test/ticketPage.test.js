@@ -101,13 +101,10 @@ test('the page is private, and needs nothing but this server’s fonts', async (
     assert.doesNotMatch(reply.headers.get('content-security-policy'), /unsafe|form-action|http/)
     assert.doesNotMatch(reply.text, /\/\/\w/)
   }
-  const fonts = [...(await nobody.ok.get(path)).matchAll(/url\("(.+?)"\)/g)]
-  assert.equal(fonts.length, 3)
-  for (const [, font] of fonts) {
-    const { status, headers } = await nobody.get(font)
-    assert.deepEqual([status, headers.get('content-type')], [200, 'font/ttf'])
-    assert.match(headers.get('cache-control'), /max-age/)
-  }
+  const { status, headers, text } = await nobody.get(/data-fonts="(.+?)"/.exec(await nobody.ok.get(path))[1])
+  assert.deepEqual([status, headers.get('content-type')], [200, 'text/css; charset=utf-8'])
+  assert.match(headers.get('cache-control'), /max-age/)
+  assert.equal(text.match(/url\(data:font\/ttf;base64,AAEAAA/g).length, 2)
 })
 
 test('an unknown, damaged or replaced link gets a page that says what to do', async () => {

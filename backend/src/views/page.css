@@ -1,4 +1,4 @@
-/* The attendee pages' type, frame and controls. pageFrame.js puts the colours and fonts before this. */
+/* The attendee pages' type, frame and controls. pageFrame.js puts the colours before this. */
 * {
   box-sizing: border-box;
   margin: 0;
@@ -34,7 +34,6 @@ h3,
 }
 h1 {
   font-size: clamp(1.625rem, 8vw, 2rem);
-  font-weight: 700;
   line-height: 1.15;
   letter-spacing: -0.01em;
 }

@@ -63,7 +63,7 @@
 }
 .qr {
   width: min(100%, 280px);
-  margin-block: -20px -16px;
+  margin-block: -16px -8px;
   forced-color-adjust: none;
 }
 .qr svg {

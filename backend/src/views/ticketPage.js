@@ -1,20 +1,41 @@
 // The attendee's ticket page, and the page for an unknown link. Neither holds the meeting's URL.
-import { capitalize } from 'es-toolkit'
+import { capitalize, pick } from 'es-toolkit'
 import { formatOf, joinOpensAt } from '../../../shared/src/formats.js'
 import { fullName } from '../../../shared/src/text.js'
-import { formatTime, zoneLabel } from '../../../shared/src/times.js'
+import { formatTime, toIso, zoneLabel } from '../../../shared/src/times.js'
+import { digest } from '../utils/secrets.js'
 import { html } from './html.js'
 import { icon } from './icons.js'
 import { hint, statusStub, ticketStub } from './ticketStub.js'
 import { timeBlock } from './timeBlock.js'
 
 const LONG_NAME = 60
-// A waiting page looks again at least this often, since the organizer may move the event.
+const FOLLOW_MS = 20_000
+// The pages of a large event must not all ask at the moment when joining opens.
+const SPREAD_MS_PER_TICKET = 2
 const LONGEST_WAIT_SECONDS = 300
 const URL_WAIT_SECONDS = 15
+const SHOWN = {
+  event: ['name', 'format', 'venue', 'startAt', 'endAt', 'timeZone', 'joinOpensMinutes'],
+  ticket: ['firstName', 'lastName', 'typeName', 'code', 'checkedInAt'],
+}
 const TOPIC_TONES = { session: 'cyan', speaker: 'pink', general: 'indigo' }
 
-// The path is named because a page sent in reply to Join has another address.
+/** Changes whenever the view's page does. An open page asks often, and this costs far less than drawing it. */
+export function pageVersion({ event, ticket, state, announcements }) {
+  const sent = announcements.map(({ id, sendAt }) => [id, sendAt])
+  return digest(JSON.stringify([pick(event, SHOWN.event), pick(ticket, SHOWN.ticket), state, sent])).slice(0, 12)
+}
+
+// What the page's script needs to keep it current. A page sent in reply to Join has another address than `path`.
+function followOf(view) {
+  const { event, state, now, path } = view
+  const spread = Math.random() * Math.min(event.tally.valid * SPREAD_MS_PER_TICKET, FOLLOW_MS)
+  const dueInMs = state === 'too_early' ? Math.ceil(joinOpensAt(event) - now + spread) : 0
+  return { path, version: pageVersion(view), everyMs: FOLLOW_MS, dueInMs }
+}
+
+// Without the script, only a page that waits for Join reloads.
 function refreshOf({ state, event, now, path }) {
   if (state === 'no_url') return { seconds: URL_WAIT_SECONDS, path }
   if (state !== 'too_early') return null
@@ -44,7 +65,7 @@ function fact(iconName, label, content) {
 
 function facts({ event, state, path }) {
   const format = formatOf(event)
-  const upcoming = !['cancelled', 'ended', 'overrun'].includes(state)
+  const upcoming = !['cancelled', 'ended', 'overrun', 'over'].includes(state)
   return html`<section class="card stack facts">
     ${fact('clock', 'When', timeBlock(event, event.startAt, event.endAt))}
     ${fact(format.icon, 'Where', html`<p class="lead" dir="auto">${format.place(event)}</p>`)}
@@ -52,12 +73,16 @@ function facts({ event, state, path }) {
   </section>`
 }
 
-function announcement({ title, body, topic, sessionName, sendAt }, { timeZone }) {
+function announcement({ title, body, topic, sessionName, sendAt }, event) {
+  const { timeZone } = event
   const sent = `${formatTime(sendAt, timeZone, 'day')}, ${formatTime(sendAt, timeZone)} ${zoneLabel(timeZone)}`
   return html`<article class="card stack ${TOPIC_TONES[topic]}">
     <h3 dir="auto">${title}</h3>
     <p class="message" dir="auto">${body}</p>
-    <p class="quiet">${capitalize(topic)}${sessionName && html` · <bdi>${sessionName}</bdi>`} · ${sent}</p>
+    <p class="quiet">
+      ${capitalize(topic)}${sessionName && html` · <bdi>${sessionName}</bdi>`} ·
+      <time class="${formatOf(event).timesIn}" datetime="${toIso(sendAt)}">${sent}</time>
+    </p>
   </article>`
 }
 
@@ -73,7 +98,11 @@ const NOTHING_TO_JOIN = html`<p class="card notice amber" role="alert">
   ${icon('alert')}This event takes place in person, so there is no meeting to join.
 </p>`
 
-/** The page for `{ event, ticket, state, announcements, path, now, joinRefused }`, ready for the frame's `wrap`. */
+const OUTDATED = html`<p class="card notice amber outdated" role="status" hidden>
+  ${icon('alert')}No connection. This page catches up by itself.
+</p>`
+
+/** The page for `{ event, ticket, state, announcements, path, now, joinRefused }`, ready for `framePage`. */
 export async function ticketPage(view) {
   const { event } = view
   const format = formatOf(event)
@@ -87,11 +116,18 @@ export async function ticketPage(view) {
       <div class="stack">
         ${view.joinRefused && view.state === 'none' && NOTHING_TO_JOIN}
         <section class="card">${holder(view)}${await ticketStub(view)}</section>
+        ${OUTDATED}
       </div>
       <div class="stack">${facts(view)}${news(view)}</div>
       <footer class="quiet">This link is personal. Keep it to yourself.</footer>
     </main>`
-  return { title: event.name, className: `wide ${event.format}`, refresh: refreshOf(view), body }
+  return {
+    title: event.name,
+    className: `wide ${event.format}`,
+    refresh: refreshOf(view),
+    follow: followOf(view),
+    body,
+  }
 }
 
 /** The page for a link that names no ticket. */

@@ -24,7 +24,7 @@ function joinForm({ ticket, path }) {
 }
 
 async function qrStub({ ticket }) {
-  const svg = await QRCode.toString(ticket.code, { type: 'svg', errorCorrectionLevel: 'Q', color: { light: '#0000' } })
+  const svg = await QRCode.toString(ticket.code, { type: 'svg', errorCorrectionLevel: 'Q' })
   return html`<div class="stub">
     <div class="qr" role="img" aria-label="QR code of your ticket">${trusted(svg)}</div>
     <p class="figure" translate="no">${ticket.code}</p>
@@ -57,8 +57,8 @@ const STUBS = {
       joinForm(view),
       hint(
         view.ticket.checkedInAt === null
-          ? 'This checks you in and opens the meeting.'
-          : 'You are checked in. Come back as often as you need.',
+          ? 'This opens the meeting and marks you as joined.'
+          : 'You have joined. Come back as often as you need.',
       ),
     ),
   overrun: (view) =>
@@ -69,6 +69,8 @@ const STUBS = {
       joinForm(view),
       hint('You can still join if the meeting is running late.'),
     ),
+  over: () =>
+    statusStub('grey', 'clock', 'The scheduled time is over', hint('The organizer has not added a meeting link.')),
   ended: () => statusStub('grey', 'flag', 'This event has ended', hint('This ticket can no longer be used.')),
   cancelled: () =>
     statusStub(
