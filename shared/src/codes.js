@@ -3,6 +3,8 @@ const ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789'
 const LENGTH = 12
 const TEMP_PREFIX = 'TMP'
 const OWN_CODE = new RegExp(`^[${ALPHABET}]{${LENGTH}}$`, 'i')
+const LINK = /^[a-z][a-z\d+.-]*:\/\/[^/?#]*([^?#]*)(.*)$/i
+const SHORTEST_IN_LINK = 5
 
 // The alphabet has 32 characters, so each byte picks one without bias.
 const spell = (bytes) => String.fromCharCode(...bytes.map((byte) => ALPHABET.charCodeAt(byte % ALPHABET.length)))
@@ -28,28 +30,35 @@ export function isTempCode(text) {
   return asOwnCode(text)?.startsWith(TEMP_PREFIX) ?? false
 }
 
+function decoded(part) {
+  try {
+    return decodeURIComponent(part)
+  } catch {
+    return part
+  }
+}
+
+/** The path segments and values of a link that are long enough to be a barcode. Any other text has none. */
+export function codesInLink(text) {
+  const [, path = '', rest = ''] = LINK.exec(text.trim()) ?? []
+  const values = rest.split(/[?#&]/).flatMap((pair) => [pair.slice(pair.indexOf('=') + 1), ...pair.split('/')])
+  return [...new Set([...path.split('/'), ...values].map(decoded))].filter((part) => part.length >= SHORTEST_IN_LINK)
+}
+
 /** Maps scanned texts to values: our codes match in any letter case, a shop's barcode exactly. */
 export function createCodeIndex() {
   const own = new Map()
   const shop = new Map()
   return {
-    add({ code, tempCode, altCode }, value) {
+    add({ code, tempCode, extraCodes, altCode }, value) {
       if (code) own.set(code, value)
       if (tempCode) own.set(tempCode, value)
+      if (extraCodes?.length) for (const extra of extraCodes) own.set(extra, value)
       if (altCode) shop.set(altCode, value)
     },
-    remove({ code, tempCode, altCode }, value) {
-      if (own.get(code) === value) own.delete(code)
-      if (own.get(tempCode) === value) own.delete(tempCode)
+    remove({ code, tempCode, extraCodes, altCode }, value) {
+      for (const gone of [code, tempCode].concat(extraCodes)) if (own.get(gone) === value) own.delete(gone)
       if (shop.get(altCode) === value) shop.delete(altCode)
-    },
-    /** The values that have a code which starts with this text. */
-    startingWith(text) {
-      const found = new Set()
-      const collect = (codes, prefix) => codes.forEach((value, code) => code.startsWith(prefix) && found.add(value))
-      collect(own, text.toUpperCase())
-      collect(shop, text)
-      return [...found]
     },
     find(scanned) {
       const text = scanned.trim()

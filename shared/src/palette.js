@@ -1,4 +1,4 @@
-// The colours of the app and of the attendee's ticket page. Each accent passes 4.5:1 with white.
+// The colours of the app and of the attendee's ticket page. Each accent but the bright amber passes 4.5:1 with white.
 export const PALETTE = {
   page: '#F8F9FC',
   card: '#FFFFFF',
@@ -11,6 +11,7 @@ export const PALETTE = {
   cyan: '#047E93',
   green: '#0B835C',
   amber: '#B45309',
+  brightAmber: '#F59E0B',
   red: '#DF1313',
 }
 
@@ -23,4 +24,11 @@ export const TONES = {
   amber: { solid: PALETTE.amber, pale: '#FFF7ED', text: '#9A4508' },
   red: { solid: PALETTE.red, pale: '#FEF2F2', text: '#B91C1C' },
   grey: { solid: PALETTE.secondary, pale: '#F1F5F9', text: '#475569' },
+}
+
+/** The `ground` and `text` of a fresh verdict. Amber is ink on a bright ground, so that nobody takes it for red. */
+export function verdictColors(tone) {
+  return tone === 'amber'
+    ? { ground: PALETTE.brightAmber, text: PALETTE.ink }
+    : { ground: TONES[tone].solid, text: PALETTE.card }
 }

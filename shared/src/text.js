@@ -13,6 +13,8 @@ const SILENT = /[\u0640\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff'`\u20
 const LONE_ACUTE = /\u00b4/g
 const DASH = /[\u2010-\u2015\u2212]/g
 const ASCII = /^[ -~]*$/
+const SPELLED_OUT = { ä: 'ae', ö: 'oe', ü: 'ue', ø: 'oe', å: 'aa' }
+const UMLAUT = /[äöüøå]/gi
 
 /** Text without letter case, accents or apostrophes, so that `obrien` equals `O’Brien`. */
 export function fold(text) {
@@ -25,6 +27,11 @@ export function fold(text) {
     .replace(SILENT, '')
     .replace(DASH, '-')
     .replace(UNSPLIT_LETTER, (letter) => PLAIN_LETTERS[letter])
+}
+
+/** Text as it is typed on a keyboard without umlauts: `Mueller` for `Müller`. */
+export function spellOut(text) {
+  return text.normalize().replace(UMLAUT, (letter) => SPELLED_OUT[letter.toLowerCase()])
 }
 
 /** The folded words of a query. */

@@ -1,5 +1,7 @@
 // What staff do at the door. Each action is written to the queue, then shown, then sent.
+import { pick } from 'es-toolkit'
 import { newTempCode } from '@organizer/shared/codes.js'
+import { CONTACT_FIELDS } from '@organizer/shared/schemas/fields.js'
 import { fullName } from '@organizer/shared/text.js'
 import { toIso } from '@organizer/shared/times.js'
 import { createTurns } from '../../utils/turns.js'
@@ -28,51 +30,58 @@ export function createActions({ api, clock, newId, randomBytes, ready, list, que
     return operation
   }
 
-  // While a walk-in is queued, all that follows names it by its temporary code, which holds even without the list.
+  // While a walk-in is queued, all that follows names it by its temporary code, which holds even without the roster.
   function enqueueOn(ticket, type, fields) {
     const { code, tempCode } = ticket
     const isQueued = tempCode && queue.all().some(({ operation }) => operation.tempCode === tempCode)
     return enqueue(type, ticket, { ...fields, code: isQueued ? tempCode : code })
   }
 
-  function refuseEntry(kind, text, ticket, details) {
+  function refuseEntry(verdict, text) {
+    const { kind, ticket } = verdict
     const code = ticket?.code ?? text.slice(0, SHOWN_CODE_LENGTH)
     history.add([
       { ...stamp('check_in'), outcome: kind, name: ticket ? fullName(ticket) : null, code, offline: isOffline() },
     ])
     onChange()
-    return { kind, ticket, ...details }
+    return verdict
+  }
+
+  function unknownCode(serverAnswered) {
+    const { complete, syncedAt } = list.progress()
+    return serverAnswered ? { kind: 'not_found' } : { kind: complete ? 'not_found' : 'incomplete', listAt: syncedAt }
   }
 
   async function judge(text, method, serverAnswered) {
     const ticket = find(text)
-    if (!ticket) {
-      const { complete, syncedAt } = list.progress()
-      if (serverAnswered) return refuseEntry('not_found', text)
-      return refuseEntry(complete ? 'not_found' : 'incomplete', text, undefined, { listAt: syncedAt })
-    }
-    if (ticket.status === 'cancelled') return refuseEntry('cancelled', text, ticket)
-    if (ticket.checkedInAt) return refuseEntry('duplicate', text, ticket)
+    if (!ticket) return refuseEntry(unknownCode(serverAnswered), text)
+    if (ticket.problem) return refuseEntry({ kind: 'needs_attention', ticket })
+    if (ticket.status === 'cancelled') return refuseEntry({ kind: 'cancelled', ticket })
+    if (ticket.checkedInAt) return refuseEntry({ kind: 'duplicate', ticket })
     try {
       const { id } = await enqueueOn(ticket, 'check_in', { method })
       return { kind: 'checked_in', ticket: find(ticket.code) ?? ticket, operationId: id }
     } catch {
-      return refuseEntry('not_saved', text, ticket)
+      return refuseEntry({ kind: 'not_saved', ticket })
     }
   }
 
-  async function verdictFor(text, method) {
-    await ready
-    // Outside the turns, so that the next ticket does not wait for this one's answer.
-    const serverAnswered = !find(text) && (await list.lookUp(text))
-    return inTurn(() => judge(text, method, serverAnswered))
+  // Taps that come before the verdict are one check-in.
+  function judgeOnce(text, ...details) {
+    if (!underWay.has(text)) {
+      const verdict = inTurn(() => judge(text, ...details)).finally(() => underWay.delete(text))
+      underWay.set(text, verdict)
+    }
+    return underWay.get(text)
   }
 
-  function objectionTo(person, ticketType) {
-    const holder = !person.allowDuplicateEmail && list.roster().holderOf(person.email)
-    if (holder) return { refusal: 'email_exists', ticket: holder }
-    const sold = list.roster().soldByType()[ticketType.id] ?? 0
-    return sold >= ticketType.capacity ? { refusal: 'ticket_type_full' } : null
+  function objectionToEmail({ email, allowDuplicateEmail }) {
+    const holder = !allowDuplicateEmail && list.roster().holderOf(email)
+    return holder ? { refusal: 'email_exists', ticket: holder } : null
+  }
+
+  function objectionToType({ id, capacity }) {
+    return list.roster().counts(id).valid >= capacity ? { refusal: 'ticket_type_full' } : null
   }
 
   // The temporary code of a walk-in that is on its way or has arrived.
@@ -81,25 +90,41 @@ export function createActions({ api, clock, newId, randomBytes, ready, list, que
     return entry ? !entry.problem && entry.operation.tempCode : history.all().find((row) => row.id === id)?.code
   }
 
-  async function settleProblem(id, work) {
-    const entry = queue.find(id)
-    if (entry?.problem) await work(entry).finally(changed)
+  const editsWaitingWith = ({ operation: { tempCode } }) =>
+    queue.all().filter(({ operation }) => tempCode && operation.type === 'edit' && operation.code === tempCode)
+
+  // A walk-in goes again as it was last typed: with the edits that wait with it, and then the corrected `fields`.
+  async function retry(entry, fields) {
+    const edits = editsWaitingWith(entry)
+    const typed = edits.map(({ operation }) => pick(operation, [...CONTACT_FIELDS, 'allowDuplicateEmail']))
+    const operation = Object.assign({ ...entry.operation }, ...typed, fields)
+    const corrected = { operation, name: operation.type === 'walk_in' ? fullName(operation) : entry.name }
+    // Stored before the edits go, so that a restart in between loses no typing.
+    if (edits.length > 0) await queue.amend(entry, corrected).then(() => queue.remove(edits))
+    await queue.retry(queue.find(operation.id), corrected)
+    return operation
   }
+
+  const settleProblem = (id, work) =>
+    inTurn(async () => {
+      const entry = queue.find(id)
+      if (entry?.problem) await work(entry).finally(changed)
+    })
 
   return {
     /**
      * Gives the verdict `{ kind, ticket }` on a scanned or typed text: `checked_in`, `duplicate`, `cancelled`,
-     * `not_found` (with `listAt` if only the phone's list says so), `incomplete` or `not_saved`.
+     * `needs_attention`, `not_found` (with `listAt` if only the roster says so), `incomplete` or `not_saved`.
+     * A code that the roster lacks is asked of the server. `meanwhile` gets the verdict that stands until it answers,
+     * and by then nobody is checked in unless `isAwaited()`.
      */
-    checkIn(scanned, method = 'scan') {
+    async checkIn(scanned, method = 'scan', { meanwhile, isAwaited = () => true } = {}) {
       const text = scanned.trim()
-      // Taps that come before the verdict are one check-in.
-      if (!underWay.has(text))
-        underWay.set(
-          text,
-          verdictFor(text, method).finally(() => underWay.delete(text)),
-        )
-      return underWay.get(text)
+      await ready
+      if (find(text)) return judgeOnce(text, method)
+      meanwhile?.(unknownCode(false))
+      const answered = await list.lookUp(text)
+      return isAwaited() ? judgeOnce(text, method, answered) : refuseEntry(unknownCode(answered), text)
     },
 
     /**
@@ -111,28 +136,38 @@ export function createActions({ api, clock, newId, randomBytes, ready, list, que
         // A correction that is saved twice must not become a second walk-in.
         const corrected = codeOfSent(correctedId)
         if (corrected) return { ticket: find(corrected), operationId: correctedId }
-        const objection = objectionTo(person, ticketType)
+        const objection = objectionToEmail(person) ?? objectionToType(ticketType)
         if (objection) return objection
         const fields = { ...person, ticketTypeId: ticketType.id }
         const refused = queue.find(correctedId)
-        let operation = refused && { ...refused.operation, ...fields }
-        if (operation) await queue.retry(refused, { operation, name: fullName(person) }).finally(changed)
-        else operation = await enqueue('walk_in', person, { ...fields, tempCode: newTempCode(randomBytes) })
+        const operation = await (refused
+          ? retry(refused, fields).finally(changed)
+          : enqueue('walk_in', person, { ...fields, tempCode: newTempCode(randomBytes) }))
         return { ticket: find(operation.tempCode), operationId: operation.id }
       }),
 
     /** Undoes the check-ins of `ticket` as it was shown. */
-    undo: (ticket) => inTurn(() => enqueueOn(ticket, 'undo', { seenRevision: ticket.revision })),
+    undo(ticket) {
+      // A roster that version 0.1 stored names no check-ins.
+      const named = ticket.checkInIds.length > 0 && { checkInIds: ticket.checkInIds }
+      return inTurn(() => enqueueOn(ticket, 'undo', { seenRevision: ticket.revision, ...named }))
+    },
 
-    /** Changes the given contact fields. */
-    edit: (ticket, fields) => inTurn(() => enqueueOn(ticket, 'edit', fields)),
+    /** Changes the given contact fields, or gives a `{ refusal }` of the address as `walkIn` does. */
+    edit: (ticket, fields) =>
+      inTurn(() => (fields.email !== ticket.email && objectionToEmail(fields)) || enqueueOn(ticket, 'edit', fields)),
 
     recordPrint: (ticket, printResult) => inTurn(() => enqueueOn(ticket, 'print', { printResult })),
 
     /** Sends an operation under "Needs attention" again, with any corrected fields. */
-    resend: (id, fields) =>
-      inTurn(() => settleProblem(id, (entry) => queue.retry(entry, { operation: { ...entry.operation, ...fields } }))),
+    resend: (id, fields) => settleProblem(id, (entry) => retry(entry, fields)),
 
-    dismiss: (id) => inTurn(() => settleProblem(id, queue.dismiss)),
+    /** Turns a walk-in whose address holds a ticket into that ticket's check-in. Their time and badge hold. */
+    admitAsHolder: (id) =>
+      settleProblem(id, (entry) =>
+        retry(entry, { type: 'check_in', method: 'manual', code: entry.problem.ticketCode }),
+      ),
+
+    dismiss: (id) => settleProblem(id, queue.dismiss),
   }
 }

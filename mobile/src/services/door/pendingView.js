@@ -1,6 +1,7 @@
 // How a ticket looks once an operation that is still in this phone's queue is applied to it.
-import { pick } from 'es-toolkit'
+import { difference, pick, union } from 'es-toolkit'
 import { CONTACT_FIELDS } from '@organizer/shared/schemas/fields.js'
+import { ticketFrom } from '@organizer/shared/ticketFields.js'
 
 const presence = (at, user, method) => ({
   checkedInAt: at,
@@ -12,37 +13,38 @@ const ABSENT = presence(null, null, null)
 
 /** The ticket of a walk-in that the server has not made yet. Its temporary code stands in for its id and code. */
 export function provisionalTicket(walkIn, user) {
-  const { tempCode, ticketTypeId } = walkIn
+  const { id, at, tempCode } = walkIn
+  const arrival = { ...presence(at, user, 'walk_in'), checkInIds: [id] }
   return {
-    id: tempCode,
-    revision: 0,
-    code: tempCode,
-    altCode: null,
-    tempCode,
-    status: 'valid',
-    ticketTypeId,
-    company: null,
-    ...pick(walkIn, CONTACT_FIELDS),
-    source: 'walk_in',
-    ...presence(walkIn.at, user, 'walk_in'),
+    ...ticketFrom({ ...walkIn, ...arrival, id: tempCode, code: tempCode, source: 'walk_in' }),
     provisional: true,
   }
 }
 
-// A check-in that reached the list after the undo was made, and is later than it, is not one that it voids.
-const outlasts = (listed, undo) => listed?.revision > undo.seenRevision && listed.checkedInAt > undo.at
+function checkIn(ticket, { id, at, method }, user) {
+  if (ticket.status !== 'valid' || ticket.undoneIds.includes(id)) return {}
+  const counts = !ticket.checkedInAt || at < ticket.checkedInAt
+  return { ...(counts && presence(at, user, method)), checkInIds: union(ticket.checkInIds, [id]) }
+}
 
-/** The ticket after a check-in, undo, edit or print by `user`. `listed` is the server's copy, if there is one. */
+// An undo that names no check-ins takes all that are shown.
+function undo(ticket, { checkInIds: undone = ticket.checkInIds }, _user, listed) {
+  const checkInIds = difference(ticket.checkInIds, undone)
+  const standing = listed?.checkedInAt ? pick(listed, Object.keys(ABSENT)) : {}
+  return { ...(checkInIds.length > 0 ? standing : ABSENT), checkInIds, undoneIds: union(ticket.undoneIds, undone) }
+}
+
+/** The fields that each type of operation changes. */
+export const CHANGES = {
+  check_in: checkIn,
+  // Its ticket is here already, so only the reply was lost.
+  walk_in: () => ({}),
+  undo,
+  edit: (_ticket, operation) => pick(operation, CONTACT_FIELDS),
+  print: ({ printedAt }, { at, printResult }) => (printResult === 'ok' && !(printedAt > at) ? { printedAt: at } : {}),
+}
+
+/** The ticket after an operation by `user`. `listed` is the server's copy, if there is one. */
 export function withOperation(ticket, operation, user, listed) {
-  switch (operation.type) {
-    case 'check_in':
-      if (ticket.status !== 'valid' || (ticket.checkedInAt && ticket.checkedInAt <= operation.at)) return ticket
-      return { ...ticket, ...presence(operation.at, user, operation.method) }
-    case 'undo':
-      return { ...ticket, ...(outlasts(listed, operation) ? pick(listed, Object.keys(ABSENT)) : ABSENT) }
-    case 'edit':
-      return { ...ticket, ...pick(operation, CONTACT_FIELDS) }
-    default:
-      return ticket
-  }
+  return { ...ticket, ...CHANGES[operation.type]?.(ticket, operation, user, listed) }
 }

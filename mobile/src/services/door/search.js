@@ -1,50 +1,118 @@
-// Searches the list by name, e-mail or code, whatever the accents and word order.
-import { fold, fullName, hasWords, searchWords } from '@organizer/shared/text.js'
+// Searches the roster's rows. Plain loops with few calls, since they run over every ticket and Hermes has no JIT.
+import { sortBy, sumBy, union } from 'es-toolkit'
+import { hasWords } from '@organizer/shared/text.js'
+import { readingsOf, searchTextsOf, squeeze } from './searchTexts.js'
+import { createSpellings } from './spellings.js'
 
 // A shorter text would match random codes when it is meant as a name.
 const CODE_PREFIX_LENGTH = 4
+const NEAR_WORDS = 4
+// Up to this many changed rows are put in their places one by one, and more by sorting all.
+const FEW_ROWS = 50
 
-const FILTERS = {
-  all: () => true,
-  absent: (ticket) => ticket.status === 'valid' && !ticket.checkedInAt,
-  present: (ticket) => ticket.status === 'valid' && ticket.checkedInAt !== null,
-  cancelled: (ticket) => ticket.status === 'cancelled',
-}
+const byText = (a, b) => (a.text < b.text ? -1 : a.text > b.text ? 1 : 0)
+const startOf = (word) => ` ${squeeze(word) || word}`
 
-/** What a ticket is found and sorted by. Every word follows a space. */
-export function searchTextOf(ticket) {
-  return ` ${fold(fullName(ticket))} ${ticket.email ? fold(ticket.email) : ''}`
-}
-
-/** Whether a change to a ticket changes its search text. */
-export function readsDifferently(a, b) {
-  return a.firstName !== b.firstName || a.lastName !== b.lastName || a.email !== b.email
-}
-
-// Plain loops with few calls, since these run over every ticket at each keystroke and Hermes has no JIT.
-function byWords(rows, words, passes) {
-  const [first = ''] = words
-  const wordStarts = words.map((word) => ` ${word}`)
-  const best = []
+// Those whose own name has each word at a word's start come first.
+function withWords(rows, words) {
+  const [longest, ...rest] = sortBy(words, [(word) => -word.length])
+  const [longestStart, ...restStarts] = [longest, ...rest].map(startOf)
+  const hasRest = (row) => rest.every((word, i) => row.text.includes(word) || row.name.includes(restStarts[i]))
+  const alone = rest.length === 0
+  const named = []
   const others = []
   for (let i = 0; i < rows.length; i++) {
-    if (!rows[i].text.includes(first)) continue
-    const { shown, text } = rows[i]
-    if (!passes(shown)) continue
-    if (hasWords(text, wordStarts)) best.push(shown)
-    else if (hasWords(text, words)) others.push(shown)
+    const row = rows[i]
+    const inName = row.name.includes(longestStart)
+    if (inName && (alone || hasWords(row.name, restStarts))) named.push(row)
+    else if ((inName || row.text.includes(longest)) && (alone || hasRest(row))) others.push(row)
   }
-  return best.concat(others)
+  return named.concat(others)
 }
 
-/**
- * The tickets of `rows` (`{ shown, text }`) that match, those in which each word starts a word first. When none
- * does, it is those of `withCodePrefix(text)`.
- */
-export function searchRows(rows, query, filter, withCodePrefix) {
-  const words = searchWords(query)
-  const found = byWords(rows, words, FILTERS[filter])
-  const typed = query.trim()
-  if (found.length > 0 || words.length > 1 || typed.length < CODE_PREFIX_LENGTH) return found
-  return withCodePrefix(typed).filter(FILTERS[filter])
+function withCodeStart(rows, start) {
+  const found = []
+  for (let i = 0; i < rows.length; i++) if (rows[i].codes.includes(start)) found.push(rows[i])
+  return found
+}
+
+function matching(rows, query) {
+  const [words, spelledOut] = readingsOf(query)
+  if (words.length === 0) return rows
+  const byWords = spelledOut ? union(withWords(rows, words), withWords(rows, spelledOut)) : withWords(rows, words)
+  const code = squeeze(query).toLowerCase()
+  if (code.length < CODE_PREFIX_LENGTH) return byWords
+  const byCode = withCodeStart(rows, `\n${code}`)
+  const whole = byCode.filter((row) => row.codes.includes(`\n${code}\n`))
+  return whole.length > 0 ? union(whole, byWords) : byWords.length > 0 ? byWords : byCode
+}
+
+function nearlyMatching(spellings, query) {
+  const [words] = readingsOf(query)
+  if (words.length > NEAR_WORDS) return []
+  const sought = words.map((word) => ({ word, near: spellings.near(word) }))
+  const slipsIn = (row) =>
+    sumBy(sought, ({ word, near }) => (row.text.includes(word) ? 0 : (near.get(row) ?? Infinity)))
+  return [...new Set(sought.flatMap(({ near }) => [...near.keys()]))]
+    .map((row) => ({ row, slips: slipsIn(row) }))
+    .filter(({ slips }) => slips < Infinity)
+    .sort((a, b) => a.slips - b.slips || byText(a.row, b.row))
+    .map(({ row }) => row)
+}
+
+/** An index of rows, each with its ticket as `shown`. Its work waits for a search, so scanning never pays for it. */
+export function createSearch() {
+  const spellings = createSpellings()
+  const rows = []
+  const stale = new Set()
+  let last = null
+
+  function place(row) {
+    let [low, high] = [0, rows.length]
+    while (low < high) {
+      const middle = (low + high) >> 1
+      if (rows[middle].text <= row.text) low = middle + 1
+      else high = middle
+    }
+    rows.splice(low, 0, row)
+  }
+
+  function refresh() {
+    const few = stale.size <= FEW_ROWS
+    for (const row of stale) {
+      const isNew = !row.words
+      if (!isNew) spellings.remove(row.words, row)
+      if (few && !isNew) rows.splice(rows.indexOf(row), 1)
+      Object.assign(row, searchTextsOf(row.shown))
+      spellings.add(row.words, row)
+      if (few) place(row)
+      else if (isNew) rows.push(row)
+    }
+    if (!few) rows.sort(byText)
+    stale.clear()
+    last = null
+  }
+
+  // A query is asked again at every scan of any door, and a scan changes no text.
+  function answersTo(query) {
+    if (stale.size > 0) refresh()
+    if (last?.query !== query) last = { query }
+    return last
+  }
+
+  return {
+    /** Notes a row that is new, or that reads differently now. */
+    touch: (row) => stale.add(row),
+
+    /** The rows that match, the best first, after those of the `unlisted` rows that do. */
+    find(query, unlisted) {
+      const found = (answersTo(query).matching ??= matching(rows, query))
+      if (unlisted.length === 0) return found
+      const read = unlisted.map((row) => ({ ...row, ...searchTextsOf(row.shown) }))
+      return matching(read, query).concat(found)
+    },
+
+    /** The rows whose names are spelled nearly like the query, the nearest first. */
+    near: (query) => (answersTo(query).near ??= nearlyMatching(spellings, query)),
+  }
 }

@@ -1,0 +1,45 @@
+// The words in attendees' names, for finding those that are spelled nearly like a query's.
+import { distance } from 'fastest-levenshtein'
+
+const SHORTEST_WORD = 4
+// Two slips would turn a shorter word into too many other names.
+const TWO_SLIPS_FROM = 5
+
+/** Keeps, for each word, the rows whose name has it. */
+export function createSpellings() {
+  const byLength = []
+
+  return {
+    add(words, row) {
+      for (let i = 0; i < words.length; i++) {
+        const rowsOf = (byLength[words[i].length] ??= new Map())
+        const rows = rowsOf.get(words[i])
+        if (rows) rows.push(row)
+        else rowsOf.set(words[i], [row])
+      }
+    },
+
+    remove(words, row) {
+      for (const word of words) {
+        const rows = byLength[word.length].get(word)
+        rows.splice(rows.indexOf(row), 1)
+      }
+    },
+
+    /** The rows that have a word near this one, each with how many letters differ. */
+    near(typed) {
+      const found = new Map()
+      if (typed.length < SHORTEST_WORD) return found
+      const allowed = typed.length < TWO_SLIPS_FROM ? 1 : 2
+      const [first, ending] = [typed[0], typed.slice(-2)]
+      function compare(rows, word) {
+        // Comparing is slow, and a slip leaves either the first letter or the ending as it is.
+        if (word[0] !== first && !word.endsWith(ending)) return
+        const slips = distance(typed, word)
+        if (slips <= allowed) for (const row of rows) found.set(row, Math.min(slips, found.get(row) ?? slips))
+      }
+      for (const words of byLength.slice(typed.length - 1, typed.length + 2)) words?.forEach(compare)
+      return found
+    },
+  }
+}
