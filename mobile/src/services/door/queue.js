@@ -88,6 +88,9 @@ export function createQueue({ eventId, store, entries: loaded, isListed }) {
       await replace(entry, { problem: { ...problem, untilListed } })
     },
 
+    /** Corrects a turned-down entry, which stays so. */
+    amend: replace,
+
     /** Puts a turned-down entry back in its place in the queue, with corrections. */
     retry: (entry, fields) => replace(entry, { ...fields, problem: null }),
 
