@@ -1,0 +1,2 @@
+// The open event's announcements.
+export { useAnnouncements } from '../hooks/community/useAnnouncements.js'

@@ -1,0 +1,35 @@
+// The user's events and invites. Every screen reads its event from this one list.
+import { useQuery, useQueryClient } from '@tanstack/react-query'
+import { useSession } from '../context/SessionContext.jsx'
+
+export const EVENTS = ['events']
+
+/** The query of `{ events, invites }`. */
+export function useEvents(options) {
+  const { api, doors } = useSession()
+  async function queryFn({ signal }) {
+    const list = await api.get('/events', { signal })
+    doors.keepListsOf(list.events.map((event) => event.id)).catch(() => {})
+    return list
+  }
+  return useQuery({ queryKey: EVENTS, queryFn, ...options })
+}
+
+/** The event with this id, or undefined once the user is no longer in it. */
+export function useListedEvent(eventId) {
+  return useEvents({ select: ({ events }) => events.find(({ id }) => id === eventId), refetchOnMount: false }).data
+}
+
+/** Gives `put(event)` and `drop(eventId)`, which show a saved change in the list at once. */
+export function useEventChanges() {
+  const queryClient = useQueryClient()
+  async function change(eventId, replacement) {
+    // A list that was asked for before the change would undo it.
+    await queryClient.cancelQueries({ queryKey: EVENTS })
+    queryClient.setQueryData(EVENTS, ({ events, invites } = { events: [], invites: [] }) => ({
+      invites,
+      events: events.filter((event) => event.id !== eventId).concat(replacement),
+    }))
+  }
+  return { put: (event) => change(event.id, [event]), drop: (eventId) => change(eventId, []) }
+}
