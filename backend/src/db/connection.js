@@ -46,9 +46,12 @@ function migrateInTurn(db) {
   })
 }
 
-/** A migrated Knex instance, on `databaseUrl` if there is one and else on the SQLite file. */
+/** A Knex instance, on `databaseUrl` if there is one and else on the SQLite file. */
+export const connect = ({ databaseUrl, sqliteFile }) => (databaseUrl ? mysql(databaseUrl) : sqlite(sqliteFile))
+
+/** The same, with its tables up to date. */
 export async function openDatabase({ databaseUrl, sqliteFile }) {
-  const db = databaseUrl ? mysql(databaseUrl) : sqlite(sqliteFile)
+  const db = connect({ databaseUrl, sqliteFile })
   try {
     await (databaseUrl ? migrateInTurn(db) : db.migrate.latest())
   } catch (error) {
