@@ -50,13 +50,14 @@ export function buildApp(parts) {
     compression({ level: 1 }),
   )
   app.get('/health', health)
+  // The busiest routes come first.
   addDoorRoutes(app)
+  addLinkRoutes(app)
   addEventRoutes(app)
   addAccountRoutes(app)
   addListRoutes(app)
   addSalesRoutes(app)
   addMailingRoutes(app)
-  addLinkRoutes(app)
   addCommunityRoutes(app)
   addWebAppRoutes(app)
   app.use(unknownPath, sendError)

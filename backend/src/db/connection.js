@@ -18,7 +18,9 @@ function sqlite(filename) {
     connection.pragma('cache_size = -64000')
     // Knex compiles a statement anew for each query, which costs more than running most of them.
     const prepare = connection.prepare.bind(connection)
-    const statements = new LRUCache({ max: 200, memoMethod: (sql) => prepare(sql) })
+    // SQLite itself would compile it anew at each run for a bare `limit ?`, which `.first()` adds.
+    const compile = (sql) => prepare(sql.replaceAll(' limit ?', ' limit cast(? as integer)'))
+    const statements = new LRUCache({ max: 200, memoMethod: compile })
     connection.prepare = (sql) => statements.memo(sql)
     done()
   }

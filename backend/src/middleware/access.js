@@ -1,5 +1,6 @@
 // Who is calling and whether they may. Roles are read at each request.
 import { can } from '../../../shared/src/permissions.js'
+import { compiledRead } from '../db/compiled.js'
 import { assertOpen, readEvent } from '../services/events/events.js'
 import { keepAlive, sessionEnded } from '../services/auth/sessions.js'
 import { forbidden, notFound, unauthorized } from '../utils/apiError.js'
@@ -23,13 +24,13 @@ const CALLER = `
   LEFT JOIN memberships
     ON memberships.userId = users.id AND memberships.eventId = events.id AND memberships.state = 'active'
   WHERE sessions.id = ?`
+const readCaller = compiledRead((db, { eventId, sessionId }) => db.raw(CALLER, [eventId, sessionId]))
 
 async function identify(req) {
   const parts = req.app.locals
   const sessionId = parts.sessionIdOf(bearerToken(req))
   if (!sessionId) throw unauthorized()
-  const { db } = parts
-  const [row] = await db.from(db.raw(`(${CALLER}) AS caller`, [req.params.eventId ?? null, sessionId]))
+  const [row] = await readCaller(parts.db, { eventId: req.params.eventId ?? null, sessionId })
   if (!row || !(await keepAlive(parts, sessionId, row.lastSeenAt))) throw await sessionEnded(parts, sessionId)
   const { lastSeenAt, userId, email, displayName, nameChosen, createdAt, role, ...event } = row
   Object.assign(req, { sessionId, role, user: { id: userId, email, displayName, nameChosen, createdAt } })

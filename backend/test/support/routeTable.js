@@ -1,5 +1,4 @@
 // Every route of the server, and who may call it. The tests that read this fail when a route has no row.
-import { FONTS } from '../../src/views/pageFrame.js'
 import { NOTICE, photoForm } from './community.js'
 import { eventBody, operation } from './fixtures.js'
 
@@ -59,7 +58,7 @@ export const ROUTES = {
   'POST /t/:token/join': { who: CALLERS, gives: 303 },
   'GET /t/:token/join': { who: CALLERS, gives: 303 },
   'GET /t/:token/calendar.ics': { who: CALLERS },
-  ...Object.fromEntries(FONTS.map(({ path }) => [`GET ${path}`, { who: CALLERS }])),
+  'GET /t/fonts.css': { who: CALLERS },
   'GET /attendee': { who: ATTENDEES },
   'PUT /attendee/push-token': { who: ATTENDEES, body: { pushToken: 'phone' }, gives: 204 },
   'GET /attendee/announcements': { who: ATTENDEES },
