@@ -1,18 +1,8 @@
-// The camera in a browser: its QR decoder comes from our server, and its permission is the site's.
-import { prepareZXingModule } from 'barcode-detector'
-import { Asset } from 'expo-asset'
-import decoder from 'zxing-wasm/reader/zxing_reader.wasm'
+// What stands between a page and the camera.
 
-// Loaded with the app, so that the scanner also starts after the network has gone.
-prepareZXingModule({ overrides: { locateFile: () => Asset.fromModule(decoder).uri }, fireImmediately: true }).catch(
-  () => {},
-)
+export const needsHttps = !window.isSecureContext
 
 /** A page cannot open the browser's settings, so this says where they are. */
 export async function openCameraSettings() {
-  throw new Error(
-    window.isSecureContext
-      ? 'Allow the camera in this site’s settings, beside the address bar, then reload.'
-      : 'A browser allows the camera only over https.',
-  )
+  throw new Error('Allow the camera in this site’s settings, beside the address bar, then reload.')
 }

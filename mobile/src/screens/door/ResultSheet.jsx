@@ -1,5 +1,5 @@
 // The scanner's sheet. It stays up, so a verdict shows without waiting for an animation and never blocks the next scan.
-import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet'
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Bar from '../../components/Bar.jsx'
@@ -10,8 +10,7 @@ import { useEvent } from '../../context/EventContext.jsx'
 import { useDoorState } from '../../hooks/door/useDoor.js'
 import DoorVerdict from './DoorVerdict.jsx'
 
-const VERDICT_HEIGHT = 196
-export const SHEET_HEIGHT = VERDICT_HEIGHT + 2 * SPACE.md
+const AT_ONCE = { duration: 0 }
 
 function Waiting({ prompt }) {
   const { format } = useEvent()
@@ -28,20 +27,25 @@ function Waiting({ prompt }) {
   )
 }
 
-/** Until there is a `verdict` it shows `prompt`. */
-export default function ResultSheet({ verdict, prompt }) {
+/** Until there is a `verdict` it shows `prompt`. It grows with a long verdict, which scrolls past `maxHeight`. */
+export default function ResultSheet({ verdict, prompt, minHeight, maxHeight }) {
   const { bottom } = useSafeAreaInsets()
   return (
     <BottomSheet
       accessible={false}
       animateOnMount={false}
+      animationConfigs={AT_ONCE}
+      maxDynamicContentSize={maxHeight}
       handleComponent={null}
       enableContentPanningGesture={false}
       backgroundStyle={styles.sheet}
     >
-      <BottomSheetView style={[styles.content, { paddingBottom: SPACE.md + bottom }]}>
+      <BottomSheetScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { minHeight, paddingBottom: SPACE.md + bottom }]}
+      >
         {verdict ? <DoorVerdict verdict={verdict} style={styles.verdict} /> : <Waiting prompt={prompt} />}
-      </BottomSheetView>
+      </BottomSheetScrollView>
     </BottomSheet>
   )
 }
@@ -49,6 +53,6 @@ export default function ResultSheet({ verdict, prompt }) {
 const styles = StyleSheet.create({
   sheet: { borderRadius: 0, borderTopLeftRadius: RADIUS.xl + SPACE.sm, borderTopRightRadius: RADIUS.xl + SPACE.sm },
   content: { padding: SPACE.md, alignItems: 'center' },
-  verdict: { minHeight: VERDICT_HEIGHT, width: '100%', maxWidth: SIZE.column },
+  verdict: { flexGrow: 1, width: '100%', maxWidth: SIZE.column },
   waiting: { justifyContent: 'center', gap: SPACE.md, paddingHorizontal: SPACE.sm },
 })

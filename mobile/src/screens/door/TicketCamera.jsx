@@ -1,40 +1,43 @@
-// The camera, which reports each QR code once for as long as it is held in view.
+// The camera, which reports a ticket once for as long as it is held in view.
 import { useIsFocused } from '@react-navigation/native'
-import { CameraView } from 'expo-camera'
-import { memo, useCallback, useEffect, useRef, useState } from 'react'
+import { memo, useCallback, useEffect, useMemo, useRef } from 'react'
+import { AppState } from 'react-native'
+import { BARCODES } from '../../constants/barcodes.js'
+import { usePrinting } from '../../hooks/door/useBadgePrint.js'
 import { createSightings } from '../../utils/sightings.js'
+import BarcodeView, { TOGETHER_MS } from './BarcodeView'
 
-const QR_ONLY = { barcodeTypes: ['qr'] }
-
-export default memo(function TicketCamera({ torch, onCode, onMountError, style }) {
+/** `onDoubt` gets `several` or `stray` for each frame that is left unchecked for that reason, and nothing at a check. */
+export default memo(function TicketCamera({ door, onCode, onDoubt, ...view }) {
   const focused = useIsFocused()
-  const [isNew] = useState(createSightings)
+  // Nobody would see a verdict behind the print dialog.
+  const looking = !usePrinting() && focused
+  const sightings = useMemo(
+    () => createSightings({ ticketOf: (text) => door.find(text)?.code, togetherMs: TOGETHER_MS }),
+    [door],
+  )
   const latest = useRef({})
   useEffect(() => {
-    latest.current.onCode = onCode
+    latest.current = { looking, onCode, onDoubt }
   })
-  // Back from printing a badge, its ticket may still be lying in view.
+
   useEffect(() => {
-    if (focused) isNew(latest.current.text, performance.now())
-  }, [focused, isNew])
-  // One handler for good: changing it restarts Android's camera, and the web's keeps its first.
-  // On Android `data` is tidied for display, and `raw` is what the code holds.
-  const onScanned = useCallback(
-    ({ data, raw }) => {
-      const text = (latest.current.text = raw ?? data)
-      if (text.trim() && isNew(text, performance.now())) latest.current.onCode(text)
+    const resume = () => sightings.resume(performance.now())
+    resume()
+    const subscription = AppState.addEventListener('change', resume)
+    return () => subscription.remove()
+  }, [looking, sightings])
+
+  const onCodes = useCallback(
+    (found) => {
+      if (!latest.current.looking) return
+      const codes = found.map(({ text, type }) => ({ text: text?.trim(), onGoods: BARCODES[type]?.onGoods }))
+      const readable = codes.filter((code) => code.text)
+      const { text, doubt } = sightings.see(readable, performance.now())
+      if (text) latest.current.onCode(text)
+      if (text || doubt) latest.current.onDoubt(doubt)
     },
-    [isNew],
+    [sightings],
   )
-  if (!focused) return null
-  return (
-    <CameraView
-      style={style}
-      facing="back"
-      enableTorch={torch}
-      barcodeScannerSettings={QR_ONLY}
-      onBarcodeScanned={onScanned}
-      onMountError={onMountError}
-    />
-  )
+  return focused && <BarcodeView onCodes={onCodes} {...view} />
 })

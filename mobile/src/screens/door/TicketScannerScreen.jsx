@@ -1,6 +1,8 @@
 // The scanner: the camera with its frame, a box to type a code in, and the result sheet.
-import { useState } from 'react'
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native'
+import { useHeaderHeight } from '@react-navigation/elements'
+import { clamp, debounce } from 'es-toolkit'
+import { useCallback, useEffect, useState } from 'react'
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Card from '../../components/Card.jsx'
 import Copy from '../../components/Copy.jsx'
@@ -11,15 +13,17 @@ import SoftButton from '../../components/SoftButton.jsx'
 import { COLOR, RADIUS, SIZE, SPACE, TONE } from '../../constants/tokens.js'
 import { useEvent } from '../../context/EventContext.jsx'
 import { useCameraAccess } from '../../hooks/door/useCameraAccess.js'
+import { useDoorPreferences } from '../../hooks/door/useDoorPreferences.js'
 import { useVerdict } from '../../hooks/door/useVerdict.js'
 import EndedPage from './EndedPage.jsx'
-import ResultSheet, { SHEET_HEIGHT } from './ResultSheet.jsx'
+import ResultSheet from './ResultSheet.jsx'
 import TicketCamera from './TicketCamera.jsx'
+import Viewfinder from './Viewfinder.jsx'
 
-const NO_CAMERA = {
-  denied: { title: 'The camera is not allowed', text: 'Allow it in the settings to scan, or type each ticket’s code.' },
-  failed: { title: 'The camera did not start', text: 'Another app may be using it. You can type each ticket’s code.' },
-}
+// A doubt stays for this long after the last frame that raised it.
+const DOUBT_MS = 1000
+// The sheet leaves this much free for the controls and a strip of the picture.
+const ABOVE_SHEET = 128
 
 function CodeEntry({ onCode }) {
   const [text, setText] = useState('')
@@ -49,55 +53,93 @@ function CodeEntry({ onCode }) {
   )
 }
 
+function Toggle({ lit, ...props }) {
+  return <IconButton color={lit ? COLOR.onAccent : COLOR.ink} style={lit ? styles.lit : styles.unlit} {...props} />
+}
+
+function useDoubt() {
+  const [doubt, setDoubt] = useState()
+  const [drop] = useState(() => debounce(() => setDoubt(), DOUBT_MS))
+  useEffect(() => drop.cancel, [drop])
+  const raise = useCallback(
+    (reason) => {
+      setDoubt(reason)
+      drop()
+    },
+    [drop],
+  )
+  return [doubt, raise]
+}
+
 function Scanner() {
+  const { door } = useEvent()
   const { bottom } = useSafeAreaInsets()
-  const { access, onMountError, openSettings } = useCameraAccess()
+  const room = useWindowDimensions().height - useHeaderHeight()
+  const { granted, trouble, onMountError } = useCameraAccess()
   const { verdict, check } = useVerdict()
+  const [{ muted } = {}, change] = useDoorPreferences()
+  const [doubt, onDoubt] = useDoubt()
   const [torch, setTorch] = useState(false)
   const [typing, setTyping] = useState(false)
-  const trouble = NO_CAMERA[access]
-  const typeCode = { label: 'Type the code', icon: 'type', onPress: () => setTyping(true) }
+  // Most verdicts fit the sheet at rest, so it seldom moves.
+  const rest = clamp(room * 0.4, 200, 320) + bottom
 
   return (
     <View style={styles.screen}>
-      {access === 'granted' && (
-        <TicketCamera torch={torch} onCode={check} onMountError={onMountError} style={styles.camera} />
+      {granted && (
+        // It ends under the sheet's round corners, so that the picture's centre is the frame's.
+        <View style={[StyleSheet.absoluteFill, { bottom: rest - SPACE.xl }]}>
+          <TicketCamera door={door} torch={torch} onCode={check} onDoubt={onDoubt} onMountError={onMountError} />
+        </View>
       )}
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.stage, { paddingBottom: SHEET_HEIGHT + bottom + SPACE.md }]}
+        contentContainerStyle={[styles.stage, { paddingBottom: rest + SPACE.md }]}
       >
         {typing && <CodeEntry onCode={check} />}
+        <Row>
+          <View style={styles.start}>
+            {!typing && (
+              <SoftButton
+                label="Type the code"
+                icon="type"
+                ground="white"
+                tone="grey"
+                onPress={() => setTyping(true)}
+                style={styles.pill}
+              />
+            )}
+          </View>
+          <Toggle
+            icon={muted ? 'volume-x' : 'volume-2'}
+            label={muted ? 'Turn the sound on' : 'Turn the sound off'}
+            lit={muted}
+            onPress={() => change({ muted: !muted })}
+          />
+          {!trouble && (
+            <Toggle
+              icon={torch ? 'zap' : 'zap-off'}
+              label={torch ? 'Turn the torch off' : 'Turn the torch on'}
+              lit={torch}
+              onPress={() => setTorch(!torch)}
+            />
+          )}
+        </Row>
         {trouble ? (
           <Card title={trouble.title}>
             <Copy quiet>{trouble.text}</Copy>
-            <SoftButton label="Open settings" icon="settings" {...openSettings} />
-            {!typing && <SoftButton {...typeCode} />}
+            {trouble.remedy && <SoftButton {...trouble.remedy} />}
           </Card>
         ) : (
-          <>
-            <Row spread>
-              {typing ? <View /> : <SoftButton ground="white" tone="grey" style={styles.pill} {...typeCode} />}
-              <IconButton
-                icon={torch ? 'zap' : 'zap-off'}
-                label={torch ? 'Turn the torch off' : 'Turn the torch on'}
-                color={torch ? COLOR.onAccent : COLOR.ink}
-                onPress={() => setTorch(!torch)}
-                style={torch ? styles.torchOn : styles.torch}
-              />
-            </Row>
-            <View style={styles.aim}>
-              <View
-                style={[
-                  styles.frame,
-                  verdict?.fresh && { borderWidth: SIZE.bar, borderColor: TONE[verdict.tone].solid },
-                ]}
-              />
-            </View>
-          </>
+          <Viewfinder color={verdict?.fresh && TONE[verdict.tone].solid} doubt={doubt} />
         )}
       </ScrollView>
-      <ResultSheet verdict={verdict} prompt={trouble ? 'Type its code above.' : 'Hold its QR code inside the frame.'} />
+      <ResultSheet
+        verdict={verdict}
+        prompt={trouble ? 'Type its code above.' : 'Hold its code inside the frame.'}
+        minHeight={rest}
+        maxHeight={Math.max(rest, room - ABOVE_SHEET)}
+      />
     </View>
   )
 }
@@ -108,21 +150,11 @@ export default function TicketScannerScreen() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: COLOR.ink },
-  // It ends under the sheet's round corners, so that the picture's centre is the frame's.
-  camera: { ...StyleSheet.absoluteFill, bottom: SHEET_HEIGHT - SPACE.xl },
   stage: { flexGrow: 1, width: '100%', maxWidth: SIZE.column, alignSelf: 'center', padding: SPACE.md, gap: SPACE.sm },
   code: { flex: 1, minWidth: 0 },
   check: { alignSelf: 'stretch', borderRadius: RADIUS.lg },
   pill: { borderRadius: RADIUS.pill },
-  torch: { backgroundColor: COLOR.card },
-  torchOn: { backgroundColor: COLOR.indigo },
-  aim: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingBottom: SPACE.md },
-  frame: {
-    flex: 1,
-    maxHeight: SIZE.scanFrame,
-    width: SIZE.scanFrame,
-    borderRadius: RADIUS.xl,
-    borderWidth: 3,
-    borderColor: COLOR.onAccent,
-  },
+  start: { flex: 1, alignItems: 'flex-start' },
+  unlit: { backgroundColor: COLOR.card },
+  lit: { backgroundColor: COLOR.indigo },
 })
