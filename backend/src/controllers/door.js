@@ -1,5 +1,6 @@
 // The door: the roster that phones keep, and the operations that they send.
 import { z } from 'zod'
+import { codesInLink } from '../../../shared/src/codes.js'
 import { cursorPast } from '../../../shared/src/cursors.js'
 import { LIMITS } from '../../../shared/src/limits.js'
 import { batchSchema, operationSchema } from '../../../shared/src/schemas/door.js'
@@ -42,7 +43,7 @@ export async function roster(req, res) {
   await assertSameHistory(db, req.event, seen)
   if (deviceId) live.heardFrom(req.event.id, deviceId)
   const found = code
-    ? { tickets: await presentTickets(db, await ticketsScannedAs(db, req.event.id, [code])) }
+    ? { tickets: await presentTickets(db, await ticketsScannedAs(db, req.event.id, [code, ...codesInLink(code)])) }
     : await rosterPage(db, req.event, cursor)
   // The event is read again, since the checkpoint must not be older than any of the tickets.
   res.json({ ...found, checkpoint: checkpointOf(await loadEvent(db, req.event.id)), serverTime: toIso(now()) })

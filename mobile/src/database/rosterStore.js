@@ -26,7 +26,7 @@ const storedHead = z.object({
 })
 
 // The phone's own mark on a ticket follows the server's fields.
-const toRow = (ticket) => (ticket.remembered ? [...packTicket(ticket), true] : packTicket(ticket))
+const rowText = (ticket) => JSON.stringify(ticket.remembered ? [...packTicket(ticket), true] : packTicket(ticket))
 
 function readerOf(layout) {
   const names = layout.split(',')
@@ -34,11 +34,11 @@ function readerOf(layout) {
   return (row) => (row[names.length] ? { ...unpack(row), remembered: true } : unpack(row))
 }
 
-function* chunkTexts(items, asRow) {
+function* chunkTexts(items, asText) {
   let texts = []
   let size = 0
   for (const item of items) {
-    size += texts[texts.push(JSON.stringify(asRow(item))) - 1].length
+    size += texts[texts.push(asText(item)) - 1].length
     if (size < CHUNK_CHARACTERS) continue
     yield `[${texts.join()}]`
     texts = []
@@ -56,9 +56,9 @@ export function createRosterStore({ storage, key, newId }) {
     return removeKeys(storage, (name) => name.startsWith(`${key}/`) && !used.has(name.slice(key.length + 1)))
   }
 
-  async function withChunks(base, items, asRow = (row) => row) {
+  async function withChunks(base, items, asText = String) {
     const chunks = [...base.chunks]
-    for (const text of chunkTexts(items, asRow)) {
+    for (const text of chunkTexts(items, asText)) {
       chunks.push(newId().slice(-12))
       await storage.setItem(`${key}/${chunks.at(-1)}`, text)
     }
@@ -71,8 +71,10 @@ export function createRosterStore({ storage, key, newId }) {
     await removeUnusedChunks()
   }
 
+  // Each scan at any door writes the head, so its rows are kept as the texts that they were first turned into.
   async function writeHead(next, progress) {
-    await storage.setItem(key, JSON.stringify({ ...next, progress }))
+    const { recent, ...others } = next
+    await storage.setItem(key, `{"recent":[${recent.join()}],${JSON.stringify({ ...others, progress }).slice(1)}`)
     head = next
   }
 
@@ -89,10 +91,10 @@ export function createRosterStore({ storage, key, newId }) {
       for (const name of stored?.chunks ?? []) chunks.push(await readStored(storage, `${key}/${name}`, storedRows))
       // Without one of its chunks, it could show a ticket as it was before its check-in.
       if (!stored || chunks.includes(null)) return clear().then(() => null)
-      head = { layout: FIRST_LAYOUT, ...stored }
+      head = { layout: FIRST_LAYOUT, ...stored, recent: stored.recent.map((row) => JSON.stringify(row)) }
       await removeUnusedChunks()
       return {
-        tickets: [...chunks, head.recent].flat().map(readerOf(head.layout)),
+        tickets: [...chunks, stored.recent].flat().map(readerOf(head.layout)),
         progress: head.layout === TICKET_LAYOUT ? stored.progress : { ...stored.progress, outdated: true },
       }
     },
@@ -103,10 +105,10 @@ export function createRosterStore({ storage, key, newId }) {
      */
     async save({ changed, progress, roster }) {
       if (!changed || head.layout !== TICKET_LAYOUT || head.rowCount > 2 * roster.size() + SPARE_ROWS) {
-        await writeHead(await withChunks(EMPTY, roster.all(), toRow), progress)
+        await writeHead(await withChunks(EMPTY, roster.all(), rowText), progress)
         return removeUnusedChunks()
       }
-      const recent = head.recent.concat(changed.map(toRow))
+      const recent = head.recent.concat(changed.map(rowText))
       await writeHead(recent.length > HEAD_ROWS ? await withChunks(head, recent) : { ...head, recent }, progress)
     },
   }
