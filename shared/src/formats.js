@@ -27,6 +27,7 @@ export const FORMATS = {
     mail: {
       item: 'ticket',
       lead: 'This event takes place in person. Open your ticket and show its QR code at the door.',
+      started: 'We have started, and you can still come. Open your ticket and show its QR code at the door.',
       action: 'Open ticket',
       caution: 'Each ticket lets one person in, so pass a link on only to the person it names.',
     },
@@ -54,6 +55,7 @@ export const FORMATS = {
     mail: {
       item: 'join link',
       lead: 'This event takes place online. When it is time, open your link and press Join.',
+      started: 'We have started, and you can still join. Open your link and press Join.',
       action: 'Open join link',
       caution: 'Joining marks the person named as present, so pass a link on only to them.',
     },

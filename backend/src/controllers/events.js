@@ -4,14 +4,17 @@ import { v7 as newId } from 'uuid'
 import { z } from 'zod'
 import { OVERRUN } from '../../../shared/src/eventStatus.js'
 import { DEFAULT_JOIN_OPENS_MINUTES, foreignFields, FORMATS } from '../../../shared/src/formats.js'
-import { eventSchema } from '../../../shared/src/schemas/events.js'
+import { eventSchema, scheduledSchema } from '../../../shared/src/schemas/events.js'
 import { toIso } from '../../../shared/src/times.js'
-import { assertOpen, changeEvent, loadTicketTypes } from '../services/events/events.js'
+import { assertQuota } from '../services/account/quotas.js'
+import { madeBefore } from '../services/createKeys.js'
+import { assertOpen, changeEvent, loadEvent, loadTicketTypes } from '../services/events/events.js'
 import { presentEvent } from '../services/events/presentEvent.js'
+import { countScheduled, settleScheduled } from '../services/events/scheduled.js'
 import { emptyTally } from '../services/events/tally.js'
 import { saveTicketTypes } from '../services/events/ticketTypes.js'
 import { lockUser } from '../services/account/users.js'
-import { conflict, validate } from '../utils/apiError.js'
+import { conflict, forbidden, validate } from '../utils/apiError.js'
 
 const anyObject = z.looseObject({}, 'The body is not a JSON object')
 
@@ -32,55 +35,76 @@ function readForm(body, stored = {}) {
   }
 }
 
+async function presentStored(parts, db, event, role) {
+  return presentEvent(parts, event, await loadTicketTypes(db, event.id), role)
+}
+
+// What `work` gives is added to the reply.
 async function changeAndShow(req, res, work) {
   const parts = req.app.locals
   const reply = await changeEvent(parts, req.event.id, async (change) => {
-    await work(change)
-    return presentEvent(parts, change.event, await loadTicketTypes(change.trx, req.event.id), req.role)
+    const more = await work(change, { ...change.event })
+    change.mark('event')
+    return { ...(await presentStored(parts, change.trx, change.event, req.role)), ...more }
   })
   res.json(reply)
+}
+
+async function insertEvent(parts, { id, user, body }) {
+  const { db: trx } = parts
+  const { fields, ticketTypes } = readForm(body)
+  const now = parts.now()
+  await assertQuota(parts, { createdBy: user.id }, 'events')
+  await trx('events').insert({
+    ...fields,
+    id,
+    closesAt: fields.endAt + OVERRUN,
+    createdBy: user.id,
+    revision: now,
+    salesRevision: now,
+    tally: JSON.stringify(emptyTally()),
+  })
+  await trx('memberships').insert({
+    id: newId(),
+    eventId: id,
+    userId: user.id,
+    inviteEmail: user.email,
+    role: 'owner',
+    state: 'active',
+    invitedAt: now,
+  })
+  const types = ticketTypes.map((type) => omit(type, ['id']))
+  await changeEvent(parts, id, (change) => saveTicketTypes(change, [], types))
 }
 
 /** Creates an event, with the caller as its Owner. */
 export async function create(req, res) {
   const parts = req.app.locals
-  const { fields, ticketTypes } = readForm(req.body)
-  const [id, now, userId] = [newId(), parts.now(), req.user.id]
-  const event = {
-    ...fields,
-    id,
-    closesAt: fields.endAt + OVERRUN,
-    createdBy: userId,
-    revision: now,
-    salesRevision: now,
-    tally: emptyTally(),
-  }
-  const types = await parts.db.transaction(async (trx) => {
+  const { user, body } = req
+  const id = newId()
+  const madeId = await parts.db.transaction(async (trx) => {
     // Or an account that is being deleted could leave this event without an Owner.
-    await lockUser(trx, userId)
-    await trx('events').insert({ ...event, tally: JSON.stringify(event.tally) })
-    await trx('memberships').insert({
-      id: newId(),
-      eventId: id,
-      userId,
-      inviteEmail: req.user.email,
-      role: 'owner',
-      state: 'active',
-      invitedAt: now,
-    })
-    return saveTicketTypes(
-      { trx, event },
-      [],
-      ticketTypes.map((type) => omit(type, ['id'])),
-    )
+    await lockUser(trx, user.id)
+    const first = await madeBefore({ trx, now: parts.now() }, req.createKey, id)
+    if (!first) await insertEvent({ ...parts, db: trx }, { id, user, body })
+    return first
   })
-  res.status(201).json(presentEvent(parts, event, types, 'owner'))
+  const event = await loadEvent(parts.db, madeId ?? id)
+  const member = await parts.db('memberships').where({ eventId: event.id, userId: user.id, state: 'active' }).first()
+  if (!member) throw forbidden('You are no longer a member of the event that this request created')
+  const reply = await presentStored(parts, parts.db, event, member.role)
+  res.status(madeId ? 200 : 201).json({ ...reply, ...(madeId && { repeated: true }) })
 }
 
 /** One event. */
 export async function show(req, res) {
   const parts = req.app.locals
-  res.json(presentEvent(parts, req.event, await loadTicketTypes(parts.db, req.event.id), req.role))
+  res.json(await presentStored(parts, parts.db, req.event, req.role))
+}
+
+/** What is waiting to go out, for the question before a new date or the end. */
+export async function showScheduled(req, res) {
+  res.json(await countScheduled(req.app.locals, req.event.id))
 }
 
 /** The stored fields of every format, so that the form can show what switching would restore. */
@@ -95,23 +119,26 @@ export function showFormatFields(req, res) {
 
 /** Changes any of the event's fields. */
 export function update(req, res) {
-  return changeAndShow(req, res, async (change) => {
+  return changeAndShow(req, res, async (change, before) => {
     const { event } = change
     assertOpen(event, change.now)
     const stored = await loadTicketTypes(change.trx, event.id)
     const current = { ...event, startAt: toIso(event.startAt), endAt: toIso(event.endAt), ticketTypes: stored }
     const { fields, ticketTypes } = readForm(req.body, current)
+    const { scheduled } = validate(scheduledSchema, req.body)
     await saveTicketTypes(change, stored, ticketTypes)
     const reopenedUntil = event.closesAt > event.endAt + OVERRUN ? event.closesAt : 0
-    change.touch({ ...fields, closesAt: Math.max(fields.endAt + OVERRUN, reopenedUntil) })
+    change.touch({ ...fields, closesAt: Math.max(fields.endAt + OVERRUN, reopenedUntil), edits: event.edits + 1 })
+    return settleScheduled(change, before, scheduled)
   })
 }
 
-/** Ends the event now. */
+/** Ends the event now, which stops its mailings. */
 export function end(req, res) {
-  return changeAndShow(req, res, ({ event, now, touch }) => {
-    assertOpen(event, now)
-    touch({ closesAt: now })
+  return changeAndShow(req, res, (change, before) => {
+    assertOpen(change.event, change.now)
+    change.touch({ closesAt: change.now })
+    return settleScheduled(change, before, validate(scheduledSchema, req.body).scheduled)
   })
 }
 
@@ -120,11 +147,11 @@ export function reopen(req, res) {
   return changeAndShow(req, res, ({ event, now, touch }) => touch({ closesAt: Math.max(event.endAt, now) + OVERRUN }))
 }
 
-/** Deletes an event that has no tickets, and everything in it. */
+/** Deletes an event that has no valid tickets, and everything in it. */
 export async function remove(req, res) {
   const parts = req.app.locals
   await changeEvent(parts, req.event.id, async ({ trx, event }) => {
-    if (event.tally.tickets > 0)
+    if (event.tally.valid > 0)
       throw conflict('tickets_sold', 'Tickets have been sold, so this event cannot be deleted')
     await trx('events').where({ id: event.id }).delete()
   })

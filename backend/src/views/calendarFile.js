@@ -1,7 +1,11 @@
 // The event as a calendar file for one attendee.
 import ical from 'ical-generator'
 import { formatFields, formatOf } from '../../../shared/src/formats.js'
-import { MINUTE } from '../../../shared/src/times.js'
+
+const EPOCH = Date.UTC(2020, 0)
+
+// It grows with every second in which a ticket changed and with every edit, and stays within the 32 bits allowed.
+const sequenceOf = ({ revision, edits }) => Math.floor((revision - EPOCH) / 1000) + edits
 
 /** The file's text. Times are in UTC, which every calendar shows in its owner's zone. */
 export function calendarFile({ event, ticket, link, now }) {
@@ -10,7 +14,7 @@ export function calendarFile({ event, ticket, link, now }) {
   calendar.createEvent({
     // With the same id and a higher sequence, adding the file again updates the entry.
     id: ticket.id,
-    sequence: Math.floor(event.revision / MINUTE),
+    sequence: sequenceOf(event),
     stamp: new Date(now),
     start: new Date(event.startAt),
     end: new Date(event.endAt),

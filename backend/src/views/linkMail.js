@@ -1,8 +1,10 @@
-// The mail that gives one address its tickets' personal links, as text and as HTML.
+// The mail that gives one address its tickets' personal links, as text and as HTML, with the calendar file.
 import { formatOf } from '../../../shared/src/formats.js'
+import { leadsToEvent, MAILING_KINDS } from '../../../shared/src/mailings.js'
 import { PALETTE, TONES } from '../../../shared/src/palette.js'
 import { fullName } from '../../../shared/src/text.js'
 import { formatSpan } from '../../../shared/src/times.js'
+import { calendarFile } from './calendarFile.js'
 import { zoneCaption } from './eventClock.js'
 import { html } from './html.js'
 
@@ -13,17 +15,27 @@ const STRONG = 'margin:0;font-size:17px;font-weight:600'
 const fill = ([from, to]) =>
   `background-color:${from};background-image:linear-gradient(135deg,${from},${to});color:${PALETTE.card}`
 
-/** All that a mail says apart from its tickets. */
-export function mailWording(event, note) {
+const AFTERWARDS = { lead: 'Your personal page has the event’s announcements.', action: 'Open your page', caution: null }
+
+function wordingOf(event, { kind, note }, leads) {
   const format = formatOf(event)
   return {
     ...format.mail,
+    ...(kind === 'started' && { lead: format.mail.started }),
+    ...(!leads && AFTERWARDS),
     name: event.name,
     when: formatSpan(event, event.timeZone),
     zone: zoneCaption(event.timeZone, [event.startAt, event.endAt]),
     where: format.place(event),
     note,
   }
+}
+
+function subjectOf({ name, item }, { kind }, tickets, leads) {
+  const { subject } = MAILING_KINDS[kind]
+  if (subject) return `${subject}: ${name}`
+  if (!leads) return `About ${name}`
+  return `Your ${tickets.length === 1 ? item : `${tickets.length} ${item}s`} for ${name}`
 }
 
 function asText({ name, lead, when, zone, where, note, caution }, tickets) {
@@ -67,20 +79,25 @@ function asHtml({ name, lead, when, zone, where, note, action, caution }, ticket
             ${note && noteBlock(note)}
             <p style="margin:16px 0 0">${lead}</p>
             ${tickets.map((ticket) => ticketBlock(ticket, action, gradient))}
-            <p style="${QUIET};padding-top:20px">${caution}</p>
+            ${caution && html`<p style="${QUIET};padding-top:20px">${caution}</p>`}
           </div>
         </div>
       </body>
     </html>`.toString()
 }
 
-/** `{ subject, text, html }` for tickets that each have a `typeName` and a `link`. */
-export function linkMail(event, tickets, note) {
-  const wording = mailWording(event, note)
-  const items = tickets.length === 1 ? wording.item : `${tickets.length} ${wording.item}s`
+function calendarAttachment(event, ticket, now) {
+  return { filename: 'event.ics', content: calendarFile({ event, ticket, link: ticket.link, now }) }
+}
+
+/** `{ subject, text, html, attachments }` for tickets that each have a `typeName` and a `link`. */
+export function linkMail({ event, mailing, tickets, calendarTicket, now }) {
+  const leads = leadsToEvent(mailing, event, now)
+  const wording = wordingOf(event, mailing, leads)
   return {
-    subject: `Your ${items} for ${event.name}`,
+    subject: subjectOf(wording, mailing, tickets, leads),
     text: asText(wording, tickets),
     html: asHtml(wording, tickets, formatOf(event)),
+    attachments: leads ? [calendarAttachment(event, calendarTicket, now)] : [],
   }
 }

@@ -65,3 +65,8 @@ export const eventSchema = z
   })
   // Written so that an unreadable time, which has its own message, passes here.
   .refine((event) => !(event.endAt <= event.startAt), { path: ['endAt'], error: 'The end must be after the start' })
+
+/** What an edit or an end does with the announcements and mailings that are scheduled. */
+export const scheduledSchema = z.object({
+  scheduled: z.enum(['keep', 'move', 'drop'], 'Choose keep, move or drop').default('keep'),
+})

@@ -22,13 +22,18 @@ function checkChanges(tally, stored, wanted) {
   }
 }
 
-/** Makes `wanted` the event's ticket types in place of `stored`, and gives the rows. New ones have no `id`. */
-export async function saveTicketTypes({ trx, event }, stored, wanted) {
+/**
+ * Makes `wanted` the event's ticket types in place of `stored`, and gives the rows. New ones have no `id`. The event
+ * keeps its currency while a type has it.
+ */
+export async function saveTicketTypes({ trx, event, touch, mark }, stored, wanted) {
   const unknown = wanted.findIndex(({ id }) => id && !stored.some((type) => type.id === id))
   if (unknown >= 0) throw invalidField(`ticketTypes.${unknown}.id`, 'This ticket type is not in the event')
   checkChanges(event.tally, stored, wanted)
   const rows = wanted.map((type, position) => ({ ...type, id: type.id ?? newId(), eventId: event.id, position }))
   if (stored.length > 0) await trx('ticketTypes').where({ eventId: event.id }).delete()
   await insertAll(trx, 'ticketTypes', rows)
+  if (!rows.some((type) => type.currency === event.currency)) touch({ currency: rows[0].currency })
+  mark('event')
   return rows
 }

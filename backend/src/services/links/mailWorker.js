@@ -1,62 +1,80 @@
-// The background job that mails attendees their links, over SMTP connections of its own.
+// The background job that sends mailings, over SMTP connections of its own.
 import { setImmediate as nextTurn } from 'node:timers/promises'
-import { delay } from 'es-toolkit'
-import { MINUTE } from '../../../../shared/src/times.js'
 import { startWorker } from '../../utils/worker.js'
-import { deliver } from './mailDelivery.js'
-import { createProgress } from './progress.js'
-import { claimMails, LEASE, settleMails } from './queue.js'
-import { createMailer } from '../mailer.js'
 import { linksReachOthers } from '../door/tickets.js'
+import { changeEvent, loadEvent } from '../events/events.js'
+import { createMailer } from '../mailer.js'
+import { queueMails } from './audience.js'
+import { deliver } from './mailDelivery.js'
+import { isWaiting, loadMailing, stopMailing, whyOutdated } from './mailings.js'
+import { claimMails, LEASE, settleMails } from './queue.js'
+import { missingSetting } from './setup.js'
+import { createSurvey } from './survey.js'
 
 const CONNECTIONS = 4
+// Without `maxRequeues: 0` the pool would itself repeat a mail whose connection dropped.
+const POOL = { pool: true, maxConnections: CONNECTIONS, maxRequeues: 0 }
 const EVERY_MS = 2000
 // A send is cut off before its lease ends, so no other process can take up a mail that is still going out.
 const SEND_MS = LEASE * 0.75
 const STOP_GRACE_MS = 2500
-const FIRST_PAUSE_MS = 500
 
-async function sendRound(parts, mailer, mails, stopping) {
+async function sendRound(parts, { stopping, ...round }, mails) {
   const cutOff = new AbortController()
   const timers = [setTimeout(() => cutOff.abort(), SEND_MS)]
   const hurry = () => timers.push(setTimeout(() => cutOff.abort(), STOP_GRACE_MS))
   if (stopping.aborted) hurry()
   stopping.addEventListener('abort', hurry)
-  const ends = await Promise.allSettled(mails.map((mail) => deliver(parts, mailer, mail, cutOff.signal)))
+  const ends = await Promise.allSettled(mails.map((mail) => deliver(parts, { ...round, signal: cutOff.signal }, mail)))
   stopping.removeEventListener('abort', hurry)
   timers.forEach(clearTimeout)
 
   // Mails that went out are recorded even when another of the round met a fault.
   const results = ends.flatMap((end) => end.value ?? [])
-  await settleMails(parts, results)
+  await settleMails(parts, round.mailing, results)
   const fault = ends.find((end) => end.status === 'rejected')
   if (fault) throw fault.reason
-  return results.map((result) => result.outcome)
+}
+
+// Moves one mailing a step on, and says whether there was a step to take.
+async function takeTurn(parts, sender, mailing) {
+  const event = await loadEvent(parts.db, mailing.eventId)
+  const cause = whyOutdated(mailing, event, parts.now()) ?? ((await missingSetting(parts, event.id)) && 'not_set_up')
+  if (cause) {
+    await changeEvent(parts, event.id, async (change) => {
+      const latest = await loadMailing(change.trx, event.id, mailing.id)
+      if (isWaiting(latest)) await stopMailing(change, latest, cause)
+    })
+  } else if (mailing.state === 'scheduled') {
+    await queueMails(parts, mailing)
+  } else {
+    const mails = await claimMails(parts, mailing.id, CONNECTIONS)
+    if (mails.length === 0) return false
+    await sendRound(parts, { ...sender, event, mailing }, mails)
+  }
+  return true
+}
+
+// The mailing that has waited longest goes next, so a small one is not held up by a large one.
+async function takeNextTurn(parts, sender) {
+  for (const mailing of await parts.db('mailings').where('turnAt', '<=', parts.now()).orderBy(['turnAt', 'id'])) {
+    if (await takeTurn(parts, sender, mailing)) return true
+  }
+  return false
 }
 
 async function sendDue(parts, stopping) {
-  let mailer = null
-  let pause = FIRST_PAUSE_MS
+  const mailer = createMailer(parts.settings, POOL)
   try {
-    while (!stopping.aborted) {
-      const mails = await claimMails(parts, CONNECTIONS)
-      if (mails.length === 0) return
-      // Without `maxRequeues: 0` the pool would itself repeat a mail whose connection dropped.
-      mailer ??= createMailer(parts.settings, { pool: true, maxConnections: CONNECTIONS, maxRequeues: 0 })
-      const outcomes = await sendRound(parts, mailer, mails, stopping)
-      const troubled = outcomes.every((outcome) => outcome === 'outage' || outcome === 'deferred')
-      // The delay rejects when the server stops, which the loop then sees.
-      await (troubled ? delay(pause, { signal: stopping }).catch(() => {}) : nextTurn())
-      pause = troubled ? Math.min(pause * 2, MINUTE) : FIRST_PAUSE_MS
-    }
+    while (!stopping.aborted && (await takeNextTurn(parts, { mailer, stopping }))) await nextTurn()
   } finally {
-    mailer?.close()
+    mailer.close()
   }
 }
 
-/** Starts the job, and gives `{ wake, stop, progressOf }`. A server that cannot mail links leaves the queue alone. */
+/** Starts the job, and gives `{ wake, stop, surveyOf }`. A server that cannot mail links leaves the queue alone. */
 export function startLinkMails(parts) {
   const able = parts.settings.smtpUrl && linksReachOthers(parts.settings)
   const work = async (stopping) => able && sendDue(parts, stopping)
-  return { ...startWorker(work, { everyMs: EVERY_MS, log: parts.log }), progressOf: createProgress(parts.db) }
+  return { ...startWorker(work, { everyMs: EVERY_MS, log: parts.log }), surveyOf: createSurvey(parts.db) }
 }

@@ -1,70 +1,67 @@
-// How far an event's link mails have come. Phones ask every second, so only tickets that changed are read again.
-import { setImmediate as nextTurn } from 'node:timers/promises'
-import { LRUCache } from 'lru-cache'
-import { MINUTE } from '../../../../shared/src/times.js'
-import { lastMailing } from './mailing.js'
-import { recipientsAfter, START } from './recipients.js'
+// How far mails have come: for each mailing, and for the event's addresses as a whole.
+import { groupBy, pick } from 'es-toolkit'
+import { toIso } from '../../../../shared/src/times.js'
+import { whyOutdated } from './mailings.js'
+import { ticketsOfAddress } from './recipients.js'
 
 const FAILURES_SHOWN = 20
 
-async function countMails(db, eventId) {
-  const rows = await db('linkMails').where({ eventId }).groupBy('state').select('state').count({ mails: '*' })
-  const {
-    waiting = 0,
-    delayed = 0,
-    sent = 0,
-    failed = 0,
-  } = Object.fromEntries(rows.map((row) => [row.state, row.mails]))
-  return { waiting: waiting + delayed, sent, failed, delayed }
+const CAUSES = {
+  quota: 'The mail server’s sending quota is used up.',
+  sender: 'The mail server refuses the sender’s address. Whoever runs this server must check MAIL_FROM.',
+  login: 'The mail server refuses the login. Whoever runs this server must check SMTP_URL.',
+  unreachable: 'The mail server cannot be reached.',
+  asked: 'A team member stopped it.',
+  changed: 'It was taken back, since the event’s time or place changed.',
+  too_late: 'The event was over before it could go.',
+  ended: 'The event has ended.',
+  not_set_up: 'This event may no longer mail its attendees.',
 }
 
-function countAddresses(tickets) {
-  const addresses = new Set()
-  const unsent = new Set()
-  let withoutEmail = 0
-  for (const ticket of tickets) {
-    if (ticket.lacksAddress) withoutEmail++
-    if (ticket.address) addresses.add(ticket.address)
-    if (ticket.address && ticket.unsent) unsent.add(ticket.address)
-  }
-  return { addresses: addresses.size, unsent: unsent.size, withoutEmail }
+function countsOf(rows = []) {
+  const count = (state) => rows.find((row) => row.state === state)?.mails ?? 0
+  const [delayed, sent, failed] = ['delayed', 'sent', 'failed'].map(count)
+  return { waiting: count('waiting') + delayed, delayed, sent, failed }
 }
 
-// Gives a function that brings the counts of addresses up to date, one caller at a time.
-function createSurvey(db, eventId) {
-  const tickets = new Map()
-  let after = START
-  let counts = null
-  let reading = Promise.resolve()
-
-  async function catchUp() {
-    for (let page; (page = await recipientsAfter(db, eventId, after)).length > 0; await nextTurn()) {
-      for (const { id, address, lacksAddress, unsent } of page) {
-        const known = tickets.get(id)
-        if (known?.address === address && known.lacksAddress === lacksAddress && known.unsent === unsent) continue
-        tickets.set(id, { address, lacksAddress, unsent })
-        counts = null
-      }
-      after = page.at(-1)
-    }
-    return (counts ??= countAddresses(tickets.values()))
+async function presentMailing({ db, now }, event, mailing, rows) {
+  const counts = countsOf(rows)
+  const total = rows.reduce((sum, row) => sum + row.mails, 0)
+  const failures = db('mails').where({ mailingId: mailing.id, state: 'failed' }).limit(FAILURES_SHOWN)
+  return {
+    ...pick(mailing, ['id', 'kind', 'note', 'ticketId', 'cause']),
+    to: mailing.audience,
+    sendAt: toIso(mailing.sendAt),
+    state: mailing.state === 'scheduled' && mailing.turnAt <= now() ? 'sending' : mailing.state,
+    message: CAUSES[mailing.cause] ?? null,
+    outdated: whyOutdated(mailing, event, now()) !== null,
+    ...counts,
+    stopped: total - counts.waiting - counts.sent - counts.failed,
+    total,
+    failures: counts.failed > 0 ? await failures.select('email', 'cause') : [],
   }
-
-  return () => (reading = reading.then(catchUp, catchUp))
 }
 
-/** Gives `progressOf(eventId)`: the counts of mails and addresses, and the first addresses that failed. */
-export function createProgress(db) {
-  const surveys = new LRUCache({ max: 20, ttl: 5 * MINUTE, ttlAutopurge: true, updateAgeOnGet: true })
+/** Rows of `mailings` as the API gives them, each with its own counts. */
+export async function presentMailings(parts, event, mailings) {
+  const ids = mailings.map(({ id }) => id)
+  const counts = parts.db('mails').whereIn('mailingId', ids).groupBy('mailingId', 'state').count({ mails: '*' })
+  const rowsOf = groupBy(await counts.select('mailingId', 'state'), (row) => row.mailingId)
+  return Promise.all(mailings.map((mailing) => presentMailing(parts, event, mailing, rowsOf[mailing.id] ?? [])))
+}
 
-  return async function progressOf(eventId) {
-    const mailing = await lastMailing(db, eventId)
-    const mails = await countMails(db, eventId)
-    // Who is unsent changes with the tickets, when mails are queued, and when the last of them has gone.
-    const version = `${mailing?.id} ${mailing?.timesQueued} ${mails.waiting > 0}`
-    if (surveys.get(eventId)?.version !== version) surveys.set(eventId, { version, count: createSurvey(db, eventId) })
-    const addresses = await surveys.get(eventId).count()
-    const failures = db('linkMails').where({ eventId, state: 'failed' }).limit(FAILURES_SHOWN)
-    return { ...mails, ...addresses, failedAddresses: await failures.pluck('email') }
-  }
+/** The event's addresses, counted by the state of their latest mail. */
+export async function addressProgress({ db, linkMails }, eventId) {
+  const lastIds = db('mails').where({ eventId }).whereNot({ state: 'stopped' }).groupBy('email').max('id')
+  // A mistyped address stops counting as failed once no ticket has it.
+  const stillHeld = ticketsOfAddress(db, eventId, db.ref('mails.email'))
+  const latest = () =>
+    db('mails')
+      .whereIn('id', lastIds)
+      .where((mail) => mail.whereNot({ state: 'failed' }).orWhereExists(stillHeld))
+  const counts = countsOf(await latest().groupBy('state').select('state').count({ mails: '*' }))
+  const { audiences, withoutEmail } = await linkMails.surveyOf(eventId)
+  const failures = latest().where({ state: 'failed' }).limit(FAILURES_SHOWN)
+  const failedAddresses = counts.failed > 0 ? await failures.pluck('email') : []
+  return { ...counts, addresses: audiences.all, unsent: audiences.unsent, withoutEmail, failedAddresses }
 }

@@ -1,19 +1,26 @@
-// Reads an event's tickets together with what their addresses have been mailed.
+// Reads an event's tickets together with what their addresses have been mailed, and says who is in an audience.
 
 const PAGE_ROWS = 500
 
 /** The place before an event's first ticket. */
 export const START = { revision: 0, id: '' }
 
-/** Whether the mail in this state has yet to go out. */
-export const isQueued = (state) => state === 'waiting' || state === 'delayed'
+/** Whether a valid ticket is in each audience. */
+export const IN_AUDIENCE = {
+  all: () => true,
+  unsent: (ticket) => ticket.unsent,
+  absent: (ticket) => ticket.checkedInAt === null,
+  present: (ticket) => ticket.checkedInAt !== null,
+}
 
 // One statement, so a mail that is being recorded shows as queued or as sent and never as neither.
 const PAGE = `
-  SELECT tickets.id, tickets.revision, tickets.status, tickets.email, linkMails.state, linkMails.mailingId,
-    mailedLinks.ticketId AS mailed
+  SELECT tickets.id, tickets.revision, tickets.status, tickets.email, tickets.checkedInAt,
+    mailedLinks.ticketId AS mailed,
+    (SELECT mails.state FROM mails
+      WHERE mails.eventId = tickets.eventId AND mails.email = tickets.email AND mails.state <> 'stopped'
+      ORDER BY mails.id DESC LIMIT 1) AS latest
   FROM tickets
-  LEFT JOIN linkMails ON linkMails.eventId = tickets.eventId AND linkMails.email = tickets.email
   LEFT JOIN mailedLinks ON mailedLinks.ticketId = tickets.id
     AND mailedLinks.linkToken = tickets.linkToken AND mailedLinks.email = tickets.email
   WHERE tickets.eventId = :eventId
@@ -29,13 +36,13 @@ export async function recipientsAfter(db, eventId, after) {
   const rows = await db
     .from(db.raw(`(${PAGE}) AS page`, { eventId, revision: after.revision, id: after.id }))
     .orderBy(['revision', 'id'])
-  return rows.map(({ id, revision, status, email, state, mailingId, mailed }) => ({
+  return rows.map(({ id, revision, status, email, checkedInAt, latest, mailed }) => ({
     id,
     revision,
-    mailingId,
+    checkedInAt,
     address: status === 'valid' ? email : null,
     lacksAddress: status === 'valid' && !email,
-    unsent: !isQueued(state) && (state === 'failed' || !mailed),
+    unsent: latest === 'failed' || (!mailed && latest !== 'waiting' && latest !== 'delayed'),
   }))
 }
 

@@ -1,4 +1,6 @@
 // Whether the server's settings let an event mail all its attendees.
+import { isListed } from '../../config/addressList.js'
+import { conflict } from '../../utils/apiError.js'
 import { linksReachOthers } from '../door/tickets.js'
 
 const MESSAGES = {
@@ -8,22 +10,25 @@ const MESSAGES = {
     'This event may not mail its attendees. Whoever runs the server must add an Owner’s address or domain to BULK_MAIL_OWNERS.',
 }
 
-const missing = (setting) => ({ setting, message: MESSAGES[setting] })
+const lacking = (setting) => ({ setting, message: MESSAGES[setting] })
 
 async function hasListedOwner(db, eventId, listed) {
   const owners = await db('memberships')
     .join('users', 'users.id', 'memberships.userId')
     .where({ eventId, role: 'owner', state: 'active' })
     .select('users.email')
-  return owners.some(({ email }) => {
-    const domain = email.split('@')[1]
-    return [email, domain, `@${domain}`].some((name) => listed.includes(name))
-  })
+  return owners.some(({ email }) => isListed(listed, email))
 }
 
 /** `{ setting, message }` for the first setting that stands in the way, or null. */
 export async function missingSetting({ db, settings }, eventId) {
-  if (!settings.smtpUrl) return missing('SMTP_URL')
-  if (!linksReachOthers(settings)) return missing('PUBLIC_URL')
-  return (await hasListedOwner(db, eventId, settings.bulkMailOwners)) ? null : missing('BULK_MAIL_OWNERS')
+  if (!settings.smtpUrl) return lacking('SMTP_URL')
+  if (!linksReachOthers(settings)) return lacking('PUBLIC_URL')
+  return (await hasListedOwner(db, eventId, settings.bulkMailOwners)) ? null : lacking('BULK_MAIL_OWNERS')
+}
+
+/** Throws 409 with the message of that setting. */
+export async function assertMayMail(parts, eventId) {
+  const missing = await missingSetting(parts, eventId)
+  if (missing) throw conflict('mail_not_set_up', missing.message)
 }

@@ -1,0 +1,64 @@
+// E-mails one ticket's link to its address, for somebody who has lost it. The reply never holds the link.
+import { setTimeout as sleep } from 'node:timers/promises'
+import { v7 as newId } from 'uuid'
+import { DAY } from '../../../shared/src/times.js'
+import { madeBefore } from '../services/createKeys.js'
+import { loadTicket } from '../services/door/tickets.js'
+import { changeEvent } from '../services/events/events.js'
+import { newMail } from '../services/links/audience.js'
+import { addMailing, loadMailing, SENDING } from '../services/links/mailings.js'
+import { presentMailings } from '../services/links/progress.js'
+import { assertMayMail } from '../services/links/setup.js'
+import { conflict, tooOften } from '../utils/apiError.js'
+
+const MAILS_A_DAY = 3
+// Staff are with the person, so the reply waits up to four seconds for the SMTP server's answer.
+const LOOKS = 40
+const LOOK_MS = 100
+
+async function queueOne(change, ticketId, createKey) {
+  const { trx, event, now } = change
+  const ticket = await loadTicket(trx, event.id, ticketId)
+  const id = newId()
+  const madeId = await madeBefore(change, createKey, id)
+  if (madeId) return { id: madeId, email: ticket.email, repeated: true }
+  if (ticket.status !== 'valid') throw conflict('ticket_cancelled', 'This ticket is cancelled, so its link is not mailed.')
+  if (!ticket.email) throw conflict('no_address', 'This ticket has no e-mail address. Add one under Edit contact.')
+  const recent = await trx('mailings')
+    .where({ ticketId })
+    .where('askedAt', '>', now - DAY)
+    .pluck('id')
+  if (recent.length >= MAILS_A_DAY) {
+    throw tooOften(`A link is e-mailed at most ${MAILS_A_DAY} times a day. An Owner or Admin can share it another way.`)
+  }
+  await addMailing(change, { to: 'all', kind: 'links' }, { id, ticketId, ...SENDING })
+  await trx('mails').insert(newMail({ id, eventId: event.id }, ticket.email))
+  return { id, email: ticket.email }
+}
+
+async function awaitAnswer(parts, event, id) {
+  for (let looks = 1; ; looks++) {
+    await sleep(LOOK_MS)
+    const [mailing] = await presentMailings(parts, event, [await loadMailing(parts.db, event.id, id)])
+    if (mailing.state !== 'sending' || mailing.delayed > 0 || looks === LOOKS) return mailing
+  }
+}
+
+function outcomeOf({ sent, waiting, failures, message }, email) {
+  const because = message ? ` ${message}` : ''
+  if (sent > 0) return { state: 'sent', message: `Link sent to ${email}.` }
+  if (waiting > 0) return { state: 'waiting', message: `The mail to ${email} is waiting to go out.${because}` }
+  const advice = failures[0]?.cause === 'address' ? ' The mail server refused the address, so check it.' : because
+  return { state: 'failed', message: `The mail to ${email} was not sent.${advice}` }
+}
+
+/** Queues the mail ahead of any mailing, and says what became of it. */
+export async function send(req, res) {
+  const parts = req.app.locals
+  await assertMayMail(parts, req.event.id)
+  const { id, email, repeated } = await changeEvent(parts, req.event.id, (change) =>
+    queueOne(change, req.params.ticketId, req.createKey),
+  )
+  parts.linkMails.wake()
+  res.json({ email, ...outcomeOf(await awaitAnswer(parts, req.event, id), email), repeated })
+}
