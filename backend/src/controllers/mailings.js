@@ -81,13 +81,10 @@ export async function stop(req, res) {
 /** Sends one, with its note, to those whom it has not reached. */
 export async function retry(req, res) {
   const parts = req.app.locals
-  const mailing = await loadMailing(parts.db, req.event.id, req.params.mailingId)
-  if (mailing.ticketId && !isWaiting(mailing)) throw conflict('single_link', 'E-mail this link again from its ticket')
-  await assertMayMail(parts, req.event.id)
-  await changeEvent(parts, req.event.id, async (change) =>
-    retryMailing(change, await loadMailing(change.trx, req.event.id, mailing.id)),
-  )
-  await queueMails(parts, mailing)
+  const [eventId, id] = [req.event.id, req.params.mailingId]
+  await assertMayMail(parts, eventId)
+  await changeEvent(parts, eventId, async (change) => retryMailing(change, await loadMailing(change.trx, eventId, id)))
+  await queueMails(parts, { id, eventId })
   parts.linkMails.wake()
-  res.json(await presentOne(parts, req.event, mailing.id))
+  res.json(await presentOne(parts, req.event, id))
 }

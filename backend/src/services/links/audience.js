@@ -33,7 +33,8 @@ async function queuePage(change, mailingId, after) {
   const { trx, event, now } = change
   const mailing = await loadMailing(trx, event.id, mailingId)
   if (mailing.state !== 'scheduled' || mailing.turnAt > now) return undefined
-  const page = await recipientsAfter(trx, event.id, after)
+  // One ticket's link has its one mail from the start.
+  const page = mailing.ticketId ? [] : await recipientsAfter(trx, event.id, after)
   const wanted = page.filter((ticket) => ticket.address && IN_AUDIENCE[mailing.audience](ticket))
   await queueTickets(trx, mailing, wanted)
   if (page.length === 0 && !(await finishIfEmpty(change, mailing))) await saveMailing(change, mailing, SENDING)

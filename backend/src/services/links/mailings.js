@@ -75,18 +75,16 @@ export async function stopMailing(change, mailing, cause) {
   await saveMailing(change, mailing, { state: 'stopped', turnAt: null, cause })
 }
 
-/** Takes a paused mailing up at once, or else sends it to those of its audience whom it has not reached. */
+/** Has a mailing go to those whom it has not reached, and to any who have come into its audience since. */
 export async function retryMailing(change, mailing) {
   const { trx, event, now } = change
   if (whyOutdated(mailing, event, now)) {
     throw conflict('outdated', 'This mail no longer fits the event’s time or place. Write a new one.')
   }
-  if (mailing.state === 'paused') return saveMailing(change, mailing, SENDING)
-  if (isWaiting(mailing)) return
-  const unreached = trx('mails').where({ mailingId: mailing.id }).whereIn('state', ['failed', 'stopped'])
-  // One that was in hand when the mailing stopped may yet be recorded as sent, so it keeps its row and its claim.
-  await unreached.clone().where('claimedUntil', '>', now).update({ state: 'waiting', dueAt: 0 })
-  await unreached.delete()
+  await trx('mails')
+    .where({ mailingId: mailing.id })
+    .whereIn('state', ['failed', 'stopped'])
+    .update({ state: 'waiting', dueAt: 0, tries: 0, cause: null })
   await saveMailing(change, mailing, scheduledFor(Math.max(mailing.sendAt, now)))
 }
 
