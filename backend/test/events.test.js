@@ -61,7 +61,7 @@ test('switching the format and back restores the venue and the meeting', async (
   assert.deepEqual(await patch({ format: 'online' }), [null, 'https://zoom.us/j/123', 0])
 })
 
-test('a ticket type with tickets keeps its currency, its place and room for them', async () => {
+test('a ticket type with tickets stays, with its currency and room for them', async () => {
   const event = await createEvent(owner, {
     ticketTypes: [
       { ...GENERAL, capacity: 2 },
@@ -87,13 +87,40 @@ test('a ticket type with tickets keeps its currency, its place and room for them
   assert.equal(body.ticketTypes[0].id, general.id)
 })
 
-test('only an event without tickets can be deleted, ended or not', async () => {
-  const [sold, empty] = [await createEvent(owner), await createEvent(owner)]
-  await sell(owner, sold, 1)
-  assertRefused(await owner.delete(sold.path), 409, 'tickets_sold')
-  await owner.ok.post(`${empty.path}/end`)
-  assert.equal((await owner.delete(empty.path)).status, 204)
-  assertRefused(await owner.get(empty.path), 404, 'not_found')
+test('only an event without valid tickets can be deleted, ended or not', async () => {
+  const sole = await server.signIn()
+  const [sold, empty] = [await createEvent(sole), await createEvent(sole)]
+  const [ticket] = await sell(sole, sold, 1)
+  await scan(sole, sold, ticket.code)
+  assertRefused(await sole.delete(sold.path), 409, 'tickets_sold')
+  await sole.ok.post(`${empty.path}/end`)
+  assert.equal((await sole.delete(empty.path)).status, 204)
+  assertRefused(await sole.get(empty.path), 404, 'not_found')
+
+  await sole.ok.post(`${sold.path}/tickets/${ticket.id}/cancel`)
+  assert.equal((await sole.delete(sold.path)).status, 204)
+  assert.equal((await sole.delete('/me')).status, 204)
+})
+
+test('reordering its ticket types keeps an event’s currency, which goes only with its last type', async () => {
+  const event = await createEvent(owner, { ticketTypes: [GENERAL, { ...GENERAL, name: 'Visitor', currency: 'USD' }] })
+  const [euros, dollars] = event.ticketTypes
+  const reordered = await owner.ok.patch(event.path, { ticketTypes: [dollars, euros] })
+  assert.deepEqual([reordered.currency, reordered.ticketTypes], ['EUR', [dollars, euros]])
+  assert.equal((await owner.ok.get(`${event.path}/figures`)).sales.revenue.currency, 'EUR')
+  assert.equal((await owner.ok.patch(event.path, { ticketTypes: [dollars] })).currency, 'USD')
+})
+
+test('a create that is repeated under one key makes one event, whatever was corrected meanwhile', async () => {
+  const user = await server.signIn()
+  const create = (name, key) => user.post('/events', eventBody({ name }), { 'Idempotency-Key': key })
+  assertRefused(await create(' ', 'a'), 422, 'invalid')
+  const both = await Promise.all([create('Sumit', 'a'), create('Sumit', 'a')])
+  assert.deepEqual(both.map(({ status }) => status).sort(), [200, 201])
+  const { status, body } = await create('Summit', 'a')
+  assert.deepEqual([status, body.id, body.name, body.repeated], [200, both[0].body.id, 'Sumit', true])
+  assert.equal((await create('Summit', 'b')).status, 201)
+  assert.equal((await user.ok.get('/events')).events.length, 2)
 })
 
 test('an ended event is read-only, takes earlier scans for seven days, and can be reopened', async () => {

@@ -1,17 +1,12 @@
 // Who is mailed their link, and what the mail says.
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { pick } from 'es-toolkit'
 import { MINUTE } from '../../shared/src/times.js'
 import { assertRefused } from './support/client.js'
 import { addMember, createEvent, operation, scan, sell, send } from './support/fixtures.js'
-import { MAY_MAIL, recipients, startMailing } from './support/mailing.js'
+import { assertHas, at, MAY_MAIL, people, recipients, startMailing } from './support/mailing.js'
 import { startTestServer } from './support/server.js'
 import { ONLINE } from './support/ticketPage.js'
-
-const at = (...names) => names.map((name) => `${name}@guests.example`)
-const people = (...names) => at(...names).map((email) => ({ email }))
-const assertCounts = (counts, expected) => assert.deepEqual(pick(counts, Object.keys(expected)), expected)
 
 test('each address gets one mail that lists its valid tickets', async (t) => {
   const list = [...people('ana', 'ana', 'bo'), { email: null }, { email: at('ana')[0], status: 'cancelled' }]
@@ -48,19 +43,19 @@ test('unsent means failed, a new ticket, a changed address or a replaced link', 
   const list = people('same', 'full', 'more', 'old', 'lost')
   const { owner, event, tickets, progress, mailed } = await startMailing(t, list, { smtpOptions })
   await mailed('unsent')
-  assertCounts(await progress(), { sent: 4, failed: 1, unsent: 1, failedAddresses: at('full') })
+  assertHas(await progress(), { sent: 4, failed: 1, unsent: 1, failedAddresses: at('full') })
 
   refused.clear()
   await scan(owner, event, tickets[0].code)
   await sell(owner, event, people('more'))
   await send(owner, event, [operation('edit', { code: tickets[3].code, email: at('new')[0] })])
   const { link } = await owner.ok.post(`${event.path}/tickets/${tickets[4].id}/link`)
-  assertCounts(await progress(), { addresses: 5, unsent: 4 })
+  assertHas(await progress(), { addresses: 5, unsent: 4 })
 
   const mails = await mailed('unsent')
   assert.deepEqual(recipients(mails), at('full', 'lost', 'more', 'new'))
   assert.ok(mails.find(({ to }) => to.startsWith('lost')).text.includes(link))
-  assertCounts(await progress(), { failed: 0, unsent: 0 })
+  assertHas(await progress(), { failed: 0, unsent: 0 })
   assert.deepEqual(await mailed('unsent'), [])
 })
 
@@ -71,12 +66,12 @@ test('a failed second mail is unsent again, and a corrected address stops counti
   await mailed('unsent')
   refused.add(at('ana')[0])
   await mailed('all', 'New room')
-  assertCounts(await progress(), { sent: 0, failed: 2, unsent: 2 })
+  assertHas(await progress(), { sent: 0, failed: 2, unsent: 2 })
 
   refused.clear()
   await send(owner, event, [operation('edit', { code: tickets[1].code, email: at('bo')[0] })])
   assert.deepEqual(recipients(await mailed('unsent')), at('ana', 'bo'))
-  assertCounts(await progress(), { sent: 2, failed: 0 })
+  assertHas(await progress(), { sent: 2, failed: 0 })
 })
 
 test('pressing twice mails once, and mailing everyone again later works', async (t) => {
@@ -95,7 +90,7 @@ test('a list longer than a page is mailed whole, but not 1,001 tickets to one ad
   const mails = await mailed('all')
   assert.deepEqual(recipients(mails), at('firm', 'last'))
   assert.equal(mails.find(({ to }) => to.startsWith('firm')).text.match(/https:/g).length, 600)
-  assertCounts(await progress(), { addresses: 3, sent: 2, unsent: 1, failedAddresses: at('crowd') })
+  assertHas(await progress(), { addresses: 3, sent: 2, unsent: 1, failedAddresses: at('crowd') })
 })
 
 test('only Owners and Admins of an open event may mail, with a valid form', async (t) => {

@@ -7,19 +7,10 @@ import { HOUR, MINUTE } from '../../shared/src/times.js'
 import { startLinkMails } from '../src/services/links/mailWorker.js'
 import { claimMails } from '../src/services/links/queue.js'
 import { eventually } from './support/eventually.js'
-import { isLinkMail, recipients, startMailing } from './support/mailing.js'
+import { createHold, recipients, startMailing } from './support/mailing.js'
 import { ONLINE } from './support/ticketPage.js'
 
 const addressesOf = (tickets) => tickets.map((ticket) => ticket.email).sort()
-
-// Makes the SMTP server keep link mails waiting until `release()`.
-function createHold() {
-  const hold = { held: [] }
-  const released = new Promise((resolve) => (hold.release = resolve))
-  hold.beforeAccept = (mail) => isLinkMail(mail) && hold.held.push(mail) && released
-  hold.untilFull = () => eventually(() => assert.equal(hold.held.length, 4))
-  return hold
-}
 
 // Stands before the SMTP server. It drops connections while `down`, and makes every refusal a temporary one.
 function createRelay(t) {
@@ -67,9 +58,9 @@ test('two senders on one database never send the same mail', async (t) => {
 test('mails claimed by a sender that died go out when its lease ends', async (t) => {
   const hold = createHold()
   const { server, tickets, ask, progress, mails, finished } = await startMailing(t, 10, { smtpOptions: hold })
-  await ask('all')
+  const { mailing } = await ask('all')
   await hold.untilFull()
-  await claimMails(server.app.locals, 3)
+  await claimMails(server.app.locals, mailing.id, 3)
   hold.release()
   await eventually(async () => assert.equal((await progress()).sent, 7))
   assert.equal(mails().length, 7)
@@ -107,18 +98,16 @@ test('a new note to everyone also reaches those whose last mail was just going o
   hold.release()
   await finished()
   assert.deepEqual(recipients(mails().filter((mail) => mail.text.includes('Room 2'))), addressesOf(tickets))
-  assert.equal(mails().length, 10)
+  assert.equal(mails().length, 12)
 })
 
 test('an outage delays the queue and fails nobody', async (t) => {
   const relay = createRelay(t)
-  const { tickets, ask, progress, mails, finished } = await startMailing(t, 40, { via: relay.via })
+  const { tickets, start, reaches, wait, mails, finished } = await startMailing(t, 40, { via: relay.via })
   relay.down = true
-  await ask('all')
-  await eventually(async () => assert.ok((await progress()).delayed >= 8))
-  const { waiting, failed, delayed } = await progress()
-  assert.deepEqual([waiting, failed, delayed < 40], [40, 0, true])
+  await reaches(await start({ to: 'all' }), { state: 'paused', cause: 'unreachable', waiting: 40, failed: 0 })
   relay.down = false
+  wait(MINUTE)
   assert.equal((await finished()).sent, 40)
   assert.deepEqual(recipients(mails()), addressesOf(tickets))
 })

@@ -151,8 +151,7 @@ export function reopen(req, res) {
 export async function remove(req, res) {
   const parts = req.app.locals
   await changeEvent(parts, req.event.id, async ({ trx, event }) => {
-    if (event.tally.valid > 0)
-      throw conflict('tickets_sold', 'Tickets have been sold, so this event cannot be deleted')
+    if (event.tally.valid > 0) throw conflict('tickets_sold', 'Tickets have been sold, so this event cannot be deleted')
     await trx('events').where({ id: event.id }).delete()
   })
   await parts.files.removeEvent(req.event.id)

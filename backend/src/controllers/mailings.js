@@ -4,7 +4,14 @@ import { mailingSchema } from '../../../shared/src/schemas/links.js'
 import { madeBefore } from '../services/createKeys.js'
 import { assertOpen, changeEvent } from '../services/events/events.js'
 import { queueMails } from '../services/links/audience.js'
-import { addMailing, findRepeated, isWaiting, loadMailing, retryMailing, stopMailing } from '../services/links/mailings.js'
+import {
+  addMailing,
+  findRepeated,
+  isWaiting,
+  loadMailing,
+  retryMailing,
+  stopMailing,
+} from '../services/links/mailings.js'
 import { addressProgress, presentMailings } from '../services/links/progress.js'
 import { assertMayMail, missingSetting } from '../services/links/setup.js'
 import { conflict, validate } from '../utils/apiError.js'

@@ -22,7 +22,8 @@ async function queueOne(change, ticketId, createKey) {
   const id = newId()
   const madeId = await madeBefore(change, createKey, id)
   if (madeId) return { id: madeId, email: ticket.email, repeated: true }
-  if (ticket.status !== 'valid') throw conflict('ticket_cancelled', 'This ticket is cancelled, so its link is not mailed.')
+  if (ticket.status !== 'valid')
+    throw conflict('ticket_cancelled', 'This ticket is cancelled, so its link is not mailed.')
   if (!ticket.email) throw conflict('no_address', 'This ticket has no e-mail address. Add one under Edit contact.')
   const recent = await trx('mailings')
     .where({ ticketId })

@@ -15,7 +15,11 @@ const STRONG = 'margin:0;font-size:17px;font-weight:600'
 const fill = ([from, to]) =>
   `background-color:${from};background-image:linear-gradient(135deg,${from},${to});color:${PALETTE.card}`
 
-const AFTERWARDS = { lead: 'Your personal page has the event’s announcements.', action: 'Open your page', caution: null }
+const AFTERWARDS = {
+  lead: 'Your personal page has the event’s announcements.',
+  action: 'Open your page',
+  caution: null,
+}
 
 function wordingOf(event, { kind, note }, leads) {
   const format = formatOf(event)

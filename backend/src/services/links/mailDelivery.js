@@ -18,7 +18,11 @@ async function loadTickets({ db, settings }, { eventId, ticketId }, email) {
     .select(...COLUMNS, { typeName: 'ticketTypes.name' })
     .limit(TICKETS_PER_MAIL + 1)
   // The address counted as unsent when it was queued, and its mail lists all of its tickets.
-  return sortBy(tickets, ['position']).map((ticket) => ({ ...ticket, unsent: true, link: ticketLink(settings, ticket) }))
+  return sortBy(tickets, ['position']).map((ticket) => ({
+    ...ticket,
+    unsent: true,
+    link: ticketLink(settings, ticket),
+  }))
 }
 
 /** Gives `{ mail, outcome, cause, tickets }`. The outcome is `sent`, `failed`, `deferred`, `outage` or `needless`. */

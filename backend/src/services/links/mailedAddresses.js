@@ -9,7 +9,10 @@ export async function mailedAddresses(db, eventId, emails) {
       .where({ eventId })
       .where((mail) => mail.whereIn('state', ['sent', 'delayed']).orWhereNotNull('claim'))
   const reached = () =>
-    db('tickets').join('mailedLinks', 'mailedLinks.ticketId', 'tickets.id').select('mailedLinks.email').where({ eventId })
+    db('tickets')
+      .join('mailedLinks', 'mailedLinks.ticketId', 'tickets.id')
+      .select('mailedLinks.email')
+      .where({ eventId })
   const rows = [...(await selectIn(tried, 'email', emails)), ...(await selectIn(reached, 'tickets.email', emails))]
   return new Set(rows.map((row) => row.email))
 }

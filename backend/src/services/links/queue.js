@@ -68,7 +68,8 @@ export function settleMails(parts, { id, eventId }, results) {
     if (mailing.state === 'stopped') return saveMailing(change, mailing, {})
     if (mailing.state === 'scheduled' || (await finishIfEmpty(change, mailing))) return
     // While some get through, the trouble is not general, and the others have their turn again at the end.
-    const outage = !results.some(({ outcome }) => outcome === 'sent') && results.find(({ outcome }) => outcome === 'outage')
+    const outage =
+      !results.some(({ outcome }) => outcome === 'sent') && results.find(({ outcome }) => outcome === 'outage')
     if (outage) return saveMailing(change, mailing, paused(mailing, outage.cause, now))
     if (mailing.state === 'paused') return saveMailing(change, mailing, SENDING)
     await trx('mailings').where({ id }).update({ turnAt: now })

@@ -46,7 +46,8 @@ export function createSurvey(db) {
   return async function surveyOf(eventId) {
     // Who is unsent changes with the tickets, and when a mailing starts, stops or ends.
     const { version } = await db('mailings').where({ eventId }).max({ version: 'revision' }).first()
-    if (followed.get(eventId)?.version !== version) followed.set(eventId, { version, count: followTickets(db, eventId) })
+    if (followed.get(eventId)?.version !== version)
+      followed.set(eventId, { version, count: followTickets(db, eventId) })
     return followed.get(eventId).count()
   }
 }
