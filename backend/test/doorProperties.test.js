@@ -175,3 +175,22 @@ test('an undo spares the same scans of other doors, whether they arrive before o
   })
   await fc.assert(property, { seed: 5, numRuns: 30 })
 })
+
+test('check-ins and the undos that name them leave a ticket the same in any order', async () => {
+  const event = await createEvent(owner)
+  const seconds = fc.uniqueArray(fc.nat(600), { minLength: 1, maxLength: 5 })
+  const mixes = seconds.chain((all) => fc.tuple(fc.constant(all), fc.subarray(all), fc.nat(5)))
+  const property = fc.asyncProperty(mixes, async ([all, undone, place]) => {
+    const tickets = await sell(owner, event, 1)
+    const { code } = tickets[0]
+    const scans = new Map(all.map((second) => [second, operation('check_in', { code, at: at(second) })]))
+    const undo = operation('undo', { code, checkInIds: undone.map((second) => scans.get(second).id) })
+    for (const sent of [...scans.values()].toSpliced(place, 0, undo)) await send(owner, event, [sent])
+    const standing = all.filter((second) => !undone.includes(second))
+    const [{ checkedInAt, checkInIds, undoneIds, history }] = await detailsOf(event, tickets)
+    assert.equal(checkedInAt, standing.length > 0 ? at(Math.min(...standing)) : null)
+    assert.deepEqual([checkInIds, undoneIds], [standing.map((second) => scans.get(second).id), undo.checkInIds])
+    assert.equal(history.filter((entry) => entry.undone).length, undone.length)
+  })
+  await fc.assert(property, { seed: 5, numRuns: 30 })
+})

@@ -44,7 +44,7 @@ async function assertTurnedAway(ticket, words) {
   return replies[1]
 }
 
-test('field case 17: a mail scanner that opens a link 20 times joins nobody and learns no meeting URL', async () => {
+test('a mail scanner that opens a link 20 times joins nobody and learns no meeting URL', async () => {
   const [event, ticket] = await webinar()
   for (let visit = 0; visit < 20; visit++) {
     for (const suffix of ['', '/join', '/calendar.ics']) {

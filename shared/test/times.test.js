@@ -2,7 +2,19 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import fc from 'fast-check'
-import { formatSpan, fromWallTime, HOUR, isTimeZone, MINUTE, toIso, toWallTime, zoneLabel } from '../src/times.js'
+import { IANAZone } from 'luxon'
+import {
+  formatSpan,
+  fromWallTime,
+  HOUR,
+  isTimeZone,
+  MINUTE,
+  toIso,
+  toWallTime,
+  zoneLabel,
+  formatWhen,
+  zoneOffset,
+} from '../src/times.js'
 
 // The device is in Auckland, and no result may depend on that.
 process.env.TZ = 'Pacific/Auckland'
@@ -42,4 +54,20 @@ test('zones are known by name, and called what people call them', () => {
   assert.deepEqual(['Asia/Kolkata', 'UTC', '+02:00', 'Mars/Base'].map(isTimeZone), [true, true, false, false])
   const zones = ['America/Los_Angeles', 'America/Argentina/Buenos_Aires', 'UTC']
   assert.deepEqual(zones.map(zoneLabel), ['Los Angeles time', 'Buenos Aires time', 'UTC'])
+})
+
+test('the quick zone offset is the engine’s own, also on the days when the clocks change', () => {
+  const zones = fc.constantFrom('Europe/Berlin', 'Australia/Lord_Howe', 'America/Santiago', 'Asia/Kolkata')
+  const changes = fc.constantFrom('2027-03-28', '2027-10-31', '2027-04-03', '2027-09-05', '2027-10-02').map(Date.parse)
+  const property = fc.property(zones, changes, fc.integer({ min: -48, max: 96 }), (zone, day, halfHours) => {
+    const instant = day + halfHours * 30 * MINUTE
+    assert.equal(zoneOffset(instant, zone), IANAZone.create(zone).offset(instant) * MINUTE)
+  })
+  fc.assert(property, { seed: 5, numRuns: 1000 })
+})
+
+test('a time carries its date unless it is today in that zone', () => {
+  const [instant, now] = ['2027-06-12T21:30:00Z', '2027-06-12T22:30:00Z']
+  assert.equal(formatWhen(instant, 'UTC', now), '21:30')
+  assert.equal(formatWhen(instant, 'Europe/Berlin', now), '23:30 on 12 Jun')
 })

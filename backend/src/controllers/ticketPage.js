@@ -1,7 +1,6 @@
 // What a personal link opens: the ticket page, Join, and the calendar file.
 import { gzipSync } from 'node:zlib'
 import { once } from 'es-toolkit'
-import { sentAnnouncements } from '../services/community/announcements.js'
 import { recordJoin } from '../services/door/joins.js'
 import { openLink } from '../services/door/linkView.js'
 import { calendarFile } from '../views/calendarFile.js'
@@ -9,27 +8,14 @@ import { fontSheet } from '../views/pageFonts.js'
 import { framePage, PAGE_HEADERS } from '../views/pageFrame.js'
 import { pageVersion, ticketPage, unknownLinkPage } from '../views/ticketPage.js'
 
-const fontText = once(fontSheet)
-const zippedFonts = once(() => gzipSync(fontText()))
+const fontFiles = once(() => {
+  const plain = Buffer.from(fontSheet())
+  return { plain, zipped: gzipSync(plain) }
+})
 
 const linkOf = (req) => openLink(req.app.locals, req.params.token)
 
-async function withNews(req, view) {
-  const announcements = view.state === 'cancelled' ? [] : await sentAnnouncements(req.app.locals.db, view.event.id)
-  return { ...view, announcements }
-}
-
-// A crowd opens these at once, and the app's compression would set up a stream for each.
-function sendZipped(req, res, plain, zip) {
-  res.vary('Accept-Encoding')
-  if (req.acceptsEncodings('gzip')) res.set('Content-Encoding', 'gzip').send(zip())
-  else res.send(plain)
-}
-
-function sendPage(req, res, page) {
-  const text = framePage(req.app.locals.settings.publicUrl, page)
-  sendZipped(req, res.type('html'), text, () => gzipSync(text, { level: 1 }))
-}
+const sendPage = (req, res, page) => res.send(framePage(req.app.locals.settings.publicUrl, page))
 
 /** Keeps every reply under a link out of caches, search engines and Referer headers. */
 export function keepPrivate(_req, res, next) {
@@ -39,7 +25,7 @@ export function keepPrivate(_req, res, next) {
 
 /** The page, or 204 for an open one that has `seen` its version. It changes nothing, since mail scanners open links. */
 export async function show(req, res) {
-  const view = await withNews(req, await linkOf(req))
+  const view = await linkOf(req)
   if (req.query.seen === pageVersion(view)) return res.status(204).end()
   sendPage(req, res, await ticketPage(view))
 }
@@ -49,7 +35,7 @@ export async function join(req, res) {
   const view = await linkOf(req)
   const state = view.state === 'open' ? await recordJoin(req.app.locals, view) : view.state
   if (['open', 'overrun'].includes(state)) return res.redirect(303, view.event.meetingUrl)
-  sendPage(req, res.status(409), await ticketPage(await withNews(req, { ...view, state, joinRefused: true })))
+  sendPage(req, res.status(409), await ticketPage({ ...view, state, joinRefused: true }))
 }
 
 /** Leads from Join's address, which a browser may reopen, back to the page. */
@@ -63,9 +49,11 @@ export async function calendar(req, res) {
   res.attachment('event.ics').send(file)
 }
 
-/** The pages' typefaces. */
+/** The pages' typefaces. They are compressed once, since everybody in a crowd asks for them. */
 export function fonts(req, res) {
-  sendZipped(req, res.type('css').set('Cache-Control', 'public, max-age=2592000'), fontText(), zippedFonts)
+  res.type('css').set('Cache-Control', 'public, max-age=2592000').vary('Accept-Encoding')
+  if (req.acceptsEncodings('gzip')) res.set('Content-Encoding', 'gzip').send(fontFiles().zipped)
+  else res.send(fontFiles().plain)
 }
 
 /** Answers an unknown or unreadable link with a page, where the API would give JSON. */

@@ -9,6 +9,7 @@ import { listIn, listText } from '../../db/listColumn.js'
 import { conflict } from '../../utils/apiError.js'
 import { digest, newToken, randomBytes } from '../../utils/secrets.js'
 import { countTicket } from '../events/tally.js'
+import { mailedAddresses } from '../links/mailedAddresses.js'
 import { TICKET_COLUMNS } from './tickets.js'
 
 export const TOO_MANY_TICKETS = `An event holds at most ${LIMITS.ticketsPerEvent.toLocaleString('en')} tickets`
@@ -57,10 +58,23 @@ export function createTicketWriter(change) {
   const updated = new Set()
   const columns = new Set(['revision'])
   const furtherCodes = []
+  const formerEmails = new Map()
   let salesChanged = false
 
   const keepCode = (ticket, code, retiredAt) =>
     furtherCodes.push({ eventId: ticket.eventId, code, ticketId: ticket.id, retiredAt })
+
+  // A link that was mailed to a mistyped address is in a stranger's hands.
+  async function replaceMisdirectedLinks() {
+    const moved = [...formerEmails].filter(([ticket, email]) => email && ticket.email !== email)
+    if (moved.length === 0) return
+    const mailed = await mailedAddresses(
+      change.trx,
+      change.event.id,
+      moved.map(([, email]) => email),
+    )
+    for (const [ticket, email] of moved) if (mailed.has(email)) writer.replaceLink(ticket)
+  }
 
   const writer = {
     add(fields) {
@@ -74,6 +88,7 @@ export function createTicketWriter(change) {
 
     /** `ticket` is a whole row. Its revision grows even when `fields` is empty. */
     update(ticket, fields = {}) {
+      if ('email' in fields && !added.has(ticket) && !formerEmails.has(ticket)) formerEmails.set(ticket, ticket.email)
       countTicket(tally, ticket, -1)
       Object.assign(ticket, fields, { revision: change.revision })
       countTicket(tally, ticket, 1)
@@ -94,6 +109,7 @@ export function createTicketWriter(change) {
      * page. Somebody who is checked in keeps the code, since it is on their badge.
      */
     replaceLink(ticket) {
+      formerEmails.set(ticket, null)
       writer.update(ticket, { linkToken: newToken(), linkReplacedAt: change.now, pushToken: null })
       if (ticket.checkedInAt !== null) return
       keepCode(ticket, ticket.code, change.now)
@@ -102,6 +118,7 @@ export function createTicketWriter(change) {
 
     async save() {
       if (added.size + updated.size === 0) return
+      await replaceMisdirectedLinks()
       // Updates go first, since one may free a barcode that a new ticket takes.
       await updateAll(change.trx, 'tickets', [...updated], [...columns])
       await insertAll(change.trx, 'tickets', [...added])

@@ -57,7 +57,7 @@ export function createFigures(db) {
       const { valid, revenueMinor } = typeTally(event.tally, id)
       return { ticketTypeId: id, sold: valid, capacity, currency, revenueMinor }
     })
-    const currencies = uniq(byType.filter((type, index) => index === 0 || type.sold > 0).map((type) => type.currency))
+    const currencies = uniq([event.currency, ...byType.filter((type) => type.sold > 0).map((type) => type.currency)])
     const [revenue, ...otherRevenue] = currencies.map((currency) => ({
       currency,
       minor: sumBy(byType, (type) => (type.currency === currency ? type.revenueMinor : 0)),

@@ -1,5 +1,4 @@
 // An event's live figures, and the way to everything else in it.
-import { useIsFocused } from '@react-navigation/native'
 import { eventTimes } from '@organizer/shared/formats.js'
 import { formatWhen } from '@organizer/shared/times.js'
 import Callout from '../../components/Callout.jsx'
@@ -16,10 +15,10 @@ import { COLOR } from '../../constants/tokens.js'
 import { useEvent } from '../../context/EventContext.jsx'
 import { useSession } from '../../context/SessionContext.jsx'
 import { useEventLifecycle } from '../../hooks/events/useEventLifecycle.js'
-import { useFigures } from '../../hooks/events/useLiveEvent.js'
 import { useNow } from '../../hooks/useNow.js'
 import { useOpener } from '../../hooks/useOpener.js'
 import { useStore } from '../../hooks/useStore.js'
+import { useFigures } from '../../queries/figures.js'
 import { PHONE_ZONE } from '../../utils/phoneZone.js'
 import AttendanceFigures from './AttendanceFigures.jsx'
 import DoorFigures from './DoorFigures.jsx'
@@ -68,7 +67,7 @@ function DoorShortcuts({ navigation }) {
     lead[format.doorLeadsWith],
     { label: 'Walk-in', icon: 'user-plus', tone: 'green', onPress: open('WalkIn') },
     lists
-      ? { label: 'Links', icon: 'mail', tone: 'cyan', onPress: open('LinkMails') }
+      ? { label: 'Mails', icon: 'mail', tone: 'cyan', onPress: open('LinkMails') }
       : {
           label: 'Search',
           icon: 'search',
@@ -108,8 +107,7 @@ function OutdatedNote({ updatedAt }) {
 
 export default function DashboardScreen({ navigation }) {
   const { format, ended, may } = useEvent()
-  // The tab stays mounted behind the door's screens, where drawing every scan would slow typing down.
-  const figures = useFigures({ refetchOnMount: false, subscribed: useIsFocused() })
+  const figures = useFigures()
   const { online } = useStore(useSession().api.connection)
   const outdated = figures.data && (!online || figures.error)
 

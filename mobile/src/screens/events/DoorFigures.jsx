@@ -13,8 +13,8 @@ import ShortList from '../../components/ShortList.jsx'
 import { useEvent } from '../../context/EventContext.jsx'
 import { useNow } from '../../hooks/useNow.js'
 
-// A phone that has the event open is heard twice a minute.
-const SILENT_AFTER = 2 * MINUTE
+// A phone that has the event open is heard once a minute.
+const SILENT_AFTER = 2.5 * MINUTE
 
 function Phone({ name, checkIns, heardAt, now }) {
   const { format, zone } = useEvent()
