@@ -4,6 +4,8 @@ import { randomUUID } from 'node:crypto'
 import { after, test } from 'node:test'
 import { HOUR, MINUTE, toIso } from '../../shared/src/times.js'
 import { createLocalSender } from '../src/services/community/pushSender.js'
+import { changeEvent } from '../src/services/events/events.js'
+import { addMailing } from '../src/services/links/mailings.js'
 import { createClient } from './support/client.js'
 import { addAttendee, NOTICE, postPhoto } from './support/community.js'
 import { addMember, createEvent, GENERAL, sell } from './support/fixtures.js'
@@ -32,7 +34,13 @@ async function newWorld() {
   const [ticket] = await sell(owner, event, [{ pricePaidMinor: PRICE_PAID }])
   const salesKey = createClient(server.url, (await owner.ok.post(`${event.path}/sales-key`)).key)
   const photo = await postPhoto(attendee, event)
+  // This server cannot mail, so it would refuse to make one.
+  const mailingId = randomUUID()
+  await changeEvent(server.app.locals, event.id, (change) =>
+    addMailing(change, { to: 'all', kind: 'links' }, { id: mailingId }),
+  )
   const ids = {
+    mailingId,
     eventId: event.id,
     ticketId: ticket.id,
     token: attendee.token,

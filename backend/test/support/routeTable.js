@@ -36,6 +36,7 @@ export const ROUTES = {
   'PATCH /events/:eventId': { who: OWNER, body: { name: 'Renamed' } },
   'DELETE /events/:eventId': { who: OWNER, gives: 409, ended: 409 },
   'GET /events/:eventId/format-fields': { who: OWNER },
+  'GET /events/:eventId/scheduled': { who: OWNER },
   'POST /events/:eventId/end': { who: OWNER, consumes: true },
   'POST /events/:eventId/reopen': { who: OWNER, ended: 200, consumes: true },
   'GET /events/:eventId/figures': { who: MEMBERS },
@@ -53,6 +54,10 @@ export const ROUTES = {
   'GET /events/:eventId/export': { who: MANAGERS },
   'GET /events/:eventId/link-mails': { who: MANAGERS },
   'POST /events/:eventId/link-mails': { who: MANAGERS, body: { to: 'all' }, gives: 409 },
+  'GET /events/:eventId/mailings': { who: MANAGERS },
+  'POST /events/:eventId/mailings/:mailingId/stop': { who: MANAGERS },
+  'POST /events/:eventId/mailings/:mailingId/retry': { who: MANAGERS, gives: 409 },
+  'POST /events/:eventId/tickets/:ticketId/link-mail': { who: MEMBERS, gives: 409 },
 
   'GET /t/:token': { who: CALLERS },
   'POST /t/:token/join': { who: CALLERS, gives: 303 },
