@@ -16,7 +16,7 @@ const storedKeys = async (app, start) => Object.keys(await app.stored()).filter(
 // Leaves the app on the Check-in tab, with one scan that cannot reach the server.
 async function scanUnsent(app, owner, event) {
   const [ticket] = await sell(owner, event, 1)
-  await app.context.route('**/checkins', (route) => route.abort())
+  await app.context.route('**/checkins*', (route) => route.abort())
   await openScanner(app, event, 1)
   await showCode(app.page, ticket.code)
   await seesVerdict(app, 'Checked in')
@@ -77,7 +77,7 @@ test('sign-out warns of unsent work, clears lists and photos, and keeps the queu
   })
   assert.equal((await storedKeys(app, 'queue/')).length, 1)
 
-  await app.context.unroute('**/checkins')
+  await app.context.unroute('**/checkins*')
   await app.signIn(server, owner.user.email)
   await app.sees('Your events')
   const again = await server.signIn(owner.user.email)
@@ -127,7 +127,7 @@ test('Delete Account waits until every scan has reached the server', async (t) =
   await app.sees('This phone')
   await app.back()
 
-  await app.context.unroute('**/checkins')
+  await app.context.unroute('**/checkins*')
   await app.tap('Delete Account')
   await app.answer('Delete Account')
   await app.sees('Sign in')

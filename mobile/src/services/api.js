@@ -45,6 +45,7 @@ export function createApi({ serverUrl, token, onSessionEnd, defaults }) {
     ...defaults,
   })
   const connection = createStore({ online: true })
+  let answers = 0
 
   // Gives a `body` only if the reply is our server's, and whole.
   async function exchange({ createKey, ...request }) {
@@ -59,13 +60,16 @@ export function createApi({ serverUrl, token, onSessionEnd, defaults }) {
   }
 
   async function call(method, url, data, options) {
+    const answersBefore = answers
     const reply = await exchange({ method, url, data, ...options })
     const { status, body } = reply
     if (!('body' in reply)) {
       const failure = unanswered(status)
-      if (failure.reason === 'offline') connection.set({ online: false })
+      // A call that times out after a later one was answered says nothing about the network now.
+      if (failure.reason === 'offline' && answers === answersBefore) connection.set({ online: false })
       throw new CallError(0, failure)
     }
+    answers++
     connection.set({ online: true })
     if (status < 300) return body
     if (body.reason === 'unauthorized') onSessionEnd?.(body)

@@ -18,9 +18,15 @@ export async function openWorkspace({ serverUrl, token, getUser, onSessionEnd })
     doors.sendAll()
     queryClient.invalidateQueries()
   })
+  // "No network" must not stay on a screen once the server answers again.
+  const stopRetries = api.connection.subscribe(({ online }) => {
+    const predicate = ({ state }) => state.error?.reason === 'offline'
+    if (online) queryClient.refetchQueries({ type: 'active', predicate }, { cancelRefetch: false })
+  })
 
   function close() {
     stopHints()
+    stopRetries()
     queries.close()
     return doors.close()
   }
