@@ -8,7 +8,7 @@ import { createClient, signInAt } from './client.js'
 import { createScratchDatabase } from './database.js'
 import { eventually } from './eventually.js'
 
-const SERVER = path.join(import.meta.dirname, '../../src/server.js')
+export const SERVER = path.join(import.meta.dirname, '../../src/server.js')
 
 /** `{ dir, databaseUrl, remove }`: a working folder and a database, which several processes may share. */
 export async function createHome() {
