@@ -12,25 +12,25 @@ import { COLOR, RADIUS, SPACE } from '../../constants/tokens.js'
 import { useAction } from '../../hooks/useAction.js'
 import { useCameraAccess } from '../../hooks/door/useCameraAccess.js'
 
-const TROUBLE = {
-  denied: { title: 'The camera is not allowed', text: 'Allow it in the settings, or choose a photo from the library.' },
-  failed: { title: 'The camera did not start', text: 'Another app may be using it. You can still use the library.' },
-}
-
 /** `onPhoto` gets the address of the photo's file. */
 export default function PhotoCamera({ onPhoto, onCancel }) {
-  const { access, onMountError, openSettings } = useCameraAccess()
+  const { granted, trouble, onMountError } = useCameraAccess()
   const camera = useRef(null)
   const [ready, setReady] = useState(false)
   const [facing, setFacing] = useState('back')
   const shutter = useAction(async () => onPhoto((await camera.current.takePictureAsync()).uri))
   const cancel = <SoftButton label="Close the camera" tone="grey" onPress={onCancel} />
 
-  if (TROUBLE[access]) {
+  if (trouble) {
     return (
       <Page>
-        <BlankSlate icon="camera-off" tone="amber" {...TROUBLE[access]}>
-          <SoftButton label="Open settings" icon="settings" {...openSettings} />
+        <BlankSlate
+          icon="camera-off"
+          tone="amber"
+          title={trouble.title}
+          text={`${trouble.text} You can still use the library.`}
+        >
+          {trouble.remedy && <SoftButton {...trouble.remedy} />}
           {cancel}
         </BlankSlate>
       </Page>
@@ -46,7 +46,7 @@ export default function PhotoCamera({ onPhoto, onCancel }) {
   return (
     <Frame footer={footer}>
       <View style={styles.finder}>
-        {access === 'granted' && (
+        {granted && (
           <CameraView
             ref={camera}
             facing={facing}
