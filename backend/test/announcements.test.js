@@ -47,7 +47,7 @@ test('one sent now reaches each valid ticket’s phone once, and then cannot cha
   for (const gone of [cancelled, relinked]) assertRefused(await gone.get('/attendee'), 401, 'unauthorized')
 })
 
-test('attendees read the sent ones, newest first', async () => {
+test('attendees read those whose time has come, newest first', async () => {
   const { event, path } = await newEvent()
   const guest = await addAttendee(server, owner, event)
   await owner.ok.post(path, { ...NOTICE, title: 'First' })
@@ -60,6 +60,16 @@ test('attendees read the sent ones, newest first', async () => {
   )
   await owner.ok.delete(`${path}/${id}`)
   assert.equal((await owner.ok.get(path)).announcements.length, 2)
+})
+
+test('a repeated Idempotency-Key makes one announcement, even with other words or past its time', async () => {
+  const { event, path } = await newEvent()
+  await addAttendee(server, owner, event, { pushToken: 'phone' })
+  const post = (fields) => owner.post(path, { ...NOTICE, ...fields }, { 'Idempotency-Key': 'same' })
+  const first = await post({ title: 'Dors open' })
+  const again = await post({ sendAt: inHours(-1) })
+  assert.deepEqual([first.status, again.status, again.body], [201, 200, { ...first.body, repeated: true }])
+  assert.deepEqual([(await owner.ok.get(path)).announcements.length, messages.length], [1, 1])
 })
 
 test('each wrong field is named, and the limits themselves pass', async () => {

@@ -4,11 +4,13 @@ import fs from 'node:fs/promises'
 import os from 'node:os'
 import path from 'node:path'
 import { test } from 'node:test'
+import { partition } from 'es-toolkit'
+import fc from 'fast-check'
 import { HOUR, MINUTE, toIso } from '../../shared/src/times.js'
 import { startAnnouncer } from '../src/services/community/announcer.js'
 import { createLocalSender, loadPushSender } from '../src/services/community/pushSender.js'
 import { assertRefused } from './support/client.js'
-import { NOTICE } from './support/community.js'
+import { addAttendee, NOTICE } from './support/community.js'
 import { eventually } from './support/eventually.js'
 import { createEvent, sell } from './support/fixtures.js'
 import { startTestServer } from './support/server.js'
@@ -35,6 +37,7 @@ async function setUp(t, phones, options) {
     server,
     sender,
     owner,
+    event,
     list,
     announce: (fields) => owner.ok.post(list, { ...NOTICE, ...fields }),
     resend: ({ id }) => owner.ok.post(`${list}/${id}/resend`),
@@ -45,13 +48,82 @@ async function setUp(t, phones, options) {
 
 const inAMinute = () => ({ sendAt: toIso(Date.now() + MINUTE) })
 
-test('failures are counted, and invalid tokens are not used again', async (t) => {
+test('invalid tokens are counted as failed, and are not used again', async (t) => {
   const { sender, announce } = await setUp(t, 3)
-  sender.answer = (tokens) => ({ sent: 1, failed: 2, invalidTokens: [tokens[0]] })
-  assert.deepEqual(summary(await announce()), ['sent', 1, 2])
+  sender.answer = (tokens) => ({ sent: 2, failed: 1, invalidTokens: [tokens[0]] })
+  assert.deepEqual(summary(await announce()), ['sent', 2, 1])
   sender.answer = allSent
   assert.deepEqual(summary(await announce()), ['sent', 2, 0])
   assert.deepEqual(sender.messages[1].tokens, sender.messages[0].tokens.slice(1))
+})
+
+test('a push that fails for some valid tokens is failed, and is re-sent to those alone', async (t) => {
+  const { sender, announce, resend } = await setUp(t, 4)
+  sender.answer = ([invalid, missed]) => ({ sent: 2, failed: 2, invalidTokens: [invalid], failedTokens: [missed] })
+  const failed = await announce()
+  assert.deepEqual([...summary(failed), failed.mayRepeat], ['failed', 2, 2, false])
+  sender.answer = allSent
+  const resent = await resend(failed)
+  assert.deepEqual([...summary(resent), resent.sendAt], ['sent', 3, 1, failed.sendAt])
+  assert.deepEqual(sender.messages[1].tokens, [sender.messages[0].tokens[1]])
+})
+
+test('where the sender does not say which failed, only their batch is re-sent, with a warning', async (t) => {
+  const { sender, owner, list, announce, resend, reaches } = await setUp(t, 503)
+  sender.answer = (tokens) => (tokens.length === 3 ? { sent: 2, failed: 1 } : allSent(tokens))
+  const failed = await announce()
+  await reaches(['failed', 502, 1])
+  assert.equal((await owner.ok.get(list)).announcements[0].mayRepeat, true)
+  sender.answer = allSent
+  await resend(failed)
+  await reaches(['sent', 503, 0])
+  assert.deepEqual(sender.messages.slice(2), [sender.messages[1]])
+})
+
+test('however pushes fail, re-sending reaches all, counts each once, and repeats only after a warning', async (t) => {
+  const PHONES = 5
+  const { sender, announce, resend } = await setUp(t, PHONES)
+  const attempt = fc.record({
+    misses: fc.array(fc.boolean(), { minLength: PHONES, maxLength: PHONES }),
+    answer: fc.constantFrom('named', 'named', 'counted', 'lost'),
+  })
+  const property = fc.asyncProperty(fc.array(attempt, { minLength: 1, maxLength: 4 }), async (attempts) => {
+    const script = [...attempts]
+    const got = []
+    sender.answer = (tokens) => {
+      const { misses = [], answer } = script.shift() ?? {}
+      const [failed, reached] = partition(tokens, (token) => misses[tokens.indexOf(token)])
+      got.push(...reached)
+      if (answer === 'lost') throw new Error('down')
+      return { sent: reached.length, failed: failed.length, ...(answer === 'named' && { failedTokens: failed }) }
+    }
+    const repeats = () => got.length - new Set(got).size
+    let latest = await announce()
+    while (latest.state === 'failed') {
+      const [before, warned] = [repeats(), latest.mayRepeat]
+      assert.ok(latest.sentCount <= new Set(got).size)
+      assert.equal(latest.sentCount + latest.failedCount, PHONES)
+      latest = await resend(latest)
+      assert.ok(warned || repeats() === before)
+    }
+    assert.deepEqual([...summary(latest), new Set(got).size], ['sent', PHONES, 0, PHONES])
+  })
+  await fc.assert(property, { seed: 13, numRuns: 40 })
+})
+
+test('attendees read an announcement from its time on, though its push failed', async (t) => {
+  const { server, sender, owner, event, announce, reaches } = await setUp(t, 1)
+  const guest = await addAttendee(server, owner, event)
+  const readable = async () => [
+    (await guest.ok.get('/attendee/announcements')).announcements.length === 1,
+    (await guest.ok.get(`/t/${guest.token}`)).includes(NOTICE.title),
+  ]
+  sender.answer = () => Promise.reject(new Error('down'))
+  await announce(inAMinute())
+  assert.deepEqual(await readable(), [false, false])
+  server.clock.advance(2 * MINUTE)
+  await reaches(['failed', 0, 1])
+  assert.deepEqual(await readable(), [true, true])
 })
 
 test('a send that throws, hangs, reaches nobody or answers nonsense fails, and can be re-sent', async (t) => {

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
 import { after, test } from 'node:test'
 import { assertRefused } from './support/client.js'
-import { addAttendee, postPhoto } from './support/community.js'
+import { addAttendee, photoForm, postPhoto } from './support/community.js'
 import { addMember, createEvent } from './support/fixtures.js'
 import { startTestServer } from './support/server.js'
 
@@ -50,10 +50,10 @@ test('a photo is posted, liked and commented on, and once hidden only Owners and
       client.put(`${photo.path}/like`),
       client.post(`${photo.path}/comments`, { text: 'Hello' }),
       client.patch(photo.path, { hidden: false }),
-      client.delete(photo.path),
     ]
     for (const reply of await Promise.all(calls)) assertRefused(reply, 404, 'not_found')
   }
+  assertRefused(await staff.delete(photo.path), 404, 'not_found')
   assert.equal((await admin.get(photo.url)).headers.get('content-type'), 'image/jpeg')
   await owner.ok.patch(photo.path, { hidden: false })
   assert.equal((await listFor(guest)).length, 1)
@@ -66,7 +66,8 @@ test('a hidden comment is neither shown nor counted, and only its author deletes
   const [rude, kind] = [await say('Rude'), await say('x'.repeat(300))]
   assertRefused(await guest.post(`${photo.path}/comments`, { text: 'x'.repeat(301) }), 422, 'invalid')
   await owner.ok.patch(rude, { hidden: true })
-  assertRefused(await guest.delete(rude), 404, 'not_found')
+  const other = await addAttendee(server, owner, event)
+  assertRefused(await other.delete(rude), 404, 'not_found')
   assertRefused(await owner.delete(kind), 403, 'forbidden')
   assertRefused(await guest.delete(kind.replace(photo.id, (await postPhoto(owner, event)).id)), 404, 'not_found')
   await guest.ok.delete(kind)
@@ -76,6 +77,42 @@ test('a hidden comment is neither shown nor counted, and only its author deletes
     (await owner.ok.get(photo.path)).comments.map((comment) => comment.hidden),
     [true],
   )
+})
+
+test('people delete their own photo or comment, also while it or its photo is hidden', async () => {
+  const { event, guest, listFor, fileCount } = await newGallery()
+  const photo = await postPhoto(guest, event)
+  const say = async (text) => `${photo.path}/comments/${(await guest.ok.post(`${photo.path}/comments`, { text })).id}`
+  const [hidden, underHidden] = [await say('One'), await say('Two')]
+  await owner.ok.patch(hidden, { hidden: true })
+  await guest.ok.delete(hidden)
+  await owner.ok.patch(photo.path, { hidden: true })
+  await guest.ok.delete(underHidden)
+  assert.deepEqual((await owner.ok.get(photo.path)).comments, [])
+  await guest.ok.delete(photo.path)
+  assert.deepEqual([await listFor(owner), fileCount()], [[], 0])
+})
+
+test('a repeated Idempotency-Key makes one photo or comment, for each person, until it is deleted', async () => {
+  const { event, guest, listFor } = await newGallery()
+  const key = { 'Idempotency-Key': 'same' }
+  const thrice = async (...call) => {
+    const replies = await Promise.all([1, 2, 3].map(() => guest.post(...call, key)))
+    const outcomes = replies.map(({ status, body }) => `${status} ${body.repeated}`).sort()
+    assert.deepEqual(outcomes, ['200 true', '200 true', '201 undefined'])
+    return replies[0].body
+  }
+  const photo = await thrice(`${event.path}/photos`, photoForm())
+  const thread = `${event.path}/photos/${photo.id}/comments`
+  const comment = await thrice(thread, { text: 'Lovley' })
+  assert.equal((await guest.ok.post(thread, { text: 'Lovely' }, key)).text, 'Lovley')
+  await owner.ok.post(thread, { text: 'Thanks' }, key)
+  assert.deepEqual(
+    (await listFor(owner)).map(({ commentCount }) => commentCount),
+    [2],
+  )
+  await guest.ok.delete(`${thread}/${comment.id}`)
+  assert.equal((await guest.ok.post(thread, { text: 'Lovely' }, key)).text, 'Lovely')
 })
 
 test('likes count each person once, however they race', async () => {

@@ -64,6 +64,16 @@ test('what is not a whole JPEG or PNG of a sane size is refused', async () => {
   await noUploadsLeft()
 })
 
+test('a photo that would take too much memory to decode is refused, with its limit', async () => {
+  const refusals = [
+    [picture(4001, 4000).jpeg({ progressive: true }), /progressive JPEG .* 16 megapixels/],
+    [picture(4001, 4000).toColourspace('rgb16').png({ compressionLevel: 1 }), /PNG .* 16 megapixels/],
+  ]
+  for (const [image, limit] of refusals)
+    assert.match(assertRefused(await upload(await image.toBuffer()), 422, 'invalid').fields.photo, limit)
+  assert.equal((await upload(await picture(900, 900).jpeg({ progressive: true }).toBuffer())).status, 201)
+})
+
 test('a broken form is refused', async () => {
   const multipart = { 'Content-Type': 'multipart/form-data; boundary=x' }
   const cutOff = '--x\r\nContent-Disposition: form-data; name="photo"; filename="a.jpg"\r\n\r\nabc'

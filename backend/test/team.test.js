@@ -7,14 +7,13 @@ import { DAY, toIso } from '../../shared/src/times.js'
 import { assertRefused, createClient } from './support/client.js'
 import { addMember, createEvent } from './support/fixtures.js'
 import { startTestServer } from './support/server.js'
-import { startSmtp } from './support/smtp.js'
 
 const server = await startTestServer()
 after(server.stop)
 
-async function newTeam(on = server, fields) {
-  const owner = await on.signIn(undefined, 'Olive')
-  const event = await createEvent(owner, { endAt: toIso(on.clock.now() + 20 * DAY), ...fields })
+async function newTeam() {
+  const owner = await server.signIn(undefined, 'Olive')
+  const event = await createEvent(owner, { endAt: toIso(server.clock.now() + 20 * DAY) })
   const members = `${event.path}/members`
   const [{ id }] = (await owner.ok.get(members)).members
   return { owner: { ...owner, memberId: id }, event, members }
@@ -30,7 +29,9 @@ test('an invite shows on the Event List, and only its address can accept it, onc
   assertRefused(await accept(await server.signIn(), invite), 403, 'forbidden')
 
   const ada = await server.signIn('ada@example.com', 'Ada')
-  assert.deepEqual((await ada.ok.get('/events')).invites, [{ id: invite.id, eventName: event.name, role: 'admin' }])
+  assert.deepEqual((await ada.ok.get('/events')).invites, [
+    { id: invite.id, eventId: event.id, eventName: event.name, role: 'admin', inviterEmail: owner.user.email },
+  ])
   assert.equal((await accept(ada, invite)).body.state, 'active')
   assert.equal((await ada.ok.get(event.path)).role, 'admin')
   assert.deepEqual(
@@ -50,6 +51,8 @@ test('an invite expires after 7 days, and sending it again renews it', async () 
   const invite = await owner.ok.post(members, { email: guest.user.email, role: 'admin' })
   server.clock.advance(7 * DAY)
   assert.equal((await owner.ok.get(members)).members[1].expired, true)
+  const { invites, expiredInvites } = await guest.ok.get('/events')
+  assert.deepEqual([invites, expiredInvites.map(({ id }) => id)], [[], [invite.id]])
   assertRefused(await accept(guest, invite), 409, 'invite_expired')
   const renewed = await owner.ok.post(members, { email: guest.user.email, role: 'checkin_staff' })
   assert.deepEqual([renewed.id, renewed.expired], [invite.id, false])
@@ -114,7 +117,7 @@ test('whatever three Owners do to each other at once, an Owner remains', async (
   await fc.assert(property, { seed: 4, numRuns: 12 })
 })
 
-test('an Owner’s open invites and sales key lapse for good when they stop being one', async () => {
+test('an Owner’s open invites and sales key lapse for good when somebody else demotes them', async () => {
   const { owner, event, members } = await newTeam()
   const other = await addMember(server, owner, event, 'owner')
   const [theirs, ours] = [await server.signIn(), await server.signIn()]
@@ -142,20 +145,29 @@ test('a user sends 100 invites a day, whatever they delete', async () => {
   await owner.ok.post(`${next.path}/members`, invite)
 })
 
-test('names stay out of the terminal and forge no mail header, and an unmailed invite still stands', async (t) => {
-  const name = 'Gala\r\nBcc: x@example.com\nSign-in code for x@example.com: 123456'
-  const quiet = await newTeam(server, { name })
-  await quiet.owner.ok.post(quiet.members, { email: 'new@example.com', role: 'admin' })
-  assert.doesNotMatch(server.printed.at(-1), /Gala|Olive|\n/)
+test('an Owner who steps down, leaves or deletes their account keeps their invites standing', async () => {
+  const ways = [
+    (self, path) => self.ok.patch(path, { role: 'admin' }),
+    (self, path) => self.ok.delete(path),
+    (self) => self.ok.delete('/me'),
+  ]
+  for (const stepDown of ways) {
+    const { owner, event, members } = await newTeam()
+    await addMember(server, owner, event, 'owner')
+    const guest = await server.signIn()
+    const invite = await owner.ok.post(members, { email: guest.user.email, role: 'checkin_staff' })
+    await stepDown(owner, `${members}/${owner.memberId}`)
+    assert.equal((await guest.ok.get('/events')).invites.length, 1)
+    assert.equal((await accept(guest, invite)).body.state, 'active')
+  }
+})
 
-  const smtp = await startSmtp({ refuses: (address) => address.startsWith('gone@') })
-  const mailing = await startTestServer({ smtp, log: { error() {} } })
-  t.after(() => mailing.stop().then(smtp.stop))
-  const { owner, members } = await newTeam(mailing, { name })
-  assert.equal((await owner.ok.post(members, { email: 'new@example.com', role: 'admin' })).delivery, 'email')
-  const mail = smtp.mails.at(-1)
-  assert.deepEqual([mail.to, mail.headers.has('bcc')], ['new@example.com', false])
-  assert.match(mail.text, /Olive .* invites you to the team of Gala .* as Admin/)
-  const unmailed = await owner.ok.post(members, { email: 'gone@example.com', role: 'admin' })
-  assert.deepEqual([unmailed.state, unmailed.delivery], ['invited', 'failed'])
+test('withdrawing an invite never removes somebody who has accepted it', async () => {
+  const { owner, event, members } = await newTeam()
+  const [quick, slow] = [await addMember(server, owner, event, 'admin'), await server.signIn()]
+  assertRefused(await owner.delete(`${event.path}/invites/${quick.memberId}`), 409, 'already_member')
+  assert.equal((await quick.ok.get(event.path)).role, 'admin')
+  const invite = await owner.ok.post(members, { email: slow.user.email, role: 'admin' })
+  await owner.ok.delete(`${event.path}/invites/${invite.id}`)
+  assertRefused(await accept(slow, invite), 409, 'invite_expired')
 })

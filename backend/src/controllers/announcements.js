@@ -1,11 +1,11 @@
 // Announcements: listing, composing, editing, deleting and re-sending.
 import { pick } from 'es-toolkit'
-import { v7 as newId } from 'uuid'
 import { announcementSchema } from '../../../shared/src/schemas/announcements.js'
 import { toIso } from '../../../shared/src/times.js'
 import { announcementsOf } from '../services/community/announcements.js'
 import { assertOpen } from '../services/events/events.js'
-import { changeAsMember } from '../services/community/team.js'
+import { changeAsMember } from '../services/community/members.js'
+import { madeOnce } from '../services/community/madeOnce.js'
 import { conflict, notFound, validate } from '../utils/apiError.js'
 
 const alreadySent = () => conflict('already_sent', 'This announcement has already been sent')
@@ -19,6 +19,7 @@ function presentAnnouncement(row) {
     failedCount: row.failedCount + (row.state === 'failed' ? row.unreachedCount : 0),
     sending: isSending(row),
     editable: isEditable(row),
+    mayRepeat: row.state === 'failed' && Boolean(row.mayRepeat),
   }
 }
 
@@ -28,20 +29,32 @@ async function loadAnnouncement(query, eventId, id) {
   return row
 }
 
-// The row is locked, so that it cannot be claimed for sending while it changes.
-function changeUnsent(req, work) {
-  const id = req.params.announcementId
-  return changeAsMember(req, 'announce', async ({ trx, event, now }) => {
-    const stored = await loadAnnouncement(trx('announcements').forUpdate(), event.id, id)
-    assertOpen(event, now)
-    if (stored.state === 'sent' || isSending(stored)) throw alreadySent()
-    await work({ stored, row: trx('announcements').where({ id }), event, now })
+function changeAnnouncements(req, work) {
+  return changeAsMember(req.app.locals, { eventId: req.event.id, userId: req.user.id }, 'announce', (change) => {
+    change.mark('announcements')
+    return work(change)
   })
 }
 
-// One that reached some phones carries on after them. One that reached none starts afresh.
-function scheduledAgain(stored, sendAt) {
-  return { state: 'scheduled', sendAt, ...(stored.sentCount === 0 && { failedCount: 0, lastToken: '' }) }
+// The row is locked, so that it cannot be claimed for sending while it changes.
+function changeUnsent(req, work) {
+  return changeAnnouncements(req, async (change) => {
+    const { trx, event, now } = change
+    const stored = await loadAnnouncement(trx('announcements').forUpdate(), event.id, req.params.announcementId)
+    assertOpen(event, now)
+    if (stored.state === 'sent' || isSending(stored)) throw alreadySent()
+    await work(stored, change)
+  })
+}
+
+// One that reached some phones goes to the others. One that reached none starts afresh.
+async function scheduleAgain(trx, { id, sentCount }, sendAt) {
+  const afresh = sentCount === 0
+  const failures = trx('failedPushes').where({ announcementId: id })
+  await (afresh ? failures.delete() : failures.update({ due: true }))
+  await trx('announcements')
+    .where({ id })
+    .update({ state: 'scheduled', sendAt, ...(afresh && { failedCount: 0, lastToken: '' }) })
 }
 
 async function sendAndShow(req, id) {
@@ -57,46 +70,49 @@ export async function list(req, res) {
   res.json({ announcements: rows.map(presentAnnouncement), localSender: announcer.sender.isLocal === true })
 }
 
-/** Sends an announcement now, or schedules it. */
+/** Sends an announcement now, or schedules it. A repeated call gives the first one's. */
 export async function create(req, res) {
-  const id = newId()
-  await changeAsMember(req, 'announce', async ({ trx, event, now }) => {
+  const { id, repeated } = await changeAnnouncements(req, async (change) => {
+    const { trx, event, now } = change
+    const made = await madeOnce(change, 'announcements', req.createKey)
+    if (made.earlier) return { id: made.id, repeated: true }
     assertOpen(event, now)
     const fields = validate(announcementSchema(event, now), req.body)
     await trx('announcements').insert({
       ...fields,
-      id,
+      id: made.id,
       eventId: event.id,
       sendAt: fields.sendAt ?? now,
       state: 'scheduled',
       createdBy: req.user.id,
     })
+    return made
   })
-  res.status(201).json(await sendAndShow(req, id))
+  res.status(repeated ? 200 : 201).json({ ...(await sendAndShow(req, id)), repeated })
 }
 
 /** Changes one that has reached nobody. A `sendAt` schedules it anew, and null sends it now. */
 export async function update(req, res) {
-  await changeUnsent(req, async ({ stored, row, event, now }) => {
+  await changeUnsent(req, async (stored, { trx, event, now }) => {
     if (!isEditable(stored)) throw alreadySent()
     const { sendAt, ...text } = validate(announcementSchema(event, now).partial(), req.body)
-    const fields = { ...text, ...(sendAt !== undefined && scheduledAgain(stored, sendAt ?? now)) }
-    if (Object.keys(fields).length > 0) await row.update(fields)
+    if (Object.keys(text).length > 0) await trx('announcements').where({ id: stored.id }).update(text)
+    if (sendAt !== undefined) await scheduleAgain(trx, stored, sendAt ?? now)
   })
   res.json(await sendAndShow(req, req.params.announcementId))
 }
 
 /** Deletes a scheduled or failed one. */
 export async function remove(req, res) {
-  await changeUnsent(req, ({ row }) => row.delete())
+  await changeUnsent(req, ({ id }, { trx }) => trx('announcements').where({ id }).delete())
   res.sendStatus(204)
 }
 
-/** Sends a failed one to the phones that it has not reached. */
+/** Sends a failed one to the phones that it has not reached. It keeps its time, and so its place on attendees' pages. */
 export async function resend(req, res) {
-  await changeUnsent(req, ({ stored, row, now }) => {
+  await changeUnsent(req, (stored, { trx, now }) => {
     if (stored.state !== 'failed') throw conflict('not_failed', 'This announcement is still waiting to be sent')
-    return row.update(scheduledAgain(stored, now))
+    return scheduleAgain(trx, stored, Math.min(stored.sendAt, now))
   })
   res.json(await sendAndShow(req, req.params.announcementId))
 }

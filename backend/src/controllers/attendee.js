@@ -2,7 +2,7 @@
 import { pick } from 'es-toolkit'
 import { pushTokenSchema } from '../../../shared/src/schemas/announcements.js'
 import { toIso } from '../../../shared/src/times.js'
-import { sentAnnouncements } from '../services/community/announcements.js'
+import { announcementsOf, isPublished } from '../services/community/announcements.js'
 import { assertOpen, changeEvent } from '../services/events/events.js'
 import { validate } from '../utils/apiError.js'
 
@@ -22,9 +22,10 @@ export async function setPushToken(req, res) {
   res.sendStatus(204)
 }
 
-/** The sent announcements, newest first. */
+/** The announcements whose time has come, newest first. */
 export async function listAnnouncements(req, res) {
-  const rows = await sentAnnouncements(req.app.locals.db, req.event.id)
+  const { db, now } = req.app.locals
+  const rows = (await announcementsOf(db, req.event.id)).filter((row) => isPublished(row, now()))
   res.json({
     announcements: rows.map((row) => ({
       ...pick(row, ['id', 'title', 'body', 'topic', 'sessionName']),

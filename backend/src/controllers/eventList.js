@@ -1,11 +1,16 @@
 // The Event List: the events that a user belongs to, and those that they are invited to.
-import { groupBy } from 'es-toolkit'
+import { groupBy, partition, pick } from 'es-toolkit'
+import { DAY } from '../../../shared/src/times.js'
 import { selectIn } from '../db/bulk.js'
-import { INVITE_LIFETIME } from '../services/community/invites.js'
+import { hasExpired, INVITE_LIFETIME } from '../services/community/invites.js'
 import { readEvent } from '../services/events/events.js'
 import { presentEvent } from '../services/events/presentEvent.js'
 
-/** The user's events, soonest first, and their open invites. */
+const EXPIRED_SHOWN = 30 * DAY
+
+const presentInvite = (row) => pick(row, ['id', 'eventId', 'eventName', 'role', 'inviterEmail'])
+
+/** The user's events, soonest first, and their invites. */
 export async function list(req, res) {
   const parts = req.app.locals
   const joined = () => parts.db('memberships').join('events', 'events.id', 'memberships.eventId').orderBy('startAt')
@@ -16,10 +21,16 @@ export async function list(req, res) {
     rows.map((row) => row.id),
   )
   const typesOf = groupBy(types, (type) => type.eventId)
-  const invites = await joined()
+  const invited = await joined()
+    .leftJoin('users', 'users.id', 'invitedBy')
     .where({ inviteEmail: req.user.email, state: 'invited' })
-    .where('invitedAt', '>', parts.now() - INVITE_LIFETIME)
+    .where('invitedAt', '>', parts.now() - EXPIRED_SHOWN - INVITE_LIFETIME)
     .where('closesAt', '>', parts.now())
-    .select('memberships.id', { eventName: 'name' }, 'role')
-  res.json({ events: rows.map((row) => presentEvent(parts, readEvent(row), typesOf[row.id], row.role)), invites })
+    .select('memberships.*', { eventName: 'name', inviterEmail: 'users.email' })
+  const [expired, open] = partition(invited, (invite) => hasExpired(invite, parts.now()))
+  res.json({
+    events: rows.map((row) => presentEvent(parts, readEvent(row), typesOf[row.id], row.role)),
+    invites: open.map(presentInvite),
+    expiredInvites: expired.map(presentInvite),
+  })
 }

@@ -2,6 +2,7 @@
 import { v7 as newId } from 'uuid'
 import { z } from 'zod'
 import { hidingSchema, photoSchema } from '../../../shared/src/schemas/gallery.js'
+import { assertQuota } from '../services/account/quotas.js'
 import {
   assertAuthor,
   assertModerates,
@@ -9,7 +10,6 @@ import {
   loadPhoto,
   presentComments,
   presentPhotos,
-  viewerOf,
   visibleTo,
 } from '../services/community/gallery.js'
 import { decodePhoto, removePhotoFiles, thumbnailKey, writePhotoFiles } from '../services/community/photoFiles.js'
@@ -17,13 +17,14 @@ import { notFound, validate } from '../utils/apiError.js'
 import { cursorField } from '../utils/cursor.js'
 
 const PAGE_PHOTOS = 60
+const UPLOAD_ID_LENGTH = 36
 
 const pageQuery = z.object({
   cursor: cursorField,
 })
 
 async function presentPhoto(req, row) {
-  const [photo] = await presentPhotos(req.app.locals.db, viewerOf(req), [row])
+  const [photo] = await presentPhotos(req.app.locals.db, req.viewer, [row])
   return photo
 }
 
@@ -31,7 +32,7 @@ async function presentPhoto(req, row) {
 export async function list(req, res) {
   const { db } = req.app.locals
   const { cursor } = validate(pageQuery, req.query)
-  const viewer = viewerOf(req)
+  const { viewer } = req
   const query = visibleTo(viewer, db('photos').where({ eventId: req.event.id }))
   if (cursor) {
     const [createdAt, id] = cursor.split('_')
@@ -52,21 +53,21 @@ export async function list(req, res) {
   })
 }
 
-/** Posts a photo. An `uploadId` that the caller has used before gives that photo again. */
-export async function create(req, res) {
-  const parts = req.app.locals
-  const { caption = null, uploadId } = validate(photoSchema, req.body)
-  const { width, height, ...images } = await decodePhoto(req.file.path)
-  const [id, viewer] = [newId(), viewerOf(req)]
-  const upload = { uploaderId: viewer.id, eventId: req.event.id, uploadId: uploadId ?? id }
+async function storePhoto({ app, event, viewer, file: { path } }, upload, caption) {
+  const parts = app.locals
+  await assertQuota(parts, event, 'photos')
+  const { width, height, ...images } = await decodePhoto(path)
+  const id = newId()
   const fresh = { ...upload, id, uploaderKind: viewer.kind, fileKey: `${id}.jpg`, width, height, caption }
   let photo
   try {
     // The files go first, so that no listed photo lacks them.
     await writePhotoFiles(parts, fresh, images)
-    photo = await changeGallery(req, async ({ trx, now }) => {
+    photo = await changeGallery(parts, viewer, async ({ trx, now }) => {
       const earlier = await trx('photos').where(upload).first()
       if (earlier) return earlier
+      // Asked again, since other photos may have come while this one waited to be decoded.
+      await assertQuota({ ...parts, db: trx }, event, 'photos')
       const row = { ...fresh, likeCount: 0, hidden: false, createdAt: now }
       await trx('photos').insert(row)
       return row
@@ -74,21 +75,34 @@ export async function create(req, res) {
   } finally {
     if (photo?.id !== id) await removePhotoFiles(parts, fresh)
   }
-  res.status(photo.id === id ? 201 : 200).json(await presentPhoto(req, photo))
+  return { photo, isNew: photo.id === id }
+}
+
+/** Posts a photo. An `uploadId` or a create key that the caller has used before gives that photo again. */
+export async function create(req, res) {
+  const { caption = null, uploadId } = validate(photoSchema, req.body)
+  const upload = {
+    uploaderId: req.viewer.id,
+    eventId: req.event.id,
+    uploadId: uploadId ?? req.createKey?.slice(0, UPLOAD_ID_LENGTH) ?? newId(),
+  }
+  const earlier = await req.app.locals.db('photos').where(upload).first()
+  const { photo, isNew } = earlier ? { photo: earlier } : await storePhoto(req, upload, caption)
+  res.status(isNew ? 201 : 200).json({ ...(await presentPhoto(req, photo)), ...(!isNew && { repeated: true }) })
 }
 
 /** One photo with its comments, oldest first. */
 export async function show(req, res) {
   const { db } = req.app.locals
-  const viewer = viewerOf(req)
-  const photo = await loadPhoto(db, req)
+  const { viewer } = req
+  const photo = await loadPhoto(db, req.viewer, req.params.photoId)
   const comments = await visibleTo(viewer, db('comments').where({ photoId: photo.id })).orderBy(['createdAt', 'id'])
   res.json({ ...(await presentPhoto(req, photo)), comments: await presentComments(db, viewer, comments) })
 }
 
 const sendImage = (nameFor) => async (req, res) => {
   const { db, files } = req.app.locals
-  const { eventId, fileKey } = await loadPhoto(db, req)
+  const { eventId, fileKey } = await loadPhoto(db, req.viewer, req.params.photoId)
   const bytes = await files.read(eventId, nameFor(fileKey))
   if (!bytes) throw notFound('Photo')
   res.type('jpeg').send(bytes)
@@ -98,9 +112,9 @@ export const file = sendImage((fileKey) => fileKey)
 export const thumbnail = sendImage(thumbnailKey)
 
 const setLiked = (liked) => async (req, res) => {
-  const likeCount = await changeGallery(req, async ({ trx }) => {
-    const photo = await loadPhoto(trx, req)
-    const pair = { photoId: photo.id, likerId: viewerOf(req).id }
+  const likeCount = await changeGallery(req.app.locals, req.viewer, async ({ trx }) => {
+    const photo = await loadPhoto(trx, req.viewer, req.params.photoId)
+    const pair = { photoId: photo.id, likerId: req.viewer.id }
     if (liked === Boolean(await trx('likes').where(pair).first())) return photo.likeCount
     await (liked ? trx('likes').insert(pair) : trx('likes').where(pair).delete())
     const count = photo.likeCount + (liked ? 1 : -1)
@@ -115,9 +129,9 @@ export const unlike = setLiked(false)
 
 /** Hides a photo from all but Owners and Admins, or shows it again. */
 export async function hide(req, res) {
-  const photo = await changeGallery(req, async ({ trx }) => {
-    const stored = await loadPhoto(trx, req)
-    assertModerates(viewerOf(req))
+  const photo = await changeGallery(req.app.locals, req.viewer, async ({ trx }) => {
+    const stored = await loadPhoto(trx, req.viewer, req.params.photoId)
+    assertModerates(req.viewer)
     const fields = validate(hidingSchema, req.body)
     await trx('photos').where({ id: stored.id }).update(fields)
     return { ...stored, ...fields }
@@ -125,11 +139,12 @@ export async function hide(req, res) {
   res.json(await presentPhoto(req, photo))
 }
 
-/** Deletes the caller's own photo, with its likes, comments and files. */
+/** Deletes the caller's own photo, hidden or not, with its likes, comments and files. */
 export async function remove(req, res) {
-  const photo = await changeGallery(req, async ({ trx }) => {
-    const stored = await loadPhoto(trx, req)
-    assertAuthor(viewerOf(req), stored.uploaderId)
+  const photo = await changeGallery(req.app.locals, req.viewer, async ({ trx }) => {
+    const own = await trx('photos').where({ id: req.params.photoId, uploaderId: req.viewer.id }).first()
+    const stored = await loadPhoto(trx, req.viewer, req.params.photoId, { evenHidden: Boolean(own) })
+    assertAuthor(req.viewer, stored.uploaderId)
     await trx('photos').where({ id: stored.id }).delete()
     return stored
   })

@@ -1,4 +1,5 @@
 // Lets attendees in by the token of their personal link, while their ticket is valid.
+import { can } from '../../../shared/src/permissions.js'
 import { loadEvent } from '../services/events/events.js'
 import { ApiError, forbidden } from '../utils/apiError.js'
 import { bearerToken } from './access.js'
@@ -31,4 +32,12 @@ export function attendeeOr(memberGuard) {
     await admit(req, ticket)
     next()
   }
+}
+
+/** After `attendeeOr`, sets `req.viewer`, as the gallery's services take it. */
+export function asViewer(req, _res, next) {
+  const { ticket, user, role, event } = req
+  const person = ticket ? { id: ticket.id, kind: 'attendee' } : { id: user.id, kind: 'member' }
+  req.viewer = { ...person, eventId: event.id, moderates: !ticket && can(role, 'moderateGallery') }
+  next()
 }

@@ -3,6 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises'
 import { withTimeout } from 'es-toolkit'
 import { v7 as newId } from 'uuid'
 import { startWorker } from '../../utils/worker.js'
+import { changeEvent } from '../events/events.js'
 import { deliver, UNCLAIMED } from './pushDelivery.js'
 import { loadPushSender } from './pushSender.js'
 
@@ -24,9 +25,9 @@ export async function startAnnouncer(parts) {
   const deliveries = new Map()
   const giveUps = new Set()
 
-  const scheduled = () => db('announcements').where({ state: 'scheduled' })
+  const scheduled = (from = db) => from('announcements').where({ state: 'scheduled' })
   const due = () => scheduled().whereNull('claimId').where('sendAt', '<=', now())
-  const abandoned = () => scheduled().where('claimedAt', '<', now() - CLAIM_LIFETIME_MS)
+  const abandoned = (from) => scheduled(from).where('claimedAt', '<', now() - CLAIM_LIFETIME_MS)
 
   function send(...message) {
     let giveUp
@@ -55,11 +56,12 @@ export async function startAnnouncer(parts) {
 
   async function sendDue() {
     // Nobody knows what became of a dead process's last batch, so it is not sent again unasked.
-    for (const id of await abandoned().pluck('id')) {
-      if (!deliveries.has(id))
-        await abandoned()
-          .where({ id })
-          .update({ state: 'failed', ...UNCLAIMED })
+    for (const { id, eventId } of await abandoned().select('id', 'eventId')) {
+      if (deliveries.has(id)) continue
+      await changeEvent(parts, eventId, async ({ trx, mark }) => {
+        const failure = { state: 'failed', mayRepeat: true, ...UNCLAIMED }
+        if (await abandoned(trx).where({ id }).update(failure)) mark('announcements')
+      })
     }
     for (const id of await due().orderBy('sendAt').pluck('id')) begin(id)
   }

@@ -1,38 +1,41 @@
 // Who sees and changes what in a gallery, and how its photos and comments read to them.
+// A viewer is `{ id, kind, eventId, moderates }`: a member, or an attendee by their ticket.
 import { pick } from 'es-toolkit'
-import { can } from '../../../../shared/src/permissions.js'
 import { fullName } from '../../../../shared/src/text.js'
 import { toIso } from '../../../../shared/src/times.js'
 import { selectIn } from '../../db/bulk.js'
 import { forbidden, notFound } from '../../utils/apiError.js'
 import { changeEvent } from '../events/events.js'
-import { changeAsMember } from './team.js'
+import { changeAsMember } from './members.js'
 import { nameLookup } from '../door/tickets.js'
 
 // Some people have an e-mail address for a name, and the gallery is read by every attendee.
 const MAIL_DOMAIN = /(?<=\S)@\S+\.\S+/g
-
-/** The request's member or attendee, as `{ id, kind, moderates }`. */
-export function viewerOf({ ticket, user, role }) {
-  if (ticket) return { id: ticket.id, kind: 'attendee', moderates: false }
-  return { id: user.id, kind: 'member', moderates: can(role, 'moderateGallery') }
-}
 
 /** Narrows a query of photos or comments to those that the viewer may see. */
 export function visibleTo(viewer, query) {
   return viewer.moderates ? query : query.where({ hidden: false })
 }
 
-/** The photo of the request's path. Throws 404 when it is another event's, or hidden from the viewer. */
-export async function loadPhoto(db, req) {
-  const photo = await visibleTo(viewerOf(req), db('photos').where({ id: req.params.photoId })).first()
-  if (photo?.eventId !== req.event.id) throw notFound('Photo')
+/**
+ * The photo with this id. Throws 404 when it is another event's, or hidden from the viewer. With `evenHidden` it is
+ * found all the same, so that people can delete what they posted.
+ */
+export async function loadPhoto(db, viewer, id, { evenHidden = false } = {}) {
+  const query = db('photos').where({ id, eventId: viewer.eventId })
+  const photo = await (evenHidden ? query : visibleTo(viewer, query)).first()
+  if (!photo) throw notFound('Photo')
   return photo
 }
 
-/** Runs `work({ trx, now })` under the event's lock, which keeps counts right. An ended event's gallery stays open. */
-export function changeGallery(req, work) {
-  return req.ticket ? changeEvent(req.app.locals, req.event.id, work) : changeAsMember(req, 'useGallery', work)
+/** Runs `work(change)` under the event's lock, which keeps counts right. An ended event's gallery stays open. */
+export function changeGallery(parts, { id, kind, eventId }, work) {
+  function marked(change) {
+    change.mark('gallery')
+    return work(change)
+  }
+  if (kind === 'attendee') return changeEvent(parts, eventId, marked)
+  return changeAsMember(parts, { eventId, userId: id }, 'useGallery', marked)
 }
 
 /** Throws 403 unless the viewer may hide things. */

@@ -1,4 +1,4 @@
-// The PushSender: `send(tokens, title, body)` gives `{ sent, failed, invalidTokens }`.
+// The PushSender: `send(tokens, title, body)` gives `{ sent, failed, invalidTokens }`, and maybe `failedTokens`.
 import { pathToFileURL } from 'node:url'
 
 const KEPT_MESSAGES = 100

@@ -1,19 +1,9 @@
-// The rules of an event's team: a role counts as it stands under the event's lock, and an Owner always remains.
-import { can } from '../../../../shared/src/permissions.js'
-import { forbidden } from '../../utils/apiError.js'
-import { changeEvent } from '../events/events.js'
+// The rules of an event's team: an Owner always remains, and what an Owner granted can lapse.
+import { changeAsMember as changeAs } from './members.js'
 
-/** `changeEvent` for the request's member, whose role is read again since it may have changed while they waited. */
-export function changeAsMember(req, action, work) {
-  return changeEvent(req.app.locals, req.event.id, async (change) => {
-    const membership = await change
-      .trx('memberships')
-      .where({ eventId: req.event.id, userId: req.user.id, state: 'active' })
-      .first()
-    if (!membership || !can(membership.role, action)) throw forbidden()
-    return work(change)
-  })
-}
+/** `changeEvent` for the request's member. */
+export const changeAsMember = (req, action, work) =>
+  changeAs(req.app.locals, { eventId: req.event.id, userId: req.user.id }, action, work)
 
 /** Whether this membership is an active Owner's. */
 export const isOwner = (membership) => membership.role === 'owner' && membership.state === 'active'
@@ -28,10 +18,12 @@ export async function isLastOwner(trx, membership) {
   return !other
 }
 
-/** Withdraws the open invites and the sales key of a user who is no longer an Owner. */
-export async function lapseOwnerGrants({ trx, event, touch }, userId) {
+/** Stops the sales key of a user who is no longer an Owner. Their open invites go too, unless they stepped down. */
+export async function lapseOwnerGrants({ trx, event, touch, mark }, userId, { steppedDown = true } = {}) {
+  if (event.salesKeyOwnerId === userId) touch({ salesKeyHash: null, salesKeyOwnerId: null })
+  mark('team')
+  if (steppedDown) return
   await trx('memberships')
     .where({ eventId: event.id, invitedBy: userId, state: 'invited' })
     .update({ state: 'removed' })
-  if (event.salesKeyOwnerId === userId) touch({ salesKeyHash: null, salesKeyOwnerId: null })
 }
