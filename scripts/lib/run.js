@@ -13,7 +13,7 @@ export function run(command, args, { cwd = ROOT, env } = {}) {
   if (status !== 0) process.exit(status ?? 1)
 }
 
-/** Runs one of Expo's commands on the app, without contacting Expo's servers. */
+/** Runs one of Expo's commands on the app, without contacting Expo's servers unless `env` unsets `EXPO_OFFLINE`. */
 export function runExpo(args, env) {
   run('npx', ['expo', ...args], {
     cwd: path.join(ROOT, 'mobile'),

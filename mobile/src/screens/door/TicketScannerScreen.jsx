@@ -4,13 +4,14 @@ import { clamp, debounce } from 'es-toolkit'
 import { useCallback, useEffect, useState } from 'react'
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { verdictColors } from '@organizer/shared/palette.js'
 import Card from '../../components/Card.jsx'
 import Copy from '../../components/Copy.jsx'
 import IconButton from '../../components/IconButton.jsx'
 import InputBox from '../../components/InputBox.jsx'
 import Row from '../../components/Row.jsx'
 import SoftButton from '../../components/SoftButton.jsx'
-import { COLOR, RADIUS, SIZE, SPACE, TONE } from '../../constants/tokens.js'
+import { COLOR, RADIUS, SIZE, SPACE } from '../../constants/tokens.js'
 import { useEvent } from '../../context/EventContext.jsx'
 import { useCameraAccess } from '../../hooks/door/useCameraAccess.js'
 import { useDoorPreferences } from '../../hooks/door/useDoorPreferences.js'
@@ -131,7 +132,7 @@ function Scanner() {
             {trouble.remedy && <SoftButton {...trouble.remedy} />}
           </Card>
         ) : (
-          <Viewfinder color={verdict?.fresh && TONE[verdict.tone].solid} doubt={doubt} />
+          <Viewfinder color={verdict?.fresh && verdictColors(verdict.tone).ground} doubt={doubt} />
         )}
       </ScrollView>
       <ResultSheet
