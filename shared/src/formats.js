@@ -1,7 +1,7 @@
 // The one table of what each event format has and does, and the rules that read it.
 import { hasEnded } from './eventStatus.js'
 import { PALETTE } from './palette.js'
-import { formatSpan, MINUTE, toMillis, zoneLabel, zoneOffset } from './times.js'
+import { DAY, formatSpan, HOUR, MINUTE, toMillis, zoneLabel, zoneOffset } from './times.js'
 
 export const DEFAULT_JOIN_OPENS_MINUTES = 30
 
@@ -17,6 +17,7 @@ export const FORMATS = {
     joinsByLink: false,
     doorLeadsWith: 'scan',
     handout: 'badge',
+    remindsBefore: DAY,
     arrivals: [
       { label: 'Scanned', methods: ['scan'] },
       { label: 'Found by search', methods: ['manual'] },
@@ -47,6 +48,7 @@ export const FORMATS = {
     joinsByLink: true,
     doorLeadsWith: 'search',
     handout: 'link',
+    remindsBefore: HOUR,
     arrivals: [
       { label: 'Joined by link', methods: ['link'] },
       { label: 'Marked by staff', methods: ['scan', 'manual', 'walk_in'] },

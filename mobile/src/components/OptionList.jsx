@@ -2,8 +2,8 @@
 import { useMemo, useState } from 'react'
 import { FlatList, KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { fold, hasWords, searchWords } from '@organizer/shared/text.js'
 import { COLOR, SIZE, SPACE } from '../constants/tokens.js'
+import { optionSearch } from '../utils/optionSearch.js'
 import BlankSlate from './BlankSlate.jsx'
 import Copy from './Copy.jsx'
 import Icon from './Icon.jsx'
@@ -14,30 +14,12 @@ import Tap from './Tap.jsx'
 
 const SEARCH_FROM = 20
 
-// The option's own value comes first (`de`), then a whole word (`uk`), then names that start with the query.
-function matching(rows, query) {
-  const words = searchWords(query)
-  const typed = words.join(' ')
-  const rank = ({ key, text }) =>
-    [key === typed, ` ${text} `.includes(` ${typed} `), text.startsWith(typed), true].indexOf(true)
-  if (!typed) return rows
-  return rows.filter((row) => hasWords(row.text, words)).sort((a, b) => rank(a) - rank(b))
-}
-
-/** Options are `{ value, label, detail, keywords }`. */
+/** Options are `{ value, label, detail }`, with more for `optionSearch`. */
 export default function OptionList({ title, options, value, onChoose, onClose }) {
   const [query, setQuery] = useState('')
   const { top, bottom } = useSafeAreaInsets()
-  const rows = useMemo(
-    () =>
-      options.map((option) => ({
-        ...option,
-        key: fold(String(option.value)),
-        text: fold([option.label, option.detail, option.keywords].join(' ')),
-      })),
-    [options],
-  )
-  const shown = matching(rows, query)
+  const search = useMemo(() => optionSearch(options), [options])
+  const shown = search(query)
 
   const renderOption = ({ item }) => (
     <Tap

@@ -43,9 +43,8 @@ export function storedEventValues({ format, name, venue, meetingUrl, joinOpensMi
   }
 }
 
-/** The end's wall time once the start has moved. An end that was not after the start stays, so that can be put right. */
+/** The end's wall time once the start has moved, for an event of the same length. */
 export function movedEnd(endAt, { from, to }) {
-  if (endAt <= from) return endAt
   const onClock = (wallTime) => fromWallTime(wallTime, 'UTC')
   return toWallTime(onClock(endAt) + onClock(to) - onClock(from), 'UTC')
 }

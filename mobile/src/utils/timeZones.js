@@ -1,5 +1,15 @@
 // The world's time zones. They are bundled, since Hermes has no Intl.supportedValuesOf.
 import ZONES from '@vvo/tzdb/raw-time-zones.json'
+import { countryNames } from './countries.js'
+
+// Where a country has several zones, the one that most of its people live in.
+// prettier-ignore
+const MAJOR = new Set([
+  'Africa/Kinshasa', 'America/Argentina/Buenos_Aires', 'America/Guayaquil', 'America/Mexico_City', 'America/New_York',
+  'America/Santiago', 'America/Sao_Paulo', 'America/Toronto', 'Asia/Almaty', 'Asia/Jakarta', 'Asia/Shanghai',
+  'Asia/Ulaanbaatar', 'Australia/Sydney', 'Europe/Kyiv', 'Europe/Lisbon', 'Europe/Madrid', 'Europe/Moscow',
+  'Pacific/Auckland', 'Pacific/Port_Moresby',
+])
 
 /** What is known of a zone, under any of its names. */
 export const zoneFacts = (name) =>
@@ -11,12 +21,14 @@ function optionFor(name) {
   const zone = zoneFacts(name)
   if (!zone) return { value: name, label: name, keywords: name === 'UTC' ? 'GMT universal' : '' }
   const spaced = (text) => text.replaceAll('_', ' ')
-  const names = zone.group.join(' ')
+  const aliases = zone.group.join(' ')
   return {
     value: name,
     label: `${spaced(city(name))}, ${zone.countryName}`,
     detail: [zone.alternativeName, zone.mainCities.join(', ')].filter(Boolean).join(' · '),
-    keywords: [name, names, spaced(names), zone.abbreviation, zone.dstAbbreviation].join(' '),
+    names: [spaced(city(name)), ...countryNames(zone.countryCode)],
+    major: MAJOR.has(zone.name),
+    keywords: [aliases, spaced(aliases), zone.abbreviation, zone.dstAbbreviation].join(' '),
   }
 }
 

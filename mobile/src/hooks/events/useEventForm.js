@@ -1,5 +1,5 @@
 // The form that creates or edits an event.
-import { useEffect } from 'react'
+import { useEffect, useRef } from 'react'
 import { eventFormSchema, movedEnd, newEventValues, storedEventValues } from '../../utils/eventForm.js'
 import { PHONE_ZONE } from '../../utils/phoneZone.js'
 import { useLeaveGuard } from '../useLeaveGuard.js'
@@ -19,10 +19,13 @@ export function useEventForm({ stored, save }) {
   const { isDirty, isSubmitted } = form.formState
   const leave = useLeaveGuard(isDirty)
 
+  // The end follows the start until the user sets it. Only the user's own changes have a `type`.
+  const endWasTyped = useRef(false)
   useEffect(() => {
     let from = getValues('startAt')
-    return watch(({ startAt: to, endAt }, { name }) => {
-      if (name !== 'startAt' || !to) return
+    return watch(({ startAt: to, endAt }, { name, type }) => {
+      if (name === 'endAt' && type) endWasTyped.current = true
+      if (name !== 'startAt' || !to || endWasTyped.current) return
       const moved = movedEnd(endAt, { from, to })
       from = to
       setValue('endAt', moved, { shouldDirty: true })

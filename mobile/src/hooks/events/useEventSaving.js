@@ -1,73 +1,78 @@
 // Saves a new event, or the changes to the open one, and leads on to its Dashboard.
 import { useNavigation } from '@react-navigation/native'
-import { useQuery } from '@tanstack/react-query'
-import { formatOf } from '@organizer/shared/formats.js'
+import { pick } from 'es-toolkit'
+import { useRef } from 'react'
+import { DEFAULT_JOIN_OPENS_MINUTES, foreignFields, joinState } from '@organizer/shared/formats.js'
 import { useConfirm } from '../../context/ConfirmContext.jsx'
-import { useEvent } from '../../context/EventContext.jsx'
+import { useNotice } from '../../context/NoticeContext.jsx'
 import { useSession } from '../../context/SessionContext.jsx'
-import { changeOfPlan } from '../../utils/changeOfPlan.js'
+import { useEventCalls } from '../../queries/event.js'
+import { newsBetween } from '../../utils/changeOfPlan.js'
 import { changedFields, mergeTicketTypes } from '../../utils/eventEdits.js'
-import { useEventChanges } from './useEvents.js'
-import { useFigures } from './useLiveEvent.js'
+import {
+  moveQuestion,
+  overtakenQuestion,
+  sideEffects,
+  switchQuestion,
+  tellQuestion,
+} from '../../utils/eventQuestions.js'
+import { useCreateKey } from '../useCreateKey.js'
+
+const LINK_WANTED = 'Enter the link that Join leads to'
 
 /** Gives `save` for the form of a new event. */
 export function useEventCreation() {
-  const { api } = useSession()
-  const { put } = useEventChanges()
+  const calls = useEventCalls()
+  const once = useCreateKey()
   const navigation = useNavigation()
+  const notify = useNotice()
+
+  async function create(fields, createKey) {
+    const event = await calls.create(fields, createKey)
+    if (!event.repeated) return event
+    // The form may have been corrected since the save whose reply was lost.
+    if (event.status !== 'ended') await calls.update(event.id, fields)
+    notify('Your first save had gone through, so there is just one event.')
+    return event
+  }
+
   return async (fields, leave) => {
-    const event = await api.post('/events', fields)
-    await put(event)
-    leave(() => navigation.replace('Event', { eventId: event.id }))
+    const { id } = await once((createKey) => create(fields, createKey))
+    leave(() => navigation.replace('Event', { eventId: id }))
   }
-}
-
-/** The query of the open event with the fields of every format. It is read once, as the form's starting point. */
-export function useStoredEvent() {
-  const { api } = useSession()
-  const { event, path } = useEvent()
-  async function queryFn({ signal }) {
-    const parts = await Promise.all([path, `${path}/format-fields`].map((url) => api.get(url, { signal })))
-    return Object.assign(...parts)
-  }
-  return useQuery({ queryKey: ['storedEvent', event.id], queryFn, staleTime: Infinity, gcTime: 0 })
-}
-
-function switchQuestion(fields) {
-  const { label, onSwitch } = formatOf(fields)
-  const effects = [...onSwitch, 'Tickets, check-ins and personal links all stay, and you can switch back.']
-  return {
-    title: `Make this event ${label.toLowerCase()}?`,
-    text: effects.join('\n\n'),
-    yes: 'Switch format',
-    no: 'Keep editing',
-  }
-}
-
-const TELL_ATTENDEES = {
-  title: 'Tell attendees about the change?',
-  text: 'It is saved, and their links already show it. You can read the message before it goes out.',
-  yes: 'E-mail links',
-  other: 'Announce it',
-  no: 'Not now',
 }
 
 /** Gives `save` for the form that was opened on `stored`. */
 export function useEventUpdate(stored) {
-  const { api } = useSession()
-  const { path } = useEvent()
-  const { put } = useEventChanges()
-  const { data: figures } = useFigures({ refetchOnMount: false })
+  const calls = useEventCalls()
+  const { doors } = useSession()
   const navigation = useNavigation()
   const confirm = useConfirm()
+  const notify = useNotice()
   const eventId = stored.id
 
-  async function send(changes) {
-    const before = await api.get(path)
+  async function agreesToSwitch(fields) {
+    const joinOpensMinutes = fields.joinOpensMinutes ?? DEFAULT_JOIN_OPENS_MINUTES
+    const needsLink = joinState({ ...stored, ...fields, joinOpensMinutes }, doors.now()) === 'no_url'
+    const answer = await confirm(switchQuestion(fields, needsLink))
+    if (needsLink && answer === true)
+      throw Object.assign(new Error(LINK_WANTED), { fields: { meetingUrl: LINK_WANTED } })
+    return answer
+  }
+
+  // Gives `move` or `keep`, or undefined to go on editing.
+  async function choiceForScheduled(changes) {
+    if (!changes.startAt && !changes.endAt) return 'keep'
+    const counts = await calls.scheduled(eventId)
+    if (counts.announcements + counts.mailings === 0) return 'keep'
+    return { true: 'move', other: 'keep' }[await confirm(moveQuestion(counts))]
+  }
+
+  async function send(before, changes) {
     const lists = { opened: stored.ticketTypes, edited: changes.ticketTypes, latest: before.ticketTypes }
     const ticketTypes = lists.edited && mergeTicketTypes(lists)
     try {
-      return { before, after: await api.patch(path, { ...changes, ticketTypes }) }
+      return await calls.update(eventId, { ...changes, ticketTypes })
     } catch (error) {
       // With a type removed elsewhere, the server's positions are not the form's. Its message names the type.
       if (lists.edited?.some(({ name }, index) => ticketTypes[index]?.name !== name)) error.fields = {}
@@ -75,21 +80,37 @@ export function useEventUpdate(stored) {
     }
   }
 
-  async function offerToTell({ note, draft }) {
-    const answer = await confirm(TELL_ATTENDEES)
-    if (answer === 'other') navigation.navigate('Compose', { eventId, draft })
-    else if (answer) navigation.navigate('LinkMails', { eventId, note, draft })
+  // The server ignores the fields of a format that the event no longer has.
+  async function saveOvertaken(saved, fields, changes) {
+    const lost = foreignFields(saved.format).filter((name) => name in changes)
+    if (lost.length === 0 || !(await confirm(overtakenQuestion(saved, fields, lost)))) return saved
+    const again = await calls.update(eventId, pick(fields, ['format', ...lost]))
+    return { ...again, takenBack: [...saved.takenBack, ...again.takenBack], unmoved: saved.unmoved }
   }
+
+  async function report(before, after) {
+    const effects = sideEffects(after)
+    const news = after.status !== 'ended' && after.figures.valid > 0 && newsBetween(before, after)
+    if (!news) return effects && notify(effects)
+    const answer = await confirm(tellQuestion(effects))
+    if (answer)
+      navigation.navigate(answer === 'other' ? 'Compose' : 'NewMail', { eventId, news, since: `${after.revision}` })
+  }
+
+  // Kept through a failed try, which may have been saved all the same.
+  const firstBefore = useRef(null)
 
   return async (fields, leave) => {
     const toDashboard = () => leave(() => navigation.popTo('Event', { eventId }))
     const changes = changedFields(stored, fields)
     if (Object.keys(changes).length === 0) return toDashboard()
-    if (changes.format && !(await confirm(switchQuestion(fields)))) return
-    const { before, after } = await send(changes)
-    await put(after)
+    if (changes.format && !(await agreesToSwitch(fields))) return
+    const scheduled = await choiceForScheduled(changes)
+    if (!scheduled) return
+    const before = await calls.latest(eventId)
+    firstBefore.current ??= before
+    const after = await saveOvertaken(await send(before, { ...changes, scheduled }), fields, changes)
     toDashboard()
-    const words = changeOfPlan(before, after)
-    if (words && after.status !== 'ended' && figures?.attendance.valid !== 0) offerToTell(words)
+    report(firstBefore.current, after)
   }
 }

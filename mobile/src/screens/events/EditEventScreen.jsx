@@ -1,5 +1,6 @@
 // Edits, ends or deletes the open event. One that has ended can only be reopened or deleted.
 import BlankSlate from '../../components/BlankSlate.jsx'
+import Callout from '../../components/Callout.jsx'
 import Card from '../../components/Card.jsx'
 import Copy from '../../components/Copy.jsx'
 import Loaded from '../../components/Loaded.jsx'
@@ -10,49 +11,31 @@ import Section from '../../components/Section.jsx'
 import { useEvent } from '../../context/EventContext.jsx'
 import { useEventForm } from '../../hooks/events/useEventForm.js'
 import { useEventLifecycle } from '../../hooks/events/useEventLifecycle.js'
-import { useEventUpdate, useStoredEvent } from '../../hooks/events/useEventSaving.js'
-import { useFigures } from '../../hooks/events/useLiveEvent.js'
+import { useEventUpdate } from '../../hooks/events/useEventSaving.js'
+import { useStoredEvent } from '../../queries/event.js'
+import { useFigures } from '../../queries/figures.js'
 import EventForm from './EventForm.jsx'
 
 // Only the ids are selected, so that a scan or a sale does not draw the whole form again.
 const soldTypes = ({ sales }) => sales?.byType.flatMap((type) => (type.sold > 0 ? type.ticketTypeId : [])) ?? []
-const useSoldTypeIds = () => useFigures({ select: soldTypes, refetchOnMount: false }).data ?? []
+const useSoldTypeIds = () => useFigures({ select: soldTypes }).data ?? []
 
 function DeleteRow({ remove }) {
   if (useSoldTypeIds().length === 0) {
     return (
-      <MenuRow icon="trash-2" tone="red" label="Delete event" detail="Possible until a ticket is sold" {...remove} />
+      <MenuRow
+        icon="trash-2"
+        tone="red"
+        label="Delete event"
+        detail="Possible while it has no valid ticket"
+        {...remove}
+      />
     )
   }
   return (
     <Copy variant="small" quiet>
       Tickets have been sold, so this event cannot be deleted.
     </Copy>
-  )
-}
-
-function StoredEventForm({ stored }) {
-  const { form, leave } = useEventForm({ stored, save: useEventUpdate(stored) })
-  const { end, remove } = useEventLifecycle(leave)
-  return (
-    <EventForm form={form} soldTypeIds={useSoldTypeIds()}>
-      <Section title="End or delete">
-        <Card>
-          <MenuRow icon="lock" tone="amber" label="End event" detail="Check-in stops. You can reopen it." {...end} />
-          <DeleteRow remove={remove} />
-        </Card>
-      </Section>
-    </EventForm>
-  )
-}
-
-function OpenEvent() {
-  const stored = useStoredEvent()
-  if (stored.data) return <StoredEventForm stored={stored.data} />
-  return (
-    <Page>
-      <Loaded query={stored} what="the event" />
-    </Page>
   )
 }
 
@@ -75,6 +58,41 @@ function EndedEvent() {
   )
 }
 
+function StoredEventForm({ stored }) {
+  const { ended } = useEvent()
+  const { form, leave } = useEventForm({ stored, save: useEventUpdate(stored) })
+  const unsaved = form.formState.isDirty
+  const { end, reopen, remove } = useEventLifecycle({ leave, unsaved })
+  const soldTypeIds = useSoldTypeIds()
+  if (ended && !unsaved) return <EndedEvent />
+  const instead = ended && (
+    <>
+      <Callout tone="amber" title="This event has ended" text="Your edits are still here. Reopen it to save them." />
+      <MainButton label="Reopen event" icon="unlock" {...reopen} />
+    </>
+  )
+  return (
+    <EventForm form={form} soldTypeIds={soldTypeIds} footer={instead}>
+      {!ended && (
+        <Section title="End or delete">
+          <Card>
+            <MenuRow icon="lock" tone="amber" label="End event" detail="Check-in stops. You can reopen it." {...end} />
+            <DeleteRow remove={remove} />
+          </Card>
+        </Section>
+      )}
+    </EventForm>
+  )
+}
+
 export default function EditEventScreen() {
-  return useEvent().ended ? <EndedEvent /> : <OpenEvent />
+  const { ended } = useEvent()
+  const stored = useStoredEvent()
+  if (stored.data) return <StoredEventForm stored={stored.data} />
+  if (ended) return <EndedEvent />
+  return (
+    <Page>
+      <Loaded query={stored} what="the event" />
+    </Page>
+  )
 }

@@ -42,22 +42,22 @@ function problemOf({ failure, formState }) {
   return failure ?? (wrong.length > 0 ? `Not saved yet. Check: ${wrong.map((name) => LABELS[name]).join(', ')}.` : null)
 }
 
-/** `soldTypeIds` are the ticket types that have tickets. Children stand below the fields. */
-export default function EventForm({ form, soldTypeIds = [], children }) {
+/** `soldTypeIds` are the ticket types that have tickets. Children stand below the fields, and a `footer` replaces Save. */
+export default function EventForm({ form, soldTypeIds = [], footer, children }) {
   const [format, endAt, timeZone] = form.watch(['format', 'endAt', 'timeZone'])
   const firstZone = form.formState.defaultValues.timeZone
   const zones = useMemo(() => zoneOptions([firstZone, PHONE_ZONE]), [firstZone])
   const field = (name) => ({ control: form.control, name, label: LABELS[name] })
   const isOver = (fromWallTime(endAt, timeZone) ?? Infinity) + OVERRUN <= Date.now()
 
-  const footer = (
+  const saveButton = (
     <>
       <Callout tone="red" text={problemOf(form)} />
       <MainButton label="Save event" icon="check" busy={form.busy} onPress={form.submit} />
     </>
   )
   return (
-    <Page footer={footer}>
+    <Page footer={footer || saveButton}>
       <FormatField control={form.control} name="format" />
       <TextField {...field('name')} placeholder="Spring meetup" />
       {FORMATS[format].fields.map((name) => (
