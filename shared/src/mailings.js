@@ -1,6 +1,6 @@
-// The one table of the kinds of mailing, and when each still says something true.
+// The one table of the kinds of mailing, and what each says, and while that is true.
 import { pick } from 'es-toolkit'
-import { formatFields } from './formats.js'
+import { formatFields, formatOf } from './formats.js'
 import { toMillis } from './times.js'
 
 const PLACE = ['format', 'venue']
@@ -15,24 +15,22 @@ const endOf = (event) => toMillis(event.endAt)
 // note says is unknown, so it may tell of the place, and of the start unless it was written for a later time.
 const ownNote = ({ note, later }) => (note ? [...PLACE, ...(later ? [] : ['startAt'])] : [])
 
-const news = (title, fields) => ({ title, subject: title, tellsOf: () => fields })
+const news = (title, fields) => ({ title, tellsOf: () => fields })
 
 /**
- * `subject` stands before the event's name. `tellsOf({ note, later })` names the event's fields that the mailing relies
+ * `tellsOf({ note, later })` names the event's fields that the mailing relies
  * on. `timing` says when it may be set to go, and one that `lapses` is not sent once the event is over.
  */
 export const MAILING_KINDS = {
   links: { title: 'Personal links', tellsOf: ownNote },
   reminder: {
     title: 'Reminder',
-    subject: 'Reminder',
     tellsOf: ownNote,
     timing: { fits: (event, at) => at < startOf(event), rule: 'A reminder goes before the start' },
     lapses: true,
   },
   started: {
     title: 'We have started',
-    subject: 'We have started',
     tellsOf: ownNote,
     timing: {
       fits: (event, at) => at >= startOf(event) && at < endOf(event),
@@ -42,7 +40,6 @@ export const MAILING_KINDS = {
   },
   follow_up: {
     title: 'Follow-up',
-    subject: 'Follow-up',
     tellsOf: () => [],
     timing: { fits: (event, at) => at >= startOf(event), rule: 'A follow-up goes after the start' },
   },
@@ -68,7 +65,20 @@ export function timingFault(kind, event, at) {
   return timing && !timing.fits(event, at) ? timing.rule : null
 }
 
-/** Whether the mail brings people to the event, as against following it up. */
-export function leadsToEvent({ kind, audience }, event, now) {
-  return kind !== 'follow_up' && audience !== 'present' && now < endOf(event)
+const AFTERWARDS = {
+  lead: 'Your personal page has the event’s announcements.',
+  action: 'Open your page',
+  caution: null,
+}
+
+/**
+ * A mail's own words at `now`, for an address with this many tickets: `{ subject, lead, action, caution }`, and whether
+ * it `leads` to the event, as against following it up.
+ */
+export function mailWords({ kind, audience }, event, now, tickets = 1) {
+  const { item, started, ...words } = formatOf(event).mail
+  const leads = kind !== 'follow_up' && audience !== 'present' && now < endOf(event)
+  const plain = leads ? `Your ${tickets === 1 ? item : `${tickets} ${item}s`} for` : 'About'
+  const subject = `${kind === 'links' ? plain : `${MAILING_KINDS[kind].title}:`} ${event.name}`
+  return { ...words, ...(kind === 'started' && { lead: started }), ...(!leads && AFTERWARDS), subject, leads }
 }

@@ -1,6 +1,6 @@
 // The mail that gives one address its tickets' personal links, as text and as HTML, with the calendar file.
 import { formatOf } from '../../../shared/src/formats.js'
-import { leadsToEvent, MAILING_KINDS } from '../../../shared/src/mailings.js'
+import { mailWords } from '../../../shared/src/mailings.js'
 import { PALETTE, TONES } from '../../../shared/src/palette.js'
 import { fullName } from '../../../shared/src/text.js'
 import { formatSpan } from '../../../shared/src/times.js'
@@ -14,33 +14,6 @@ const QUIET = `margin:0;font-size:14px;color:${PALETTE.secondary}`
 const STRONG = 'margin:0;font-size:17px;font-weight:600'
 const fill = ([from, to]) =>
   `background-color:${from};background-image:linear-gradient(135deg,${from},${to});color:${PALETTE.card}`
-
-const AFTERWARDS = {
-  lead: 'Your personal page has the event’s announcements.',
-  action: 'Open your page',
-  caution: null,
-}
-
-function wordingOf(event, { kind, note }, leads) {
-  const format = formatOf(event)
-  return {
-    ...format.mail,
-    ...(kind === 'started' && { lead: format.mail.started }),
-    ...(!leads && AFTERWARDS),
-    name: event.name,
-    when: formatSpan(event, event.timeZone),
-    zone: zoneCaption(event.timeZone, [event.startAt, event.endAt]),
-    where: format.place(event),
-    note,
-  }
-}
-
-function subjectOf({ name, item }, { kind }, tickets, leads) {
-  const { subject } = MAILING_KINDS[kind]
-  if (subject) return `${subject}: ${name}`
-  if (!leads) return `About ${name}`
-  return `Your ${tickets.length === 1 ? item : `${tickets.length} ${item}s`} for ${name}`
-}
 
 function asText({ name, lead, when, zone, where, note, caution }, tickets) {
   const links = tickets.map((ticket) => `${fullName(ticket)} (${ticket.typeName})\n${ticket.link}`)
@@ -96,12 +69,18 @@ function calendarAttachment(event, ticket, now) {
 
 /** `{ subject, text, html, attachments }` for tickets that each have a `typeName` and a `link`. */
 export function linkMail({ event, mailing, tickets, calendarTicket, now }) {
-  const leads = leadsToEvent(mailing, event, now)
-  const wording = wordingOf(event, mailing, leads)
+  const wording = {
+    ...mailWords(mailing, event, now, tickets.length),
+    name: event.name,
+    when: formatSpan(event, event.timeZone),
+    zone: zoneCaption(event.timeZone, [event.startAt, event.endAt]),
+    where: formatOf(event).place(event),
+    note: mailing.note,
+  }
   return {
-    subject: subjectOf(wording, mailing, tickets, leads),
+    subject: wording.subject,
     text: asText(wording, tickets),
     html: asHtml(wording, tickets, formatOf(event)),
-    attachments: leads ? [calendarAttachment(event, calendarTicket, now)] : [],
+    attachments: wording.leads ? [calendarAttachment(event, calendarTicket, now)] : [],
   }
 }

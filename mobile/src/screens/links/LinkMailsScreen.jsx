@@ -1,56 +1,62 @@
-// E-mails attendees their personal links. After a change of plan it opens with a ready `note` and an announcement's `draft`.
-import { NOTE_LENGTH } from '@organizer/shared/schemas/links.js'
+// An event's mails: what its timeline offers, and every mailing so far. After a change of plan it has `news` and `since`.
+import { counted } from '@organizer/shared/text.js'
+import { formatWhen } from '@organizer/shared/times.js'
 import BlankSlate from '../../components/BlankSlate.jsx'
 import Callout from '../../components/Callout.jsx'
 import Card from '../../components/Card.jsx'
-import Copy from '../../components/Copy.jsx'
-import CountedField from '../../components/CountedField.jsx'
-import IconTile from '../../components/IconTile.jsx'
 import Loaded from '../../components/Loaded.jsx'
 import MainButton from '../../components/MainButton.jsx'
 import MenuRow from '../../components/MenuRow.jsx'
 import Page from '../../components/Page.jsx'
 import RefreshFailure from '../../components/RefreshFailure.jsx'
-import Row from '../../components/Row.jsx'
+import Section from '../../components/Section.jsx'
 import SoftButton from '../../components/SoftButton.jsx'
 import { useEvent } from '../../context/EventContext.jsx'
-import { useLinkMails } from '../../hooks/links/useLinkMails.js'
-import MailProgress from './MailProgress.jsx'
+import { useNow } from '../../hooks/useNow.js'
+import { useMailings } from '../../queries/mailings.js'
+import { audienceLabels, mailOffers } from '../../utils/mailOffers.js'
+import AnnounceToo from './AnnounceToo.jsx'
+import MailBlocked from './MailBlocked.jsx'
+import MailingCard from './MailingCard.jsx'
 
-function MailSummary({ addresses }) {
-  const { format } = useEvent()
+const OFFER_TONES = { reminder: 'indigo', started: 'cyan', follow_up: 'green' }
+
+function Offers({ write }) {
+  const { event, format, zone } = useEvent()
+  const now = useNow()
   return (
     <Card>
-      <Row gap={12}>
-        <IconTile icon="mail" gradient={format.gradient} size={44} />
-        <Copy variant="section" role="heading">{`Send everyone their ${format.mail.item}`}</Copy>
-      </Row>
-      <Copy variant="small" quiet>
-        {`One mail per address, ${addresses.toLocaleString()} in all. It says: “${format.mail.lead}”`}
-      </Copy>
+      {mailOffers(event, now).map(({ kind, icon, label, to, at }) => (
+        <MenuRow
+          key={kind}
+          icon={icon}
+          tone={OFFER_TONES[kind]}
+          label={label}
+          detail={`${audienceLabels(format)[to]} · ${at ? formatWhen(at, zone, now) : 'now'}`}
+          onPress={() => write({ offer: kind })}
+        />
+      ))}
     </Card>
   )
 }
 
-function SendButtons({ form, sendTo, unsent }) {
-  const button = (to) => ({ busy: form.busy && form.watch('to') === to, onPress: () => sendTo(to) })
-  return (
-    <>
-      <Callout tone="red" text={form.failure} />
-      <MainButton label="E-mail everyone" icon="send" disabled={form.busy} {...button('all')} />
-      <SoftButton label="E-mail those not yet sent" disabled={form.busy || unsent === 0} {...button('unsent')} />
-    </>
-  )
+function mainAction({ all, unsent }) {
+  if (unsent === 0) return { label: 'Write a mail', to: 'all' }
+  if (unsent === all) return { label: 'E-mail everyone', to: 'all' }
+  return { label: `E-mail ${unsent.toLocaleString('en')} not yet sent`, to: 'unsent' }
 }
 
 export default function LinkMailsScreen({ navigation, route }) {
-  const { eventId, note, draft } = route.params
-  const { format } = useEvent()
-  const { progress, form, sendTo } = useLinkMails(note)
-  const canSend = progress.data?.addresses > 0 && !progress.data.blocked
+  const { eventId, news, since } = route.params
+  const { format, ended } = useEvent()
+  const query = useMailings()
+  const { audiences, blocked } = query.data ?? {}
+  const mayWrite = audiences && !blocked && !ended
+  const write = (params) => navigation.navigate('NewMail', { eventId, ...params })
+  const main = mayWrite && audiences.all > 0 && mainAction(audiences)
 
-  const drawCounts = (counts) =>
-    counts.addresses + counts.withoutEmail === 0 ? (
+  const draw = ({ mailings, withoutEmail }) =>
+    audiences.all + withoutEmail + mailings.length === 0 ? (
       <BlankSlate
         icon="mail"
         title="Nobody to e-mail yet"
@@ -60,44 +66,37 @@ export default function LinkMailsScreen({ navigation, route }) {
       </BlankSlate>
     ) : (
       <>
-        <MailSummary addresses={counts.addresses} />
-        <MailProgress counts={counts} />
+        {news && <AnnounceToo news={news} since={since} />}
+        {mayWrite && <Offers write={write} />}
+        {withoutEmail > 0 && (
+          <Callout
+            icon="user-x"
+            title={`${counted(withoutEmail, 'ticket has', 'tickets have')} no e-mail address`}
+            text="Open the attendee under Check-in, to add an address or share their link another way."
+          />
+        )}
+        <Section title="Mailings" note={counted(audiences.all, 'address', 'addresses')}>
+          {mailings.map((mailing) => (
+            <MailingCard key={mailing.id} mailing={mailing} />
+          ))}
+          {mailings.length === 0 && (
+            <BlankSlate
+              icon="mail"
+              title="No mailings yet"
+              text={`Every mail holds its reader’s own ${format.words.link}, and none goes out unless you ask.`}
+            />
+          )}
+        </Section>
       </>
     )
 
   return (
-    <Page footer={canSend && <SendButtons form={form} sendTo={sendTo} unsent={progress.data.unsent} />}>
-      <RefreshFailure query={progress} />
-      {progress.data?.blocked && (
-        <Callout
-          tone="amber"
-          title="Links cannot be e-mailed yet"
-          text={`${progress.data.blocked.message} Meanwhile, each link is in the exported list.`}
-        />
-      )}
-      <Loaded query={progress} what="the mails">
-        {drawCounts}
+    <Page footer={main && <MainButton label={main.label} icon="send" onPress={() => write({ to: main.to })} />}>
+      <RefreshFailure query={query} />
+      <MailBlocked blocked={blocked} />
+      <Loaded query={query} what="the mails">
+        {draw}
       </Loaded>
-      {canSend && (
-        <CountedField
-          control={form.control}
-          name="note"
-          label="Note (optional)"
-          placeholder="Your own words, for the top of the mail"
-          limit={NOTE_LENGTH}
-          multiline
-        />
-      )}
-      {draft && (
-        <Card>
-          <MenuRow
-            icon="bell"
-            label="Announce it too"
-            detail="The announcement is ready to send"
-            onPress={() => navigation.navigate('Compose', { eventId, draft })}
-          />
-        </Card>
-      )}
     </Page>
   )
 }

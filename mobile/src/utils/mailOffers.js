@@ -1,0 +1,37 @@
+// The ready-made mails that an event's timeline offers, and the words for audiences.
+import { formatOf } from '@organizer/shared/formats.js'
+import { HOUR, MINUTE, toMillis } from '@organizer/shared/times.js'
+
+// Time to read the form before it is sent.
+const MARGIN = 10 * MINUTE
+const LATECOMERS = 5 * MINUTE
+
+/** Those that fit the event at `now`: `{ kind, icon, label, to, note, at }`. Without `at`, it is for now. */
+export function mailOffers(event, now) {
+  const [start, end] = [event.startAt, event.endAt].map(toMillis)
+  const before = [start - formatOf(event).remindsBefore, start - HOUR].find((at) => at > now + MARGIN)
+  const ifAhead = (moment, after) => (now < moment ? moment + after : undefined)
+  return [
+    now < start && { kind: 'reminder', icon: 'bell', label: 'Remind everyone', to: 'all', at: before },
+    now < end && {
+      kind: 'started',
+      icon: 'play-circle',
+      label: 'Say “we have started”',
+      to: 'absent',
+      at: ifAhead(start, Math.min(LATECOMERS, (end - start) / 2)),
+    },
+    {
+      kind: 'follow_up',
+      icon: 'heart',
+      label: 'Follow up',
+      to: 'present',
+      note: 'Thank you for taking part.',
+      at: ifAhead(end, HOUR),
+    },
+  ].filter(Boolean)
+}
+
+/** Each audience's name, in the format's words. */
+export function audienceLabels({ words }) {
+  return { all: 'Everyone', unsent: 'Not yet sent', absent: words.absent, present: words.present }
+}
