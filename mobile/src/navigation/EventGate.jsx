@@ -7,7 +7,7 @@ import Loaded from '../components/Loaded.jsx'
 import Page from '../components/Page.jsx'
 import SoftButton from '../components/SoftButton.jsx'
 import EventProvider from '../context/EventContext.jsx'
-import { useEvents } from '../hooks/events/useEvents.js'
+import { useEvents } from '../queries/events.js'
 import { useNow } from '../hooks/useNow.js'
 
 const GONE = {
