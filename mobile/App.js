@@ -2,6 +2,7 @@
 import { useFonts } from 'expo-font'
 import * as SplashScreen from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
+import { Platform } from 'react-native'
 import { PaperProvider } from 'react-native-paper'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import CrashGuard from './src/components/CrashGuard.jsx'
@@ -19,26 +20,25 @@ const PAPER_SETTINGS = { icon: Icon }
 
 export default function App() {
   const [fontsReady, fontFailure] = useFonts(FONT_FILES)
-  if (!fontsReady && !fontFailure) return null
+  // A browser draws its texts again when their font comes, so it need not wait.
+  if (!fontsReady && !fontFailure && Platform.OS !== 'web') return null
   return (
-    
-      <SafeAreaProvider>
-        <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-          <StatusBar style="dark" />
-          <OneTab>
-            <NoticeProvider>
-              <SessionProvider>
-                {/* Inside the session, so that no question outlives it. */}
-                <ConfirmProvider>
-                  <CrashGuard>
-                    <RootNavigator onReady={SplashScreen.hide} />
-                  </CrashGuard>
-                </ConfirmProvider>
-              </SessionProvider>
-            </NoticeProvider>
-          </OneTab>
-        </PaperProvider>
-      </SafeAreaProvider>
-    
+    <SafeAreaProvider>
+      <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+        <StatusBar style="dark" />
+        <OneTab>
+          <NoticeProvider>
+            <SessionProvider>
+              {/* Inside the session, so that no question outlives it. */}
+              <ConfirmProvider>
+                <CrashGuard>
+                  {(restarted) => <RootNavigator fromTop={restarted} onReady={SplashScreen.hide} />}
+                </CrashGuard>
+              </ConfirmProvider>
+            </SessionProvider>
+          </NoticeProvider>
+        </OneTab>
+      </PaperProvider>
+    </SafeAreaProvider>
   )
 }

@@ -16,6 +16,7 @@ import { EVENT_SCREENS, USER_SCREENS } from './screens.js'
 import WebPageWork from './WebPageWork.jsx'
 
 const Stack = createNativeStackNavigator()
+const TOP = { routes: [{ name: 'Events' }] }
 
 const eventListOptions = ({ navigation }) => ({
   title: 'Events',
@@ -51,12 +52,14 @@ function ProfileUpdates() {
   return null
 }
 
-export default function RootNavigator({ onReady }) {
+/** `fromTop` starts at the Event List, whatever the address. */
+export default function RootNavigator({ fromTop, onReady }) {
   const { user } = useSession()
   return (
     <NavigationContainer
       theme={navigationTheme}
       linking={ADDRESSES}
+      initialState={fromTop ? TOP : undefined}
       onReady={onReady}
       documentTitle={{ enabled: false }}
     >
