@@ -114,8 +114,17 @@ test('with storage full to the brim, the app starts and sends its queue', async 
   await openScanner(app, event, 2)
   server.faults.failing = true
   await scan(app, tickets[0], 'Checked in')
-  const devTools = await app.context.newCDPSession(app.page)
-  await devTools.send('Storage.overrideQuotaForOrigin', { origin: server.url, quotaSize: 1 })
+  // Chromium takes half a minute to notice a lowered quota, so this refuses writes until something is deleted.
+  await app.context.addInitScript(() => {
+    const { put, delete: remove } = IDBObjectStore.prototype
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('Full', 'QuotaExceededError')
+    }
+    IDBObjectStore.prototype.delete = function (keys) {
+      IDBObjectStore.prototype.put = put
+      return remove.call(this, keys)
+    }
+  })
   server.faults.failing = false
   await app.page.reload()
   await app.button(/^This phone/).waitFor()

@@ -1,6 +1,6 @@
 // Only the tab that was loaded last may use the stored data, so two tabs cannot disagree about a ticket.
 // The claim lies in the database itself, which holds for a frozen tab and on plain http, where Web Locks are missing.
-import { createStore as openStore, promisifyRequest as settled } from 'idb-keyval'
+import { createStore as openStore, del, promisifyRequest as settled, set } from 'idb-keyval'
 import { createStore } from '../utils/store.js'
 
 // A number, so that it is none of the app's keys.
@@ -13,11 +13,13 @@ export const activeTab = createStore({ active: true })
 /**
  * Claims the object store. Gives `transact(mode, work)`, which resolves with `work(store)` once that is committed.
  * After another tab's claim it never settles, as if this tab had been closed.
+ * When there is no room for the claim, the keys in the range `spare` give way.
  */
-export function openForThisTab(database, name) {
+export function openForThisTab(database, name, spare) {
   const withStore = openStore(database, name)
   const otherTabs = new BroadcastChannel(database)
-  const claimed = withStore('readwrite', (store) => settled(store.put(tabId, CLAIM).transaction))
+  const claim = () => set(CLAIM, tabId, withStore)
+  const claimed = claim().catch(() => del(spare, withStore).then(claim))
 
   async function ifActive(store, work) {
     if ((await settled(store.get(CLAIM))) === tabId) return work(store)

@@ -1,10 +1,11 @@
 // In a browser the phone's storage is IndexedDB, which has room for the largest roster, behind AsyncStorage's interface.
 import { promisifyRequest as settled } from 'idb-keyval'
 import { openForThisTab } from './activeTab.web.js'
+import { CACHE } from './cacheKeys.js'
 
 const RELEASED_KEYS = /^(queue|cache|device|photos|session)[/.]/
 
-const transact = openForThisTab('event-organizer-check', 'texts')
+const transact = openForThisTab('event-organizer-check', 'texts', IDBKeyRange.bound(CACHE, `${CACHE}\uffff`))
 
 const putAll = (pairs) => transact('readwrite', (store) => pairs.forEach(([key, text]) => store.put(text, key)))
 
