@@ -23,6 +23,6 @@ export default function BlankSlate({ icon, tone, title, text, children }) {
 
 const styles = StyleSheet.create({
   slate: { alignItems: 'center', gap: SPACE.xs, paddingVertical: SPACE.xl, paddingHorizontal: SPACE.sm },
-  title: { marginTop: 12 },
+  title: { marginTop: SPACE.snug },
   actions: { alignSelf: 'stretch', gap: SPACE.sm, marginTop: SPACE.md },
 })

@@ -33,7 +33,7 @@ export default function Callout({ tone = 'indigo', icon = ICONS[tone] ?? 'info',
 }
 
 const styles = StyleSheet.create({
-  box: { flexDirection: 'row', gap: 10, padding: 12, borderRadius: RADIUS.lg },
-  words: { flex: 1, gap: 2 },
+  box: { flexDirection: 'row', gap: SPACE.snug, padding: SPACE.snug, borderRadius: RADIUS.lg },
+  words: { flex: 1, gap: SPACE.hair },
   action: { alignSelf: 'flex-start', marginTop: SPACE.sm },
 })

@@ -17,5 +17,5 @@ export default function Card({ title, style, children, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  card: { backgroundColor: COLOR.card, borderRadius: RADIUS.lg, padding: SPACE.md, gap: 12, ...SHADOW },
+  card: { backgroundColor: COLOR.card, borderRadius: RADIUS.lg, padding: SPACE.md, gap: SPACE.snug, ...SHADOW },
 })

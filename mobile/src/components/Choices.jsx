@@ -1,4 +1,4 @@
-// A few options as chips, of which one is chosen.
+// A few options as chips, of which one is chosen. Paper's Chip neither wraps a label nor says that it is checked.
 import { StyleSheet } from 'react-native'
 import { COLOR, RADIUS, SIZE, SPACE } from '../constants/tokens.js'
 import Copy from './Copy.jsx'

@@ -26,7 +26,7 @@ export default function Fact({ icon, color = COLOR.secondary, variant = 'small',
 
 const styles = StyleSheet.create({
   fact: { flexDirection: 'row', gap: SPACE.sm },
-  icon: { paddingTop: 4 },
-  smallIcon: { paddingTop: 2 },
+  icon: { paddingTop: SPACE.xs },
+  smallIcon: { paddingTop: SPACE.hair },
   words: { flex: 1 },
 })

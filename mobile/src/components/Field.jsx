@@ -1,6 +1,6 @@
 // A form field's label above, and its hint or error below.
 import { StyleSheet, View } from 'react-native'
-import { COLOR } from '../constants/tokens.js'
+import { COLOR, SPACE } from '../constants/tokens.js'
 import Copy from './Copy.jsx'
 
 export default function Field({ label, hint, error, style, children }) {
@@ -23,4 +23,4 @@ export default function Field({ label, hint, error, style, children }) {
   )
 }
 
-const styles = StyleSheet.create({ field: { gap: 6 } })
+const styles = StyleSheet.create({ field: { gap: SPACE.close } })

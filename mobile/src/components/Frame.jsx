@@ -24,5 +24,5 @@ export default function Frame({ footer, children }) {
 const styles = StyleSheet.create({
   frame: { flex: 1, backgroundColor: COLOR.page },
   column: { flex: 1, width: '100%', maxWidth: SIZE.column, alignSelf: 'center' },
-  footer: { gap: SPACE.sm, paddingHorizontal: SPACE.md, paddingVertical: 12 },
+  footer: { gap: SPACE.sm, paddingHorizontal: SPACE.md, paddingVertical: SPACE.snug },
 })

@@ -1,23 +1,14 @@
 // A button that is only an icon. `label` names it for screen readers.
 import { StyleSheet } from 'react-native'
-import { RADIUS, SIZE } from '../constants/tokens.js'
-import Icon from './Icon.jsx'
-import Tap from './Tap.jsx'
+import { IconButton as PaperIconButton } from 'react-native-paper'
+import { COLOR, RADIUS, SIZE } from '../constants/tokens.js'
 
-export default function IconButton({ icon, color, style, ...props }) {
+export default function IconButton({ label, color = COLOR.ink, style, ...props }) {
   return (
-    <Tap style={[styles.button, style]} {...props}>
-      <Icon name={icon} size={22} color={color} />
-    </Tap>
+    <PaperIconButton accessibilityLabel={label} iconColor={color} size={22} style={[styles.button, style]} {...props} />
   )
 }
 
 const styles = StyleSheet.create({
-  button: {
-    width: SIZE.target,
-    height: SIZE.target,
-    borderRadius: RADIUS.pill,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  button: { width: SIZE.target, height: SIZE.target, margin: 0, borderRadius: RADIUS.pill },
 })

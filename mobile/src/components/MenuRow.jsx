@@ -1,32 +1,38 @@
 // A row in a card that leads somewhere or does something.
-import { StyleSheet, View } from 'react-native'
-import { ActivityIndicator } from 'react-native-paper'
-import { COLOR, SIZE, TONE } from '../constants/tokens.js'
-import Copy from './Copy.jsx'
+import { StyleSheet } from 'react-native'
+import { ActivityIndicator, List } from 'react-native-paper'
+import { COLOR, SIZE, SPACE, TONE, TYPE } from '../constants/tokens.js'
 import Icon from './Icon.jsx'
 import IconTile from './IconTile.jsx'
-import Tap from './Tap.jsx'
 
 export default function MenuRow({ icon, label, detail, tone, busy, onPress }) {
   return (
-    <Tap label={label} accessibilityHint={detail} disabled={busy} onPress={onPress} style={styles.row}>
-      <IconTile icon={icon} tone={tone} />
-      <View style={styles.words}>
-        <Copy variant="strong" color={tone === 'red' ? TONE.red.text : undefined}>
-          {label}
-        </Copy>
-        {detail && (
-          <Copy variant="small" quiet>
-            {detail}
-          </Copy>
-        )}
-      </View>
-      {busy ? <ActivityIndicator size={18} /> : <Icon name="chevron-right" size={18} color={COLOR.secondary} />}
-    </Tap>
+    <List.Item
+      role="button"
+      aria-label={label}
+      accessibilityHint={detail}
+      disabled={busy}
+      onPress={onPress}
+      title={label}
+      titleNumberOfLines={0}
+      titleStyle={[TYPE.strong, tone === 'red' && styles.danger]}
+      description={detail}
+      descriptionNumberOfLines={0}
+      descriptionStyle={TYPE.small}
+      left={() => <IconTile icon={icon} tone={tone} />}
+      right={() =>
+        busy ? <ActivityIndicator size={18} /> : <Icon name="chevron-right" size={18} color={COLOR.secondary} />
+      }
+      style={styles.item}
+      containerStyle={styles.row}
+      contentStyle={styles.words}
+    />
   )
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: SIZE.target },
-  words: { flex: 1 },
+  item: { paddingVertical: 0, paddingRight: 0 },
+  row: { alignItems: 'center', gap: SPACE.snug, minHeight: SIZE.target, marginVertical: 0 },
+  words: { flex: 1, paddingLeft: 0 },
+  danger: { color: TONE.red.text },
 })

@@ -22,4 +22,4 @@ export default function Section({ title, note, children }) {
   )
 }
 
-const styles = StyleSheet.create({ section: { gap: 12, marginTop: SPACE.sm } })
+const styles = StyleSheet.create({ section: { gap: SPACE.snug, marginTop: SPACE.sm } })

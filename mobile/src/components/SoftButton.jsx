@@ -1,4 +1,4 @@
-// Any action but a screen's main one.
+// Any action but a screen's main one. Paper's Button would cut a long label off, where this one wraps it.
 import { StyleSheet } from 'react-native'
 import { ActivityIndicator } from 'react-native-paper'
 import { COLOR, RADIUS, SIZE, SPACE, TONE } from '../constants/tokens.js'

@@ -20,5 +20,10 @@ export default function Tag({ label, icon, tone = 'grey', onGradient }) {
 }
 
 const styles = StyleSheet.create({
-  tag: { borderRadius: RADIUS.pill, paddingHorizontal: 10, paddingVertical: 3, maxWidth: '100%' },
+  tag: {
+    borderRadius: RADIUS.pill,
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: SPACE.hair,
+    maxWidth: '100%',
+  },
 })

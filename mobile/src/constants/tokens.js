@@ -13,7 +13,7 @@ export const COLOR = {
 export const TONE = TONES
 export const BRAND_GRADIENT = [COLOR.indigo, COLOR.pink]
 
-export const SPACE = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 40 }
+export const SPACE = { hair: 2, xs: 4, close: 6, sm: 8, snug: 12, md: 16, lg: 24, xl: 32, xxl: 40 }
 export const RADIUS = { sm: 6, md: 10, lg: 14, xl: 20, pill: 999 }
 export const SIZE = { target: 44, control: 56, bar: 8, scanFrame: 250, column: 640 }
 export const SHADOW = { boxShadow: '0 2px 8px rgba(88, 91, 240, 0.08)' }
