@@ -10,7 +10,9 @@ export const innerScript = createStore({ screens: null, failed: false })
 
 async function load() {
   try {
-    innerScript.set({ screens: await import('./innerScreens.js') })
+    // On a weak link the first screen's fonts go first.
+    await document.fonts.ready
+    innerScript.set({ screens: await import('./innerScreens.web.js') })
   } catch {
     innerScript.set({ failed: true })
     setTimeout(load, RETRY_MS)
