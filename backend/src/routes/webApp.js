@@ -1,4 +1,4 @@
-// Serves the app's web build, and says when the server is ready.
+// Serves the app's web build.
 import path from 'node:path'
 import staticFiles from 'express-static-gzip'
 
@@ -13,16 +13,14 @@ function setHeaders(res, file) {
 
 /** Adds the routes to `app`. */
 export function addWebAppRoutes(app) {
-  app.get('/health', (_req, res) => res.json({ ok: true }))
   app.get('/', (_req, res) => res.redirect('/app/'))
   const files = staticFiles(app.locals.webBuild ?? WEB_BUILD, {
     enableBrotli: true,
     orderPreference: ['br'],
     serveStatic: { setHeaders },
   })
-  app.use('/app', files)
   // A screen's address gets the page, and the app finds the screen.
-  app.get(/^\/app\/(?!_expo\/|assets\/)/, (req, res, next) =>
-    files(Object.assign(req, { url: '/index.html' }), res, next),
-  )
+  const screenPage = (req, res, next) =>
+    /^\/(_expo|assets)\//.test(req.path) ? next() : files(Object.assign(req, { url: '/index.html' }), res, next)
+  app.use('/app', files, screenPage)
 }

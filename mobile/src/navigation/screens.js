@@ -15,7 +15,8 @@ const BY_TAB = {
     { name: 'EditEvent', path: 'edit', title: 'Edit event', needs: 'editEvent' },
     { name: 'Import', path: 'import', title: 'Import a list', needs: 'transferLists' },
     { name: 'Shop', path: 'shop', title: 'Connect a shop', needs: 'connectShop' },
-    { name: 'LinkMails', path: 'mails', title: 'E-mail links', needs: 'manageLinks' },
+    { name: 'LinkMails', path: 'mails', title: 'Mails', needs: 'manageLinks' },
+    { name: 'NewMail', path: 'mails/new', title: 'New mail', needs: 'manageLinks' },
   ],
   CheckIn: [
     { name: 'Scanner', path: 'scan', title: 'Scan tickets' },
