@@ -1,38 +1,11 @@
 // The phone's door services against the real server, on good and bad networks.
 import assert from 'node:assert/strict'
-import { after, test } from 'node:test'
+import { test } from 'node:test'
 import { HOUR } from '@organizer/shared/times.js'
-import { createEvent, GENERAL, sell } from '../../../backend/test/support/fixtures.js'
 import { eventually } from '../../../backend/test/support/eventually.js'
-import { startTestServer } from '../../../backend/test/support/server.js'
-import { NETWORKS, startPhone } from './phone.js'
-
-const server = await startTestServer()
-after(server.stop)
-const owner = await server.signIn('olga@example.com', 'Olga')
-
-async function phoneAt(t, event, client = owner, options) {
-  const phone = await startPhone(server.url, client, event.id, options)
-  t.after(phone.stop)
-  await phone.door.pull()
-  return phone
-}
-
-async function setUp(t, people, fields) {
-  const event = await createEvent(owner, fields)
-  const tickets = await sell(owner, event, people)
-  return { event, tickets, codes: tickets.map((ticket) => ticket.code), phone: await phoneAt(t, event) }
-}
-
-const kindOf = async (phone, text) => (await phone.door.checkIn(text)).kind
-const detail = (event, ticket) => owner.ok.get(`${event.path}/tickets/${ticket.id}`)
-const problems = (phone) => phone.door.state.get().entries.map((entry) => entry.problem?.reason ?? 'waiting')
-const person = (name) => ({
-  firstName: name,
-  lastName: 'Walker',
-  email: `${name.toLowerCase()}@example.com`,
-  countryCode: 'NZ',
-})
+import { GENERAL, sell } from '../../../backend/test/support/fixtures.js'
+import { detail, kindOf, owner, person, phoneAt, problems, setUp } from './desk.js'
+import { NETWORKS } from './phone.js'
 
 test('three taps and a lost reply make one green check-in', async (t) => {
   const { event, tickets, codes, phone } = await setUp(t, 1)

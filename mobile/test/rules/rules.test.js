@@ -5,7 +5,6 @@ import fc from 'fast-check'
 import { HOUR, toIso } from '@organizer/shared/times.js'
 import { plotSales } from '../../src/utils/salesPlot.js'
 import { serverAddress } from '../../src/utils/serverAddress.js'
-import { createTypedCode } from '../../src/utils/typedCode.js'
 
 const holds = (...parts) => fc.assert(fc.property(...parts), { seed: 20270106 })
 
@@ -39,24 +38,4 @@ test('a server’s address is read as people type or paste it', () => {
   for (const [typed, address] of Object.entries(read)) assert.equal(serverAddress.parse(typed), address)
   for (const typed of ['', 'ftp://example.org', 'two words'])
     assert.equal(serverAddress.safeParse(typed).success, false)
-})
-
-test('a hand scanner’s code is found after any text that a person left in the search box', () => {
-  const known = ['ABCD2345EFGH', '123456', 'pk=a b']
-  const list = { find: (text) => known.includes(text), search: (text) => ('guest 99123456'.includes(text) ? [{}] : []) }
-  function enter(byHand, scanned) {
-    const box = createTypedCode()
-    let [text, now] = ['', 0]
-    for (const letter of byHand) box.typed((text += letter), (now += 300))
-    now += 300
-    for (const letter of scanned) box.typed((text += letter), (now += 10))
-    return box.codeIn(text, list)
-  }
-  holds(fc.string(), fc.constantFrom(...known, 'a stray code', '54321'), (byHand, scanned) =>
-    assert.equal(enter(byHand, scanned), scanned),
-  )
-  assert.deepEqual(
-    [enter('guest', ''), enter('nobody', ''), enter('99123456', ''), enter('123456', '')],
-    [undefined, undefined, undefined, '123456'],
-  )
 })

@@ -1,35 +1,62 @@
-// The Check-in screen's search, filter and results.
-import { useDeferredValue, useMemo, useState } from 'react'
+// The Check-in screen's search, filters and results.
+import { useCallback, useDeferredValue, useMemo, useState } from 'react'
 import { useEvent } from '../../context/EventContext.jsx'
-import { createTypedCode } from '../../utils/typedCode.js'
+import { createHandScanner } from '../../utils/handScanner.js'
 import { useDoorState } from './useDoor.js'
 
 const FIRST_FILTER = { scan: 'all', search: 'absent' }
+const NEAR_SPELLINGS = 20
 
-/** `chosenFilter` is undefined until the user picks one. `onCode(text)` gets what a hand scanner typed. */
-export function useAttendeeSearch(chosenFilter, onCode) {
-  const { door, format, ended } = useEvent()
-  const state = useDoorState()
+/** The query in the box. `onCode(text)` gets what a hand scanner typed. For a person, Enter only ends the typing. */
+export function useSearchBox(onCode) {
+  const { door, ended } = useEvent()
   const [query, setQuery] = useState('')
-  const [typedCode] = useState(createTypedCode)
-  const searched = useDeferredValue(query)
-  const listed = useDeferredValue(state)
-  // A search covers everyone, unless the user has narrowed the list themselves.
-  const filter = chosenFilter ?? (searched.trim() ? 'all' : FIRST_FILTER[format.doorLeadsWith])
-  const results = useMemo(() => (listed.loaded ? door.search(searched, filter) : []), [door, listed, searched, filter])
+  const [scanner] = useState(createHandScanner)
 
-  function type(text) {
-    typedCode.typed(text, performance.now())
-    setQuery(text)
-  }
+  const type = useCallback(
+    (text) => {
+      scanner.typed(text, performance.now())
+      setQuery(text)
+    },
+    [scanner],
+  )
 
-  // Enter after a name only ends the typing.
   function submit(text) {
-    const code = typedCode.codeIn(text, door)
-    if (ended || !code) return
+    const code = !ended && scanner.codeIn(text, performance.now(), door.roster())
+    if (!code) return
     type('')
     onCode(code)
   }
 
-  return { state, query, type, submit, filter, results }
+  return { query, type, submit }
+}
+
+/**
+ * The `tickets` to list, which are `near` spellings if nothing matches. `chosenFilter` is undefined until the user
+ * picks one. `keep(ticket)` holds a row in its place, so that the next person's does not slide under a finger.
+ */
+export function useAttendeeSearch(query, chosenFilter, ticketTypeId) {
+  const { door, format } = useEvent()
+  const state = useDeferredValue(useDoorState())
+  // A search covers everyone, unless the user has narrowed the list themselves.
+  const filter = chosenFilter ?? (query.trim() ? 'all' : FIRST_FILTER[format.doorLeadsWith])
+  const narrowing = useMemo(() => ({ query, filter, ticketTypeId, keep: new Set() }), [query, filter, ticketTypeId])
+
+  const found = useMemo(() => {
+    const roster = door.roster()
+    const tickets = state.loaded ? roster.search(query, filter, narrowing) : []
+    const isNarrowed = filter !== 'all' || Boolean(ticketTypeId)
+    const hidden = tickets.length === 0 && isNarrowed && query.trim() ? roster.search(query, 'all').length : 0
+    const near = tickets.length === 0 && hidden === 0
+    return {
+      tickets: near ? roster.near(query, 'all').slice(0, NEAR_SPELLINGS) : tickets,
+      counts: roster.counts(ticketTypeId),
+      near,
+      hidden,
+      isNarrowed,
+    }
+  }, [door, state, query, filter, ticketTypeId, narrowing])
+
+  const keep = useCallback((ticket) => narrowing.keep.add(ticket.id), [narrowing])
+  return { ...found, state, query, filter, keep }
 }

@@ -1,6 +1,6 @@
 // Reads the open event's door.
-import { useIsFocused } from '@react-navigation/native'
-import { useSyncExternalStore } from 'react'
+import { useIsFocused, useNavigation } from '@react-navigation/native'
+import { useEffect, useState, useSyncExternalStore } from 'react'
 import { useEvent } from '../../context/EventContext.jsx'
 
 const never = () => () => {}
@@ -11,8 +11,17 @@ export function useDoorState() {
   return useSyncExternalStore(useIsFocused() ? door.state.subscribe : never, door.state.get)
 }
 
-/** The ticket that this code names, as it stands now. A walk-in's temporary code goes on naming it. */
+/** The ticket that a screen's `code` param names, as it stands now. If it gets a new code, the param follows. */
 export function useTicket(code) {
   useDoorState()
-  return useEvent().door.find(code)
+  const navigation = useNavigation()
+  const roster = useEvent().door.roster()
+  const [seen, setSeen] = useState({})
+  const named = roster.find(code)
+  if (named && (seen.code !== code || seen.id !== named.id)) setSeen({ code, id: named.id })
+  const renamed = !named && seen.code === code ? roster.shown(seen.id) : undefined
+  useEffect(() => {
+    if (renamed) navigation.setParams({ code: renamed.code })
+  }, [navigation, renamed])
+  return named ?? renamed
 }

@@ -1,16 +1,16 @@
 // The walk-in form: a new person, or the correction of one whom the server turned down.
 import { useNavigation } from '@react-navigation/native'
-import { pick } from 'es-toolkit'
-import { useMemo, useState } from 'react'
-import { REFUSALS, walkInSchema } from '@organizer/shared/schemas/door.js'
+import { mapValues } from 'es-toolkit'
+import { useState } from 'react'
+import { REFUSALS } from '@organizer/shared/doorOperations.js'
 import { formatMoney } from '@organizer/shared/money.js'
-import { fullName } from '@organizer/shared/text.js'
-import { useConfirm } from '../../context/ConfirmContext.jsx'
+import { walkInSchema } from '@organizer/shared/schemas/door.js'
 import { useEvent } from '../../context/EventContext.jsx'
-import { feel } from '../../services/haptics.js'
-import { useDoorState } from './useDoor.js'
 import { useLeaveGuard } from '../useLeaveGuard.js'
 import { useSchemaForm } from '../useSchemaForm.js'
+import { useDoorState } from './useDoor.js'
+import { useEmailQuestion } from './useEmailQuestion.js'
+import { useWelcome } from './useWelcome.js'
 
 const BLANK = { firstName: '', lastName: '', email: '', countryCode: '', company: '' }
 
@@ -19,17 +19,18 @@ const typeError = (message) => Object.assign(new Error(message), { fields: { tic
 /** Gives the `form` and the ticket types as its `typeOptions`. `correctedId` names a turned-down walk-in. */
 export function useWalkInForm(correctedId) {
   const navigation = useNavigation()
-  const confirm = useConfirm()
+  const askAboutEmail = useEmailQuestion()
+  const welcome = useWelcome()
   const { event, door } = useEvent()
-  const state = useDoorState()
-  const sold = useMemo(() => (state.loaded ? door.soldByType() : {}), [door, state])
-  const hasRoom = (type) => (sold[type.id] ?? 0) < type.capacity
-  const eventId = event.id
+  const { entries } = useDoorState()
+  const hasRoom = (type) => door.roster().counts(type.id).valid < type.capacity
 
   const [defaultValues] = useState(() => {
     const start = { ...BLANK, ticketTypeId: (event.ticketTypes.find(hasRoom) ?? event.ticketTypes[0]).id }
-    const refused = state.entries.find((entry) => entry.operation.id === correctedId)?.operation
-    return { ...start, ...pick(refused ?? {}, Object.keys(start)) }
+    const refused = entries.find((entry) => entry.operation.id === correctedId)?.operation
+    // The roster shows them with the edits that were made since.
+    const lastTyped = refused && door.find(refused.tempCode)
+    return mapValues(start, (blank, field) => lastTyped?.[field] ?? blank)
   })
 
   async function save(person) {
@@ -38,13 +39,11 @@ export function useWalkInForm(correctedId) {
     const { refusal, ticket, operationId } = await door.walkIn(person, type, correctedId)
     if (refusal === 'ticket_type_full') throw typeError(REFUSALS[refusal])
     if (!refusal) {
-      feel('green')
-      return leave(() => navigation.replace('WalkInDone', { eventId, operationId, code: ticket.tempCode }))
+      welcome([ticket])
+      leave(() => navigation.replace('WalkInDone', { eventId: event.id, operationId, code: ticket.tempCode }))
+    } else if (await askAboutEmail(ticket, { anyway: 'Add anyway', leave })) {
+      await save({ ...person, allowDuplicateEmail: true })
     }
-    const text = `${fullName(ticket)} already holds a ticket with ${person.email}.`
-    const answer = await confirm({ title: 'Open existing attendee?', text, yes: 'Open attendee', other: 'Add anyway' })
-    if (answer === 'other') await save({ ...person, allowDuplicateEmail: true })
-    else if (answer) leave(() => navigation.replace('Attendee', { eventId, code: ticket.code }))
   }
 
   const form = useSchemaForm({ schema: walkInSchema, defaultValues, onValid: save })

@@ -1,41 +1,52 @@
-// One person in the Check-in list, with their status.
+// One person in a list, with their status and a button that checks them in.
 import { memo } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { fullName } from '@organizer/shared/text.js'
-import { COLOR, RADIUS, SPACE } from '../../constants/tokens.js'
-import { statusTag, typeNameOf } from '../../utils/doorWords.js'
 import Copy from '../../components/Copy.jsx'
+import Row from '../../components/Row.jsx'
+import SoftButton from '../../components/SoftButton.jsx'
 import Tag from '../../components/Tag.jsx'
 import Tap from '../../components/Tap.jsx'
+import { COLOR, RADIUS, SPACE } from '../../constants/tokens.js'
+import { useEvent } from '../../context/EventContext.jsx'
+import { isExpected, statusTag, typeNameOf } from '../../utils/doorWords.js'
 
-export default memo(function AttendeeRow({ ticket, event, format, onOpen }) {
+export default memo(function AttendeeRow({ ticket, onOpen, onCheckIn }) {
+  const { event, format, ended } = useEvent()
   const status = statusTag(ticket, format)
+  const name = fullName(ticket)
   return (
-    <Tap label={`${fullName(ticket)}, ${status.label}`} onPress={() => onOpen(ticket)} style={styles.row}>
-      <View style={styles.words}>
+    <Row gap={0} style={styles.row}>
+      <Tap label={`${name}, ${status.label}`} onPress={() => onOpen(ticket)} style={styles.words}>
         <Copy variant="strong" numberOfLines={2}>
-          {fullName(ticket)}
+          {name}
         </Copy>
         <Copy variant="small" quiet numberOfLines={1}>
-          {[typeNameOf(event, ticket), ticket.email ?? ticket.code].filter(Boolean).join(' · ')}
+          {[ticket.company, ticket.email ?? ticket.code].filter(Boolean).join(' · ')}
         </Copy>
-      </View>
-      <Tag {...status} />
-    </Tap>
+        <Row style={styles.status}>
+          <Tag {...status} />
+          <Copy variant="tag" quiet numberOfLines={1} style={styles.type}>
+            {typeNameOf(event, ticket)}
+          </Copy>
+        </Row>
+      </Tap>
+      {!ended && isExpected(ticket) && (
+        <SoftButton
+          label={format.words.checkIn}
+          name={`${format.words.checkIn}: ${name}`}
+          onPress={() => onCheckIn(ticket)}
+          style={styles.button}
+        />
+      )}
+    </Row>
   )
 })
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.sm,
-    padding: 12,
-    marginBottom: SPACE.sm,
-    borderRadius: RADIUS.lg,
-    borderWidth: 1,
-    borderColor: COLOR.border,
-    backgroundColor: COLOR.card,
-  },
-  words: { flex: 1 },
+  row: { borderRadius: RADIUS.lg, borderWidth: 1, borderColor: COLOR.border, backgroundColor: COLOR.card },
+  words: { flex: 1, paddingVertical: SPACE.sm, paddingLeft: SPACE.md, paddingRight: SPACE.sm },
+  status: { marginTop: SPACE.xs },
+  type: { flex: 1 },
+  button: { maxWidth: '36%', marginRight: SPACE.sm },
 })

@@ -1,49 +1,19 @@
 // Check-in: search the list, see who is in, and go to the scanner or the walk-in form.
-import { useCallback } from 'react'
-import { FlatList, ScrollView, StyleSheet, View } from 'react-native'
-import AttendeeRow from './AttendeeRow.jsx'
-import BlankSlate from '../../components/BlankSlate.jsx'
-import Callout from '../../components/Callout.jsx'
-import Choices from '../../components/Choices.jsx'
+import { useFocusEffect } from '@react-navigation/native'
+import { useCallback, useDeferredValue, useRef } from 'react'
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native'
 import Frame from '../../components/Frame.jsx'
 import MainButton from '../../components/MainButton.jsx'
-import PullToRefresh from '../../components/PullToRefresh.jsx'
 import Row from '../../components/Row.jsx'
 import SearchBox from '../../components/SearchBox.jsx'
-import Shimmer from '../../components/Shimmer.jsx'
 import SoftButton from '../../components/SoftButton.jsx'
-import { KEYBOARD_DISMISS, RADIUS, SPACE } from '../../constants/tokens.js'
+import { RADIUS, SPACE } from '../../constants/tokens.js'
 import { useEvent } from '../../context/EventContext.jsx'
-import { useAttendeeSearch } from '../../hooks/door/useAttendeeSearch.js'
-import { useOpener } from '../../hooks/useOpener.js'
+import { useSearchBox } from '../../hooks/door/useAttendeeSearch.js'
 import { useVerdict } from '../../hooks/door/useVerdict.js'
+import { useOpener } from '../../hooks/useOpener.js'
+import AttendeeList from './AttendeeList.jsx'
 import DoorVerdict from './DoorVerdict.jsx'
-import ListNotes from './ListNotes.jsx'
-
-function filterOptions({ valid, present, cancelled }, { words }, chosen) {
-  return [
-    { value: 'all', name: 'All', count: valid + cancelled },
-    { value: 'absent', name: words.absent, count: valid - present },
-    { value: 'present', name: words.present, count: present },
-    (cancelled > 0 || chosen === 'cancelled') && { value: 'cancelled', name: 'Cancelled', count: cancelled },
-  ]
-    .filter(Boolean)
-    .map(({ value, name, count }) => ({ value, label: `${name} ${count.toLocaleString()}` }))
-}
-
-function NoRows({ search, showAll }) {
-  const { state, query, filter } = search
-  const size = state.counts.valid + state.counts.cancelled
-  if (!state.loaded || (size === 0 && !state.complete)) return <Shimmer rows={4} height={66} />
-  if (size === 0)
-    return <BlankSlate icon="users" title="No tickets yet" text="Import a list from the Dashboard, or add a walk-in." />
-  const advice = filter === 'all' ? 'Try part of the name or the e-mail, or add a walk-in.' : 'A filter is on.'
-  return (
-    <BlankSlate icon="search" title={query ? 'Nobody matches' : 'Nobody here'} text={query ? advice : undefined}>
-      {filter !== 'all' && <SoftButton label="Show everyone" onPress={showAll} />}
-    </BlankSlate>
-  )
-}
 
 function DoorButtons() {
   const { format } = useEvent()
@@ -61,76 +31,70 @@ function DoorButtons() {
   )
 }
 
+/** Its params are the list's `filter` and `ticketTypeId`, and `typing`, which readies the box for a new search. */
 export default function CheckInScreen({ route, navigation }) {
-  const { event, format, ended, door } = useEvent()
+  const { filter, ticketTypeId, typing } = route.params ?? {}
+  const { event, ended } = useEvent()
   const { verdict, check, clear } = useVerdict()
-  const search = useAttendeeSearch(route.params?.filter, check)
-  const setFilter = (filter) => navigation.setParams({ filter })
-  const onOpen = useCallback(
-    ({ code }) => navigation.navigate('Attendee', { eventId: event.id, code }),
-    [navigation, event.id],
+  const { query, type, submit } = useSearchBox(check)
+  const searched = useDeferredValue(query)
+  const box = useRef(null)
+
+  const search = useCallback(
+    (text) => {
+      clear()
+      type(text)
+    },
+    [clear, type],
   )
-  const renderItem = useCallback(
-    ({ item }) => <AttendeeRow ticket={item} event={event} format={format} onOpen={onOpen} />,
-    [event, format, onOpen],
+  const checkIn = useCallback(
+    ({ code }) => {
+      // The keyboard would leave no room for the verdict.
+      Keyboard.dismiss()
+      check(code, 'manual')
+    },
+    [check],
+  )
+  useFocusEffect(
+    useCallback(() => {
+      if (!typing) return
+      search('')
+      box.current.focus()
+      navigation.setParams({ typing: undefined })
+    }, [typing, search, navigation]),
   )
 
   return (
     <Frame footer={!ended && <DoorButtons />}>
       <View style={styles.head}>
         <SearchBox
+          ref={box}
           label="Name, e-mail or code"
-          value={search.query}
-          onChangeText={search.type}
-          onSubmitEditing={({ nativeEvent }) => search.submit(nativeEvent.text)}
+          value={query}
+          onChangeText={search}
+          onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text)}
           // The focus stays, for a hand scanner's next ticket.
           blurOnSubmit={false}
         />
-        {verdict && !search.query && <DoorVerdict verdict={verdict} onDismiss={clear} />}
       </View>
-      <View>
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.filters}
-        >
-          <Choices
-            label="Show"
-            wrap={false}
-            options={filterOptions(search.state.counts, format, search.filter)}
-            value={search.filter}
-            onChange={setFilter}
-          />
-        </ScrollView>
-      </View>
-      <FlatList
-        data={search.results}
-        renderItem={renderItem}
-        initialNumToRender={10}
-        windowSize={5}
-        keyboardDismissMode={KEYBOARD_DISMISS}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
-        refreshControl={<PullToRefresh onRefresh={door.pull} />}
-        ListHeaderComponent={
-          <View style={styles.notes}>
-            {ended && <Callout tone="grey" icon="lock" text="This event has ended, so the list is read-only." />}
-            <ListNotes state={search.state} />
-            <View />
-          </View>
-        }
-        ListEmptyComponent={<NoRows search={search} showAll={() => setFilter('all')} />}
+      <AttendeeList
+        query={searched}
+        filter={filter}
+        ticketTypeId={event.ticketTypes.find(({ id }) => id === ticketTypeId)?.id}
+        onCheckIn={checkIn}
       />
+      {verdict && (
+        <ScrollView keyboardShouldPersistTaps="handled" style={styles.verdict}>
+          <DoorVerdict verdict={verdict} onDismiss={clear} />
+        </ScrollView>
+      )}
     </Frame>
   )
 }
 
 const styles = StyleSheet.create({
-  head: { padding: SPACE.md, paddingBottom: 0, gap: 12 },
-  filters: { paddingHorizontal: SPACE.md, paddingVertical: 12 },
-  list: { paddingHorizontal: SPACE.md },
-  notes: { gap: SPACE.sm },
+  head: { padding: SPACE.md, paddingBottom: SPACE.sm },
+  verdict: { flexGrow: 0, marginTop: SPACE.sm, marginHorizontal: SPACE.md, borderRadius: RADIUS.xl },
   side: { flexGrow: 1, alignSelf: 'stretch', borderRadius: RADIUS.pill },
   main: { flexGrow: 3 },
 })

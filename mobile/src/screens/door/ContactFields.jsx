@@ -6,7 +6,7 @@ import { COUNTRY_OPTIONS } from '../../utils/countries.js'
 // These are someone else's details, so the phone must not offer its owner's.
 const NOT_MINE = { autoComplete: 'off' }
 
-export default function ContactFields({ form, children }) {
+export default function ContactFields({ form, emailHint, children }) {
   const { control, setFocus } = form
   const next = (name) => ({ enterKeyHint: 'next', blurOnSubmit: false, onSubmitEditing: () => setFocus(name) })
   return (
@@ -20,7 +20,7 @@ export default function ContactFields({ form, children }) {
         {...next('lastName')}
       />
       <TextField control={control} name="lastName" label="Last name" kind="name" {...NOT_MINE} {...next('email')} />
-      <TextField control={control} name="email" label="E-mail" kind="email" {...NOT_MINE} />
+      <TextField control={control} name="email" label="E-mail" kind="email" hint={emailHint} {...NOT_MINE} />
       {children}
       <PickerField
         control={control}

@@ -1,50 +1,43 @@
-// This phone's door: its copy of the list, what needs attention, what is unsent, and what it did lately.
+// This phone's door: its roster, what needs attention, what is unsent, and what it did lately.
 import { SectionList, StyleSheet, View } from 'react-native'
 import { displayZone } from '@organizer/shared/formats.js'
 import { counted } from '@organizer/shared/text.js'
+import { formatWhen } from '@organizer/shared/times.js'
 import BlankSlate from '../../components/BlankSlate.jsx'
 import Card from '../../components/Card.jsx'
 import Detail from '../../components/Detail.jsx'
 import Frame from '../../components/Frame.jsx'
-import HistoryRow from './HistoryRow.jsx'
-import Row from '../../components/Row.jsx'
 import Section from '../../components/Section.jsx'
 import SoftButton from '../../components/SoftButton.jsx'
 import { SPACE } from '../../constants/tokens.js'
 import { useNotice } from '../../context/NoticeContext.jsx'
 import { useSession } from '../../context/SessionContext.jsx'
 import { useAction } from '../../hooks/useAction.js'
-import { useListedEvent } from '../../hooks/events/useEvents.js'
 import { useQueueCounts } from '../../hooks/door/useQueueCounts.js'
 import { useStore } from '../../hooks/useStore.js'
+import { useListedEvent } from '../../queries/events.js'
 import { historyRow } from '../../services/door/history.js'
-import { whenText } from '../../utils/doorWords.js'
+import { describeHistoryRow, describeSync } from '../../utils/doorWords.js'
 import { PHONE_ZONE } from '../../utils/phoneZone.js'
+import HistoryRow from './HistoryRow.jsx'
 import ListNotes from './ListNotes.jsx'
 import ProblemCard from './ProblemCard.jsx'
-
-const NO_ANSWER = 'The server did not answer. This phone keeps trying by itself.'
 
 function Summary({ eventId, door, state, when }) {
   const notify = useNotice()
   const { unsent, online } = useQueueCounts(eventId)
-  const send = useAction(async () =>
-    notify((await door.send()) && (await door.pull()) ? 'This phone is up to date.' : NO_ANSWER),
-  )
-  const download = useAction(async () =>
-    notify((await door.downloadAgain()) ? 'The list was downloaded again.' : NO_ANSWER),
-  )
+  const sync = useAction(async () => {
+    const outcome = await door.syncNow()
+    notify(door.state.get().removed ? 'You are no longer in this event.' : describeSync(outcome))
+  })
   const size = counted(state.counts.valid + state.counts.cancelled, 'ticket')
   return (
     <View style={styles.list}>
       <Card>
         <Detail label="Server" value={online ? 'Connected' : 'No network'} />
         <Detail label="List" value={state.syncedAt ? `${size}, from ${when(state.syncedAt)}` : size} />
-        <Detail label="Unsent" value={unsent > 0 ? counted(unsent, 'operation') : 'Nothing'} />
-        <Row wrap>
-          <SoftButton label="Sync now" icon="upload-cloud" style={styles.button} {...send} />
-          <SoftButton label="Reload list" icon="download-cloud" tone="grey" style={styles.button} {...download} />
-        </Row>
+        <Detail label="Unsent" value={unsent > 0 ? counted(unsent, 'action') : 'Nothing'} />
+        <SoftButton label="Sync now" icon="upload-cloud" {...sync} />
       </Card>
       <ListNotes state={state} />
     </View>
@@ -58,7 +51,7 @@ export default function DoorHistoryScreen({ route, navigation }) {
   const state = useStore(door.state)
   const event = useListedEvent(eventId)
   const zone = event ? displayZone(event, PHONE_ZONE) : PHONE_ZONE
-  const when = (instant) => whenText(instant, zone, doors.now())
+  const when = (instant) => formatWhen(instant, zone, doors.now())
 
   const unsent = state.entries
     .filter((entry) => !entry.problem)
@@ -73,9 +66,10 @@ export default function DoorHistoryScreen({ route, navigation }) {
 
   function renderItem({ item }) {
     if (item.problem) return <ProblemCard entry={item} door={door} zone={zone} open={event && navigation.navigate} />
-    const screen = item.outcome === 'print_failed' ? 'Badge' : 'Attendee'
-    const onPress = event && item.name ? () => navigation.navigate(screen, { eventId, code: item.code }) : undefined
-    return <HistoryRow row={item} time={when(item.at)} onPress={onPress} />
+    const ticket = item.name ? door.find(item.code ?? '') : undefined
+    const words = describeHistoryRow(item, ticket)
+    const open = () => navigation.navigate(words.retries ? 'Badge' : 'Attendee', { eventId, code: item.code })
+    return <HistoryRow row={item} words={words} time={when(item.at)} onPress={event && ticket && open} />
   }
 
   return (
@@ -94,7 +88,7 @@ export default function DoorHistoryScreen({ route, navigation }) {
           <BlankSlate
             icon="clock"
             title="Nothing done here yet"
-            text="Scans, walk-ins and badge prints from this phone show here, sent or not."
+            text="Check-ins, walk-ins and badge prints from this phone show here, sent or not."
           />
         }
       />
@@ -105,5 +99,4 @@ export default function DoorHistoryScreen({ route, navigation }) {
 const styles = StyleSheet.create({
   list: { gap: SPACE.sm },
   padded: { padding: SPACE.md },
-  button: { flexGrow: 1 },
 })

@@ -1,7 +1,6 @@
 // One thing that this phone did, as a pastel row.
 import { StyleSheet, View } from 'react-native'
 import { COLOR, RADIUS, SPACE, TONE } from '../../constants/tokens.js'
-import { describeHistoryRow } from '../../utils/doorWords.js'
 import Copy from '../../components/Copy.jsx'
 import Icon from '../../components/Icon.jsx'
 import Row from '../../components/Row.jsx'
@@ -18,9 +17,9 @@ function Mark({ icon, label }) {
   )
 }
 
-/** `row` is one of the door's history, with `unsent` while it is in the queue. */
-export default function HistoryRow({ row, time, onPress }) {
-  const { title, tone, icon } = describeHistoryRow(row)
+/** `row` is one of the door's history, with `unsent` while it is in the queue. `words` describe it. */
+export default function HistoryRow({ row, words, time, onPress }) {
+  const { title, tone, icon } = words
   const { pale, text } = TONE[tone]
   const Box = onPress ? Tap : View
   return (
@@ -43,8 +42,15 @@ export default function HistoryRow({ row, time, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12, borderRadius: RADIUS.lg },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.lg,
+  },
   words: { flex: 1 },
   marks: { gap: SPACE.xs, alignItems: 'flex-end' },
-  mark: { paddingHorizontal: 6, borderRadius: RADIUS.sm, backgroundColor: COLOR.card },
+  mark: { paddingHorizontal: SPACE.sm, borderRadius: RADIUS.sm, backgroundColor: COLOR.card },
 })

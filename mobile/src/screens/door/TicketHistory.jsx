@@ -1,4 +1,5 @@
 // A ticket's check-ins, undos and prints: the server's, and those still in this phone's queue.
+import { formatWhen } from '@organizer/shared/times.js'
 import Card from '../../components/Card.jsx'
 import Copy from '../../components/Copy.jsx'
 import Fact from '../../components/Fact.jsx'
@@ -6,53 +7,59 @@ import Shimmer from '../../components/Shimmer.jsx'
 import { COLOR } from '../../constants/tokens.js'
 import { useEvent } from '../../context/EventContext.jsx'
 import { useSession } from '../../context/SessionContext.jsx'
-import { byText, whenText } from '../../utils/doorWords.js'
+import { byText, DONE } from '../../utils/doorWords.js'
 
 const METHODS = { scan: 'scanned', manual: 'by hand', walk_in: 'walk-in' }
+const SURVIVED = 'it reached the server after the undo, so it still counts'
 
-function logLine({ id, at, action, method, byName, duplicate }) {
+function logLine({ id, at, action, method, byName, duplicate, undone, survivedUndo }) {
   const by = byText(method, byName)
-  if (action === 'undo') return { id, at, icon: 'rotate-ccw', text: `Check-in undone ${by}` }
+  if (action === 'undo') return { id, at, icon: DONE.undo.icon, text: `${DONE.undo.title} ${by}` }
   return {
     id,
     at,
+    method,
     icon: duplicate ? 'copy' : 'check',
     text: `${duplicate ? 'Duplicate check-in' : 'Checked in'} ${by}`,
-    how: METHODS[method],
+    remark: survivedUndo ? SURVIVED : undone && 'undone',
   }
 }
 
 const printLine = ({ id, at, result }) => ({
   id,
   at,
-  icon: 'printer',
-  text: result === 'ok' ? 'Badge printed' : 'Badge print failed',
+  icon: DONE.print.icon,
+  text: result === 'ok' ? DONE.print.title : 'Badge print failed',
 })
 
-function queuedLine({ id, at, type, method = type, printResult }, byName) {
-  const line =
-    type === 'print' ? printLine({ id, at, result: printResult }) : logLine({ id, at, action: type, method, byName })
-  return { ...line, how: 'not sent yet' }
+const queuedLogLine = ({ type, method = type, ...rest }, byName) => logLine({ ...rest, action: type, method, byName })
+const QUEUED_LINES = {
+  check_in: queuedLogLine,
+  walk_in: queuedLogLine,
+  undo: queuedLogLine,
+  print: (operation) => printLine({ ...operation, result: operation.printResult }),
 }
 
-/** `details` is the ticket's query, and `queued` its unsent operations. */
-export default function TicketHistory({ details, queued }) {
+/** `details` is the ticket's query, and `entries` are its own in the queue. */
+export default function TicketHistory({ details, entries }) {
   const { user, doors } = useSession()
-  const { zone } = useEvent()
+  const { zone, format } = useEvent()
   const stored = details.data ? [...details.data.history.map(logLine), ...details.data.prints.map(printLine)] : []
-  const unsent = queued.filter(({ id, type }) => type !== 'edit' && !stored.some((line) => line.id === id))
-  const lines = [...stored, ...unsent.map((operation) => queuedLine(operation, user.displayName))].sort((a, b) =>
-    a.at.localeCompare(b.at),
-  )
+  const unsent = entries.flatMap(({ operation, problem }) => {
+    const line = QUEUED_LINES[operation.type]?.(operation, user.displayName)
+    return line && !problem && !stored.some(({ id }) => id === line.id) ? { ...line, remark: 'not sent yet' } : []
+  })
+  const lines = [...stored, ...unsent].sort((a, b) => a.at.localeCompare(b.at))
+  const how = (method) => format.doorLeadsWith === 'scan' && METHODS[method]
   return (
     <Card title="History">
-      {lines.map(({ id, at, icon, text, how }) => (
+      {lines.map(({ id, at, icon, text, method, remark }) => (
         <Fact
           key={id}
           icon={icon}
           variant="body"
           color={COLOR.ink}
-          note={[whenText(at, zone, doors.now()), how].filter(Boolean).join(' · ')}
+          note={[formatWhen(at, zone, doors.now()), how(method), remark].filter(Boolean).join(' · ')}
         >
           {text}
         </Fact>

@@ -1,35 +1,32 @@
-// A ticket's personal link: sharing it, and replacing one that got into the wrong hands.
-import { StyleSheet } from 'react-native'
+// A ticket's personal link: sharing or mailing it, and replacing one that got into the wrong hands.
 import Card from '../../components/Card.jsx'
 import Copy from '../../components/Copy.jsx'
 import Fact from '../../components/Fact.jsx'
-import Row from '../../components/Row.jsx'
-import SoftButton from '../../components/SoftButton.jsx'
 import { useEvent } from '../../context/EventContext.jsx'
-import { useLinkSharing } from '../../hooks/links/useLinkSharing.js'
+import { useLinkMailing, useLinkReplacing, useLinkSharing } from '../../hooks/links/useTicketLink.js'
+import ButtonRow from '../door/ButtonRow.jsx'
 
-export default function LinkCard({ link, replaceLink }) {
+export const LINK_REPLACED = 'Their link was replaced, so the one that this phone had no longer works.'
+
+export default function LinkCard({ ticket, link, replaceLink }) {
   const { format, ended, may } = useEvent()
   const share = useLinkSharing(link)
-  if (!link && !may('manageLinks')) return null
+  const mail = useLinkMailing(ticket)
+  const replace = useLinkReplacing(ticket, replaceLink)
+  const manages = may('manageLinks')
+  const wasReplaced = !manages && ticket.source === 'walk_in' && ticket.linkReplacedAt
+  const buttons = [
+    (manages || link) && { label: 'Share link', icon: 'share-2', ...share },
+    !ended && ticket.email && !ticket.provisional && { label: 'E-mail this link', icon: 'mail', ...mail },
+    !ended && manages && { label: 'Replace link', icon: 'refresh-cw', tone: 'grey', disabled: !link, ...replace },
+  ]
+  if (!wasReplaced && !buttons.some(Boolean)) return null
   return (
     <Card title={`Personal ${format.words.link}`}>
-      {link ? <Fact icon="link">{link}</Fact> : <Copy quiet>It shows once the server is reached.</Copy>}
-      <Row wrap>
-        <SoftButton label="Share link" icon="share-2" style={styles.button} {...share} />
-        {may('manageLinks') && !ended && (
-          <SoftButton
-            label="Replace link"
-            icon="refresh-cw"
-            tone="grey"
-            disabled={!link}
-            style={styles.button}
-            {...replaceLink}
-          />
-        )}
-      </Row>
+      {link && <Fact icon="link">{link}</Fact>}
+      {!link && manages && <Copy quiet>It shows once the server is reached.</Copy>}
+      {wasReplaced && <Copy quiet>{LINK_REPLACED}</Copy>}
+      <ButtonRow buttons={buttons} />
     </Card>
   )
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1 } })

@@ -1,5 +1,4 @@
 // The phone's copy of an event's tickets, in memory: the server's, with this phone's queue applied on top.
-import { mapValues } from 'es-toolkit'
 import { codesInLink, createCodeIndex } from '@organizer/shared/codes.js'
 import { provisionalTicket, withOperation } from './pendingView.js'
 import { createSearch } from './search.js'
@@ -54,7 +53,7 @@ export function createRoster() {
     return row
   }
 
-  const rowWithCode = (text) => byCode.find(text) ?? queuedCodes.get(text.trim().toUpperCase())
+  const rowWithCode = (text = '') => byCode.find(text) ?? queuedCodes.get(text.trim().toUpperCase())
 
   function rowInLink(text) {
     const named = new Set(codesInLink(text).flatMap((code) => rowWithCode(code) ?? []))
@@ -87,9 +86,6 @@ export function createRoster() {
 
     /** How many tickets are `valid`, `present` and `cancelled`, of one type or of all. */
     counts: (ticketTypeId) => ({ ...(ticketTypeId ? (byType[ticketTypeId] ?? NOBODY) : total) }),
-
-    /** How many valid tickets each type has, by its id. */
-    soldByType: () => mapValues(byType, ({ valid }) => valid),
 
     /** The ticket that a scanned or typed text names: by a code, or as a link that holds one ticket's. */
     find: (text) => (rowWithCode(text) ?? rowInLink(text))?.shown,
