@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { MINUTE } from '@organizer/shared/times.js'
-import { fullRoster, GENERAL, scan, sell, walkIn } from '../../../backend/test/support/fixtures.js'
+import { fullRoster, GENERAL, scan, sell, send, walkIn } from '../../../backend/test/support/fixtures.js'
 import { describeHistoryRow } from '../../src/utils/doorWords.js'
 import { detail, kindOf, owner, person, phoneAt, problems, setUp } from './desk.js'
 import { NETWORKS } from './phone.js'
@@ -63,7 +63,7 @@ test('a walk-in who is sent again goes with the edits made since', async (t) => 
 for (const [holder, register] of Object.entries({
   'a buyer': buyWithAddress,
   'a walk-in at another door': (event) =>
-    walkIn(owner, event, { ...person('Bo'), ticketTypeId: event.ticketTypes[1].id }),
+    send(owner, event, [walkIn(event, { ...person('Bo'), ticketTypeId: event.ticketTypes[1].id })]),
 })) {
   test(`a walk-in who is the same person as ${holder} is checked in on arrival, and their badge scans`, async (t) => {
     const { event, phone, ticket, operationId } = await refusedWalkIn(t, register)
