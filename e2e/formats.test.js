@@ -9,6 +9,7 @@ import { pathOf } from '../backend/test/support/ticketPage.js'
 import { joinOpensAt } from '../shared/src/formats.js'
 import { showCode, showPicture } from './support/camera.js'
 import { fillWalkIn, openScanner, seesVerdict } from './support/door.js'
+import { editEvent } from './support/eventForm.js'
 import { startMeetings } from './support/meeting.js'
 import { startWorld } from './support/world.js'
 
@@ -19,14 +20,6 @@ after(() => stop().then(smtp.stop))
 const visit = (attendee, link) => attendee.page.goto(server.url + pathOf({ link }))
 const attendeeAt = (t, link, options) =>
   phone(t, undefined, { start: pathOf({ link }), ignoreHTTPSErrors: true, ...options })
-
-async function editEvent(app, change, ...answers) {
-  await app.tap('Edit')
-  await change()
-  await app.tap('Save event')
-  for (const answer of answers) await app.answer(answer)
-  await app.sees('Manage')
-}
 
 test('an in-person event goes online while a phone has queued scans, and comes back', async (t) => {
   const meetings = await startMeetings(t)
@@ -123,9 +116,10 @@ test('an online event, from the import to its end', async (t) => {
   await app.tap('Import')
   await app.sees('List imported')
   await app.back()
-  await app.tap('Links')
+  await app.tap('Mails')
   await app.tap('E-mail everyone')
-  await app.figures('Sent: 3')
+  await app.tap('Send to 3 addresses')
+  await app.figures('Sent: 3/3')
   await app.back()
   const linkOf = (name) =>
     /https:\S+\/t\/[\w-]+/.exec(
@@ -148,6 +142,7 @@ test('an online event, from the import to its end', async (t) => {
   await second.shot('dashboard-online')
 
   await editEvent(app, () => app.fill('Meeting link', `${meetings.origin}/second`))
+  await app.sees(`${meetings.origin}/second`)
   await visit(ana, linkOf('ana'))
   await ana.tap('Join again')
   await ana.sees('Meeting second')
