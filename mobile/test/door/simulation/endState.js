@@ -18,10 +18,13 @@ function needingAttention(phone) {
 
 function checkPromises(phone, oracle, logged) {
   const waiting = needingAttention(phone)
-  for (const [id, { type, at, clockJumped, excused }] of phone.staff.promised) {
+  for (const [id, { type, at, clockJumped }] of phone.staff.promised) {
     // Edits are not in a ticket's history. Their effect is compared with the oracle's.
     const onServer = type === 'edit' ? oracle.hasApplied(id) : logged.has(id)
-    assert.ok(onServer || waiting.has(id) || excused, `${phone.name} lost an operation (${type})`)
+    assert.ok(
+      onServer || waiting.has(id) || phone.staff.isExcused(id),
+      `${phone.name} lost an operation (${type}): ${id}`,
+    )
     if (!logged.has(id) || clockJumped) continue
     assert.ok(Math.abs(Date.parse(logged.get(id).at) - at) < MINUTE, `${phone.name} stamped a wrong time`)
   }

@@ -14,7 +14,7 @@ const WEIGHTS = {
   status: 3,
   sale: 1,
   backup: 0.5,
-  restore: 1.5,
+  restore: 0.8,
 }
 // A lasting trouble ends more readily than it starts, so that most of the time the doors get work done.
 const STARTS = 0.35

@@ -8,8 +8,9 @@ const CONTACT = ['firstName', 'lastName', 'email', 'company', 'countryCode']
 export function createOracle(event) {
   let tickets = []
   let applied = new Map()
-  // A restore does not take this back, since phones may have heard of the undo.
+  // A restore takes neither back: phones may have heard of the undo, and the code may be on a badge.
   const everUndone = new Set()
+  const givenCodes = new Map()
 
   const valid = () => tickets.filter((ticket) => ticket.status === 'valid')
   const named = (code) => tickets.find((ticket) => [ticket.code, ticket.tempCode, ...ticket.extraCodes].includes(code))
@@ -45,7 +46,7 @@ export function createOracle(event) {
     if (valid().filter(({ ticketTypeId }) => ticketTypeId === sent.ticketTypeId).length >= capacity) {
       return 'ticket_type_full'
     }
-    return scan(add(sent), sent, 'walk_in', caller)
+    return scan(add({ ...sent, code: givenCodes.get(sent.tempCode) }), sent, 'walk_in', caller)
   }
 
   function outcomeOf(sent, caller) {
@@ -98,7 +99,8 @@ export function createOracle(event) {
       const given = results.map(({ id, result, reason }) => [id, reason ?? result])
       assert.deepEqual(given, expected, 'The server answered against the rules')
       // Only the server can know the code that it gave a walk-in.
-      for (const { ticket } of results) if (ticket?.tempCode) named(ticket.tempCode).code ??= ticket.code
+      for (const { ticket } of results.filter((result) => result.ticket?.tempCode))
+        givenCodes.set(ticket.tempCode, (named(ticket.tempCode).code ??= ticket.code))
     },
 
     /** The fields that the server should give for a ticket of the model. */

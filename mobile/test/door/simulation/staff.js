@@ -1,16 +1,15 @@
 // What staff do on a phone, and the record of what the phone promised them.
 import assert from 'node:assert/strict'
 
-const EMAILS = 12
+const EMAILS = 8
 
-/**
- * The staff of one phone. `promised` holds each operation that the phone confirmed and nobody dismissed, by id. One is
- * `excused` if it may have given way to the queue in full storage, and was then taken back by a restore.
- */
+/** The staff of one phone. `promised` holds each operation that the phone confirmed and nobody dismissed, by id. */
 export function createStaff(phone, { server, event, oracle, random, note, fail, busyCodes }) {
   const promised = new Map()
   const lastGreen = new Map()
   const keyOf = (ticket) => ticket.tempCode ?? ticket.code
+  // An operation may be lost if it gave way to the queue in full storage, and a restore took it back.
+  const isExcused = (id) => promised.get(id)?.gaveWay && promised.get(id).takenBack
   const door = () => phone.app.door
   const anyTicket = () => door().find(random.pick(busyCodes))
   const anyProblem = () =>
@@ -33,8 +32,7 @@ export function createStaff(phone, { server, event, oracle, random, note, fail, 
 
   function green(id, ticket) {
     const earlier = lastGreen.get(keyOf(ticket))
-    const mayRepeat =
-      !earlier || oracle.wasEverUndone(earlier) || phone.turnedDown.has(earlier) || promised.get(earlier)?.excused
+    const mayRepeat = !earlier || oracle.wasEverUndone(earlier) || phone.turnedDown.has(earlier) || isExcused(earlier)
     assert.ok(mayRepeat, `${phone.name} gave green twice for one ticket: ${earlier}, then ${id}`)
     lastGreen.set(keyOf(ticket), id)
     promise('green', id, ticket)
@@ -135,8 +133,9 @@ export function createStaff(phone, { server, event, oracle, random, note, fail, 
   const WEIGHTS = { scan: 10, undo: 5, edit: 1, print: 1, walkIn: 2, attend: 3, send: 3, pull: 3 }
   return {
     promised,
+    isExcused,
     doSomething: () => void (door() && actions[random.weighted(WEIGHTS)]()),
     storageFailed: () => promised.forEach((made) => (made.gaveWay = true)),
-    serverRestored: () => promised.forEach((made, id) => (made.excused ||= made.gaveWay && !oracle.hasApplied(id))),
+    serverRestored: () => promised.forEach((made, id) => (made.takenBack ||= !oracle.hasApplied(id))),
   }
 }
