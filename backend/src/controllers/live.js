@@ -17,5 +17,5 @@ export async function stream(req, res) {
   const { db, live } = req.app.locals
   const { cursor, seen } = validate(streamQuery, req.query)
   await assertSameHistory(db, req.event, seen)
-  live.subscribe(res, { eventId: req.event.id, sessionId: req.sessionId, role: req.role, cursor })
+  live.subscribe(res, { eventId: req.event.id, sessionId: req.sessionId, role: req.role, cursor, seen })
 }

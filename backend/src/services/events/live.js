@@ -93,7 +93,7 @@ export function startLive(parts) {
     /** Takes a phone's sign of life. An open stream is none, since it outlasts a lost network by minutes. */
     heardFrom: (eventId, deviceId) => heard.set(eventId, (heard.get(eventId) ?? new Set()).add(deviceId)),
 
-    subscribe(res, { cursor, ...viewer }) {
+    subscribe(res, { cursor, seen, ...viewer }) {
       // The client may have left while its access was checked, and then no `close` follows.
       if (res.destroyed) return
       // `no-transform` keeps compression, ours or a proxy's, from holding messages back.
@@ -103,7 +103,7 @@ export function startLive(parts) {
         'X-Accel-Buffering': 'no',
       })
       res.flushHeaders()
-      const told = { checkpoint: null, cursor }
+      const told = { checkpoint: null, seen, cursor }
       const stream = {
         ...viewer,
         res,

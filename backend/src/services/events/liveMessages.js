@@ -14,14 +14,14 @@ const asBytes = (message) => Buffer.from(`data: ${JSON.stringify(message)}\n\n`)
 
 /**
  * Gives `nextFor(stream)` for the event as this row has it: the `bytes` to write, and what the stream has been `told`
- * then. It gives null for a stream that was told of a state which a restore has taken back.
+ * then. It gives null for a stream that has `seen` a state which a restore has taken back.
  */
 export function createMessages({ db, figuresOf }, event) {
   const checkpoint = checkpointOf(event)
   const cursor = cursorPast(event.revision)
   const topics = JSON.parse(event.topics)
 
-  const isLost = memoize(async (told) => (await unknownCheckpoints(db, event, [told])).length > 0)
+  const isLost = memoize(async (seen) => (await unknownCheckpoints(db, event, seen)).length > 0)
 
   const ticketsPast = memoize(async (after) => {
     const rows = await ticketsAfter(db, event.id, after)
@@ -34,7 +34,7 @@ export function createMessages({ db, figuresOf }, event) {
 
   const forViewers = memoize(async (withSales) => {
     const figures = await figuresOf(event, withSales)
-    const told = { checkpoint, cursor, figures, topics }
+    const told = { checkpoint, seen: [checkpoint], cursor, figures, topics }
     const changesSince = async (before) => ({
       ...(await ticketsPast(before.cursor)),
       cursor,
@@ -46,7 +46,7 @@ export function createMessages({ db, figuresOf }, event) {
   })
 
   return async function nextFor({ role, hasCursor, told: before }) {
-    if (before.checkpoint && (await isLost(before.checkpoint))) return null
+    if (await isLost(before.seen)) return null
     const { told, bytesSince } = await forViewers(can(role, 'viewSales'))
     return { told, bytes: await bytesSince(hasCursor ? before : null) }
   }

@@ -1,5 +1,4 @@
 // A phone's stream, moved by hand: the server's real messages go to the door's real feed, each after a wait.
-import { unknownCheckpoints } from '../../../../backend/src/services/events/checkpoints.js'
 import { loadEvent } from '../../../../backend/src/services/events/events.js'
 import { createMessages } from '../../../../backend/src/services/events/liveMessages.js'
 
@@ -7,15 +6,14 @@ import { createMessages } from '../../../../backend/src/services/events/liveMess
 export function createStreams({ server, event, note }) {
   const parts = server.app.locals
 
-  async function open({ app, role }, row) {
+  function open({ app, role }) {
     const feed = app.door.openFeed()
     const { cursor, seen } = feed.params
-    const unknown = await unknownCheckpoints(parts.db, row, seen.split(',').filter(Boolean))
-    return unknown.length === 0 ? { feed, role, hasCursor: true, told: { checkpoint: null, cursor } } : null
+    return { feed, role, hasCursor: true, told: { seen: seen.split(',').filter(Boolean), cursor } }
   }
 
-  async function withNextMessage(stream, row) {
-    const next = await createMessages(parts, row)(stream)
+  async function withNextMessage(stream) {
+    const next = await createMessages(parts, await loadEvent(parts.db, event.id))(stream)
     return next && { ...stream, told: next.told, message: JSON.parse(next.bytes.subarray('data:'.length)) }
   }
 
@@ -33,8 +31,7 @@ export function createStreams({ server, event, note }) {
     const { stream } = phone.app
     if (stream?.message) return deliver(stream, phone)
     if (phone.offline || phone.signedOut || !phone.role) return null
-    const row = await loadEvent(parts.db, event.id)
-    return stream ? withNextMessage(stream, row) : open(phone, row)
+    return stream ? withNextMessage(stream) : open(phone)
   }
 
   return async (phone) => {
