@@ -10,8 +10,6 @@ import { followEvent } from '../../services/liveStream.js'
 import { onNetworkHint } from '../../services/network.js'
 import { createJob } from '../../utils/turns.js'
 
-export { useFigures } from '../../queries/figures.js'
-
 // A busy gallery or mailing changes many times a second.
 const REFETCH_MS = 1000
 

@@ -1,14 +1,14 @@
 // Whether this phone is up to date, or how much it has not sent, always in the header. It opens the phone's history.
 import { useNavigation } from '@react-navigation/native'
+import { useSyncExternalStore } from 'react'
 import { StyleSheet } from 'react-native'
 import Tag from '../../components/Tag.jsx'
 import Tap from '../../components/Tap.jsx'
 import { SIZE, SPACE } from '../../constants/tokens.js'
 import { useSession } from '../../context/SessionContext.jsx'
 import { useQueueCounts } from '../../hooks/door/useQueueCounts.js'
-import { useStore } from '../../hooks/useStore.js'
 
-function describe({ unsent, attention, online }, { complete }) {
+function describe({ unsent, attention, online }, complete) {
   if (attention > 0)
     return {
       label: unsent > 0 ? `${attention} to fix, ${unsent} unsent` : `${attention} to fix`,
@@ -25,7 +25,8 @@ function describe({ unsent, attention, online }, { complete }) {
 export default function QueuePill({ eventId }) {
   const navigation = useNavigation()
   const door = useSession().doors.forEvent(eventId)
-  const tag = describe(useQueueCounts(eventId), useStore(door.state))
+  const complete = useSyncExternalStore(door.state.subscribe, () => door.state.get().complete)
+  const tag = describe(useQueueCounts(eventId), complete)
   return (
     <Tap
       label={`This phone: ${tag.label}`}

@@ -78,7 +78,6 @@ export function createDoor({ eventId, entries, queueStore, sentStore, doorCache,
     roster: sync.roster,
     find: (text) => sync.roster().find(text),
     search: (...query) => sync.roster().search(...query),
-    soldByType: () => sync.roster().soldByType(),
 
     /** Takes in tickets that another call returned. */
     takeTickets: (tickets) => ready.then(() => sync.take(tickets)),
