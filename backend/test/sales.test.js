@@ -1,6 +1,7 @@
 // Sales from a shop, and the figures that they make.
 import assert from 'node:assert/strict'
 import { after, test } from 'node:test'
+import { pick } from 'es-toolkit'
 import { assertRefused, createClient } from './support/client.js'
 import { addMember, createEvent, fullRoster, GENERAL, operation, scan, sell, send, walkIn } from './support/fixtures.js'
 import { startTestServer } from './support/server.js'
@@ -20,6 +21,56 @@ test('the sales key opens only its event’s registrations, until it is replaced
   assert.equal((await shop.post(`${other.path}/registrations`, { registrations: [] })).status, 401)
   await owner.ok.post(`${event.path}/sales-key`)
   assert.equal((await shop.post(`${event.path}/registrations`, { registrations: [] })).status, 401)
+})
+
+test('the Owner sees whether a key exists and when it last sent a sale, and can revoke it', async () => {
+  const event = await createEvent(owner)
+  const path = `${event.path}/sales-key`
+  assert.deepEqual(await owner.ok.get(path), { exists: false, lastSaleAt: null })
+  const shop = createClient(server.url, (await owner.ok.post(path)).key)
+  await sell(owner, event, 1)
+  assert.deepEqual(await owner.ok.get(path), { exists: true, lastSaleAt: null })
+  const before = server.clock.now()
+  await sell(shop, event, 1)
+  assert.ok(Date.parse((await owner.ok.get(path)).lastSaleAt) >= before)
+  for (let time = 0; time < 2; time++) assert.equal((await owner.delete(path)).status, 204)
+  assert.deepEqual(await owner.ok.get(path), { exists: false, lastSaleAt: null })
+  const { message } = assertRefused(
+    await shop.post(`${event.path}/registrations`, { registrations: [] }),
+    401,
+    'unauthorized',
+  )
+  assert.match(message, /sales key.*revoked/)
+})
+
+test('a sale carries its order, buyer and note, and one call may speak of a ticket twice', async () => {
+  const event = await createEvent(owner)
+  const order = { orderId: '1042', buyerName: 'Bea Buyer', buyerEmail: 'bea@example.com', note: 'Diet: no nuts' }
+  const [first, second] = await sell(owner, event, [
+    { ...ANA, ...order },
+    { ...ANA, status: 'cancelled' },
+  ])
+  assert.deepEqual([second.id, second.status, pick(second, Object.keys(order))], [first.id, 'cancelled', order])
+  assert.equal((await sellOne(event, { ...ANA, status: 'valid', note: '' })).note, null)
+  assert.deepEqual(
+    (await fullRoster(owner, event)).map(({ status, orderId }) => [status, orderId]),
+    [['valid', '1042']],
+  )
+  const registrations = [{ ...ANA, ticketTypeId: first.ticketTypeId, note: 'x'.repeat(301) }]
+  const { fields } = assertRefused(await owner.post(`${event.path}/registrations`, { registrations }), 422, 'invalid')
+  assert.ok(fields['registrations.0.note'])
+})
+
+test('a sale that passes to another person gets a new code and link, and keeps nothing of the first', async () => {
+  const event = await createEvent(owner)
+  const ana = await sellOne(event, { ...ANA, company: 'Olmo', note: 'Diet: no nuts' })
+  const renamed = await sellOne(event, { ...ANA, firstName: 'Anna' })
+  const zed = await sellOne(event, { ...ANA, firstName: 'Zed', lastName: 'Two', email: 'z@example.com' })
+  assert.deepEqual(
+    [renamed.link, renamed.code, zed.id, zed.company, zed.note],
+    [ana.link, ana.code, ana.id, null, null],
+  )
+  assert.ok(zed.link !== ana.link && zed.code !== ana.code)
 })
 
 test('a request is recorded whole or not at all', async () => {
@@ -109,7 +160,7 @@ test('sales are counted by the hours of the event’s zone', async () => {
   assert.deepEqual(await hours(), ['10:00 2'])
 })
 
-test('field case 5: undoing every check-in reaches another phone’s stream, which shows staff no sales', async () => {
+test(' undoing every check-in reaches another phone’s stream, which shows staff no sales', async () => {
   const event = await createEvent(owner)
   const tickets = (await sell(owner, event, 5)).slice(0, 3)
   const staff = await addMember(server, owner, event, 'checkin_staff')

@@ -1,13 +1,19 @@
 // Routes for lists in and out.
+import express from 'express'
 import { LIMITS } from '../../../shared/src/limits.js'
 import * as lists from '../controllers/lists.js'
 import { member, whileOpen } from '../middleware/access.js'
 import { atMost } from '../middleware/bodies.js'
+import { needsRoom } from '../middleware/needsRoom.js'
 
-const notTooLarge = atMost(LIMITS.listBytes, lists.TOO_LARGE)
+// Clients label CSV in many ways, so any type is read.
+const file = [
+  atMost(LIMITS.listBytes, `A list can have at most ${LIMITS.listBytes / 1024 / 1024} MB`),
+  express.raw({ type: () => true, limit: LIMITS.listBytes }),
+]
 
 /** Adds the routes to `app`. */
 export function addListRoutes(app) {
-  app.post('/events/:eventId/imports', member('transferLists'), whileOpen, notTooLarge, lists.takeIn)
+  app.post('/events/:eventId/imports', member('transferLists'), whileOpen, needsRoom, file, lists.takeIn)
   app.get('/events/:eventId/export', member('transferLists'), lists.sendOut)
 }

@@ -6,5 +6,7 @@ import { largeJson } from '../middleware/bodies.js'
 /** Adds the routes to `app`. */
 export function addSalesRoutes(app) {
   app.post('/events/:eventId/registrations', salesKeyOr(member('connectShop')), whileOpen, largeJson, sales.register)
+  app.get('/events/:eventId/sales-key', member('connectShop'), sales.showKey)
   app.post('/events/:eventId/sales-key', member('connectShop'), whileOpen, sales.createKey)
+  app.delete('/events/:eventId/sales-key', member('connectShop'), sales.revokeKey)
 }

@@ -18,3 +18,14 @@ export async function eachInTurns(items, visit) {
     pauseAt = performance.now() + TURN_MS
   }
 }
+
+/** The items by `keyOf(item)`, in a Map. Those without a key are left out. */
+export async function groupInTurns(items, keyOf) {
+  const groups = new Map()
+  await eachInTurns(items, (item) => {
+    const key = keyOf(item)
+    if (groups.has(key)) groups.get(key).push(item)
+    else if (key) groups.set(key, [item])
+  })
+  return groups
+}

@@ -1,4 +1,5 @@
 // Lists sent and read back through the API.
+import assert from 'node:assert/strict'
 import fs from 'node:fs'
 import { importQuery } from '../../../shared/src/lists.js'
 import { fullName } from '../../../shared/src/text.js'
@@ -31,6 +32,23 @@ export async function listEvent(owner, fields) {
     validNames: async () => (await tickets()).filter(({ status }) => status === 'valid').map(fullName),
   }
 }
+
+/** Gives `afterLists(...lists)`, which imports them in turn into a new event. The last must change nothing a second time. */
+export const listsInTurn =
+  (owner) =>
+  async (...lists) => {
+    const event = await listEvent(owner)
+    let reply
+    for (const list of lists) reply = await event.load(list)
+    assert.deepEqual(counts(await event.load(lists.at(-1))).slice(0, 2), [0, 0], lists.at(-1))
+    return { event, reply, valid: await event.validNames() }
+  }
+
+/** The numbers of the lines that a reply has notes on. */
+export const noted = ({ notes }) => notes.map(({ line }) => line)
+
+/** The kinds of a reply's warnings. */
+export const warned = ({ warnings }) => warnings.map(({ kind }) => kind)
 
 /** A reply's counts as `[added, updated, unchanged]`. */
 export const counts = ({ added, updated, unchanged }) => [added, updated, unchanged]

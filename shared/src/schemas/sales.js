@@ -1,6 +1,15 @@
 // What a sale from the organizer's shop accepts.
 import { z } from 'zod'
-import { blankable, contactSchema, instant, line, priceMinor, scannedText, ticketTypeId } from './fields.js'
+import {
+  blankable,
+  contactSchema,
+  instant,
+  line,
+  orderSchema,
+  priceMinor,
+  scannedText,
+  ticketTypeId,
+} from './fields.js'
 
 export const externalId = z.preprocess(
   (id) => (Number.isSafeInteger(id) ? String(id) : id),
@@ -8,6 +17,7 @@ export const externalId = z.preprocess(
 )
 
 const registrationSchema = contactSchema.extend({
+  ...orderSchema.shape,
   externalId,
   ticketTypeId,
   pricePaidMinor: priceMinor.nullish(),

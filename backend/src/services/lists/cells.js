@@ -35,6 +35,3 @@ export function readCode(text) {
   if (/^\d{1,3}([,. ])\d{3}(?:\1\d{3}){2,}$/.test(text)) return text.replace(/\D/g, '')
   return orBlank(text).replace(/^(?:="(.*)"|'(\d+)|(\d{4,})[.,]0)$/, '$1$2$3')
 }
-
-/** Whether a spreadsheet has rounded this code: to `1.04822E+19`, or to 15 digits and then zeros. */
-export const isRounded = (code) => /^(?:\d(?:[.,]\d+)?e\+\d+|\d[.,]\d+e\d+|[1-9]\d{10}(?!0000)\d{4}0{5,})$/i.test(code)

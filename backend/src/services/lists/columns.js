@@ -1,137 +1,101 @@
-// Chooses the column that feeds each field: the user's choice, else the best heading whose values fit.
-import { setImmediate as nextTurn } from 'node:timers/promises'
-import { LIST_FIELDS, STATUS_FIELDS } from '../../../../shared/src/lists.js'
+// Which column feeds which field: the user's choice, else their last one, else a suggestion by heading.
+import { LIST_FIELDS, SEVERAL_COLUMNS } from '../../../../shared/src/lists.js'
 import { invalidField } from '../../utils/apiError.js'
-import { isRounded, keyword, orBlank, readCode } from './cells.js'
+import { keyword, orBlank, readCell } from './cells.js'
 import { looksLikeDate } from './dates.js'
-import { countryCodeOf } from './people.js'
+import { meaningsOf } from './headings.js'
 import { looksLikeAmount } from './prices.js'
-import { isRefundWord, isStatusWord, isYesOrNo } from './statuses.js'
+import { isYesOrNo, statusMeant } from './statusWords.js'
+import { SHOP_HABITS } from './vocabulary.js'
 
-const SAMPLE_VALUES = 200
-// Codes are chosen last, since they are checked against the names.
-const LATER = { barcode: 1e4, ticketId: 2e4 }
+const isText = (value) => /\p{L}/u.test(value) && !isYesOrNo(value)
+// Short numbers are row numbers, which change between lists.
+const isCode = (value) => /^\S{6,}$/.test(value)
+const most = (values, test) => values.filter(test).length * 2 > values.length
 
-const isText = (value) => /\p{L}/u.test(value) && !isYesOrNo(value) && !value.includes('@')
-const isNumbering = (value) => /^(?:#\S*\d\S*|\d+)$/.test(value)
-
-// What most values must look like under a vague heading. Short numbers are row numbers, which change between lists.
+// What most values must look like under a heading that can mean other things too.
 const FITS = {
-  fullName: isText,
-  buyerFullName: isText,
-  email: (value) => value.includes('@'),
-  company: isText,
-  country: countryCodeOf,
+  fullName: (value) => isText(value) && !/^\S+@/.test(value),
+  buyerFullName: (value) => isText(value) && !value.includes('@'),
+  email: (value) => /^\S+@/.test(value),
   ticketType: (value) => isText(value) && !/\d{4}/.test(value.replace(/\b20\d\d\b/, '')) && !looksLikeAmount(value),
-  barcode: (value) => /^\S{6,}$/.test(value),
-  ticketId: (value) => /^\S{6,}$/.test(value),
-  status: (value) => value.length > 2 && isStatusWord(value),
-  refunded: isRefundWord,
+  barcode: isCode,
+  ticketId: isCode,
+  status: (value) => value.length > 2 && statusMeant(value),
   price: looksLikeAmount,
   quantity: (value) => /^\d{1,3}$/.test(value),
   soldAt: looksLikeDate,
 }
 
-// Where one shop's heading means something else than elsewhere, another of its headings gives the shop away.
-const SHOP_HABITS = [
-  // Hi.Events: the id of the ticket's type.
-  { beside: 'public id', heading: 'ticket id', meanings: [] },
-  // Shopify: the order's number.
-  { beside: 'lineitem name', heading: 'name', meanings: [{ field: 'orderId', rank: 100 }] },
-  // Eventbrite's attendee report: each attendee's own share of the order.
-  { beside: 'attendee', heading: 'total paid', meanings: [{ field: 'price', scopes: ['row'], rank: 90 }] },
-]
-
-function sampleOf(rows, { slot }) {
-  const values = []
-  for (const { cells } of rows) {
-    if (orBlank(cells[slot])) values.push(cells[slot])
-    if (values.length === SAMPLE_VALUES) break
+function suits({ field, vague, column: { values } }) {
+  // An id that most rows share is an order's or a product's, and `#1001` is an order's name.
+  if ((field === 'ticketId' || (vague && field === 'barcode')) && new Set(values).size * 2 <= values.length)
+    return false
+  if (field === 'fullName' && most(values, (value) => /^#?\d+$/.test(value))) return false
+  // `Paid` holds amounts when a value is more than a 0 or 1, or when all are 0.
+  if (vague && field === 'confirmed') {
+    return values.some((value) => value !== '0' && statusMeant(value)) && !values.some((v) => /[2-9]|\d\D?\d/.test(v))
   }
-  return values
+  return !vague || most(values, FITS[field])
 }
 
-// An id that two people or two barcodes share is an order's or a product's.
-function namesOneTicket(rows, column, chosen) {
-  const telling = ['barcode', 'fullName', 'firstName', 'lastName'].flatMap((field) => chosen[field] ?? [])
-  const seen = new Map()
-  return rows.every(({ cells }) => {
-    const code = readCode(cells[column.slot])
-    const earlier = seen.get(code)
-    if (code && !earlier) seen.set(code, cells)
-    return !earlier || telling.every(({ slot }) => !cells[slot] || !earlier[slot] || cells[slot] === earlier[slot])
-  })
-}
-
-// `Paid` holds amounts when a value is more than a 0 or 1, or when all are 0.
-const areAnswers = (values) =>
-  values.some((value) => value !== '0' && isStatusWord(value)) && !values.some((value) => /[2-9]|\d\D?\d/.test(value))
-
-function suits({ column, field, vague }, rows, chosen) {
-  const values = sampleOf(rows, column)
-  if (vague && field === 'confirmed') return areAnswers(values)
-  if (vague && values.filter(FITS[field]).length * 2 <= values.length) return false
-  if (field === 'fullName' && values.filter(isNumbering).length * 2 > values.length) return false
-  if (field === 'ticketId' && values.some(isRounded)) return false
-  return field === 'ticketId' || (vague && field === 'barcode') ? namesOneTicket(rows, column, chosen) : true
+function meaningsFor({ header, index }, headings, isBare) {
+  const habit = SHOP_HABITS.find(({ heading, beside }) => heading === headings[index] && headings.includes(beside))
+  const meanings = meaningsOf(habit?.means ?? header)
+  if (meanings.length > 0 || (header && headings.length > 1)) return meanings
+  if (headings.length === 1) return [{ field: 'fullName', rank: 0 }]
+  return ['email', ...(isBare ? ['fullName'] : [])].map((field) => ({ field, rank: 9000, vague: true }))
 }
 
 // `Name` is the last name beside `Vorname`, and the first beside `Surname`, unless it holds that other part too.
-function settleLoneName(chosen, rows, fields, byUser) {
-  const [[full], [first], [last]] = fields.map((field) => chosen[field] ?? [])
-  if (!full || byUser.has(full) || Boolean(first) === Boolean(last)) return
-  const part = first ?? last
-  const both = rows.slice(0, SAMPLE_VALUES).filter(({ cells }) => cells[full.slot] && cells[part.slot])
-  const whole = both.filter(({ cells }) => ` ${keyword(cells[full.slot])} `.includes(` ${keyword(cells[part.slot])} `))
-  if (whole.length * 2 > both.length || both.length === 0) return
-  chosen[fields[first ? 2 : 1]] = [full]
-  delete chosen[fields[0]]
+function settleLoneName(columns, fields) {
+  const [full, first, last] = fields.map((field) => columns.find((column) => column.field === field))
+  if (!full || full.chosen || Boolean(first) === Boolean(last)) return
+  const words = new Set(full.values.flatMap((value) => keyword(value).split(' ')))
+  const { values } = first ?? last
+  if (values.length > 0 && !most(values, (value) => words.has(keyword(value).split(' ')[0]))) {
+    full.field = fields[first ? 2 : 1]
+  }
 }
 
-function userChoices(columns, wanted) {
-  const chosen = {}
+// Without headings, a column of single words with another beside it is a first and a last name.
+function splitBareName(columns) {
+  const first = columns.find(({ field, chosen }) => field === 'fullName' && !chosen)
+  const last = first && columns[first.index + 1]
+  if (!last || last.field || last.chosen || !most(last.values, FITS.fullName)) return
+  if (most(first.values, (value) => !value.includes(' '))) [first.field, last.field] = ['firstName', 'lastName']
+}
+
+/** Describes each column as `{ index, key, header, sample, field, meanings }`. The user's choices are marked `chosen`. */
+export function chooseColumns({ headings, sample }, keys, wanted = {}, remembered = {}) {
+  const [words, isBare] = [headings.map(keyword), !headings.some(Boolean)]
+  const columns = headings.map((header, index) => {
+    const values = sample.map(({ cells }) => orBlank(readCell(cells[index] ?? ''))).filter(Boolean)
+    const meanings = meaningsFor({ header, index }, words, isBare)
+    return { index, key: keys[index], header, sample: values[0]?.slice(0, 100) ?? '', field: null, values, meanings }
+  })
+  const taken = new Set()
+  const hasRoom = (field) => !field || SEVERAL_COLUMNS.includes(field) || !taken.has(field)
+  const give = (column, field, chosen) => taken.add(Object.assign(column, { field, chosen }).field)
+
   for (const [index, field] of Object.entries(wanted)) {
     if (!columns[index]) throw invalidField(`columns.${index}`, `The list has no column ${Number(index) + 1}`)
-    if (!field) continue
-    if (columns[index].slot === undefined || (chosen[field] && !STATUS_FIELDS.includes(field))) {
-      throw invalidField(`columns.${index}`, `Too many columns are chosen for ${LIST_FIELDS[field]}`)
-    }
-    chosen[field] = [...(chosen[field] ?? []), columns[index]]
+    if (!hasRoom(field)) throw invalidField(`columns.${index}`, `Too many columns are chosen for ${LIST_FIELDS[field]}`)
+    give(columns[index], field, true)
   }
-  return chosen
-}
-
-/** Gives the columns of each field that has any, and sets each such column's `field`. */
-export async function chooseColumns({ columns, rows: allRows }, wanted = {}) {
-  const rows = allRows.filter((row) => !row.problem)
-  const headings = columns.map(({ header }) => keyword(header))
-  for (const { beside, heading, meanings } of SHOP_HABITS) {
-    if (headings.includes(beside) && headings.includes(heading)) columns[headings.indexOf(heading)].meanings = meanings
-  }
-  const chosen = userChoices(columns, wanted)
-  const byUser = new Set(Object.keys(wanted).map((index) => columns[index]))
-  const used = new Set(byUser)
-  // An empty column gives way to one with values.
-  const lateness = ({ column, field, rank }) => (LATER[field] ?? 0) + (column.sample ? 0 : 1e3) + rank
-  const candidates = columns
-    .filter(({ slot }) => slot !== undefined)
-    .flatMap((column) => column.meanings.map((meaning) => ({ ...meaning, column })))
-    .sort((a, b) => lateness(a) - lateness(b))
-  for (const candidate of candidates) {
-    const { column, field } = candidate
-    if (used.has(column) || (chosen[field] && !STATUS_FIELDS.includes(field))) continue
-    await nextTurn()
-    if (!suits(candidate, rows, chosen)) continue
-    chosen[field] = [...(chosen[field] ?? []), column]
-    used.add(column)
-  }
-  settleLoneName(chosen, rows, ['fullName', 'firstName', 'lastName'], byUser)
-  settleLoneName(chosen, rows, ['buyerFullName', 'buyerFirstName', 'buyerLastName'], byUser)
   for (const column of columns) {
-    if (!column.callsOff || used.has(column)) continue
-    column.byWordAlone = true
-    chosen.refunded = [...(chosen.refunded ?? []), column]
+    const field = remembered[column.key]
+    if (!column.chosen && field !== undefined && hasRoom(field)) give(column, field, true)
   }
-  for (const field in chosen) for (const column of chosen[field]) column.field = field
-  return chosen
+  // An empty column gives way to one with values.
+  const lateness = ({ column, rank }) => (column.sample ? 0 : 10_000) + rank
+  const suggestions = columns.flatMap((column) => column.meanings.map((meaning) => ({ ...meaning, column })))
+  for (const suggestion of suggestions.sort((a, b) => lateness(a) - lateness(b))) {
+    const { column, field } = suggestion
+    if (!column.chosen && !column.field && hasRoom(field) && suits(suggestion)) give(column, field, false)
+  }
+  settleLoneName(columns, ['fullName', 'firstName', 'lastName'])
+  settleLoneName(columns, ['buyerFullName', 'buyerFirstName', 'buyerLastName'])
+  if (isBare) splitBareName(columns)
+  return columns
 }

@@ -1,10 +1,10 @@
 // Dates and times as shops and spreadsheets write them. The whole column shows whether the day or the month is first.
-import { memoize, once } from 'es-toolkit'
-import { DateTime, Info } from 'luxon'
+import { once } from 'es-toolkit'
+import { Info } from 'luxon'
 import { fold } from '../../../../shared/src/text.js'
-import { DAY, HOUR, MINUTE } from '../../../../shared/src/times.js'
+import { DAY, HOUR, MINUTE, zoneOffset } from '../../../../shared/src/times.js'
 import { eachInTurns } from '../../utils/pacing.js'
-import { question } from './questions.js'
+import { quoted } from './questions.js'
 
 const LANGUAGES = ['en', 'de', 'fr', 'es', 'pt', 'nl', 'it']
 const CLOCK = /(?:t|\b)(\d{1,2})(?:[:h](\d\d)(?::(\d\d)(?:[.,](\d+))?)?(?: ?([ap])\.? ?m\b\.?)?| ?([ap])m\b)(.*)$/
@@ -76,38 +76,25 @@ function wallMillis(parts, order) {
 /** Whether the text has the shape of a date. */
 export const looksLikeDate = (text) => readParts(text) !== null
 
-/**
- * Sets `soldAt` on each entry from its `dateText`, or NaN where that is no date or is after `latest`. A time without
- * a zone is in `timeZone`.
- * Throws a question when neither the column nor `dateOrder` tells the day from the month.
- */
-export async function readDates(entries, timeZone, dateOrder, latest) {
-  // Asking for an offset is slow, and clocks change on the hour.
-  const offsetAtHour = memoize(
-    (hour) => DateTime.fromMillis(hour * HOUR, { zone: 'utc' }).setZone(timeZone, { keepLocalTime: true }).offset,
-  )
-  function instantOf(parts, order) {
-    const wall = wallMillis(parts, order)
-    if (!(wall > DAY && wall < Date.UTC(2200, 0))) return NaN
-    return wall - (parts.offset ?? offsetAtHour(Math.floor(wall / HOUR)) * MINUTE)
-  }
-
-  const shown = new Set()
-  const doubtful = []
+/** Sets each entry's `soldAt` from its `dateText`. A time without a zone is in the event's. */
+export async function readDates(entries, { event, now, answer, note }) {
+  const [dated, shown] = [[], new Set()]
   await eachInTurns(entries, (entry) => {
     if (!entry.dateText) return
     const parts = readParts(entry.dateText)
-    const order = parts?.pair && ownOrder(parts)
-    if (parts?.pair && !order) return doubtful.push({ entry, parts })
-    entry.soldAt = parts ? instantOf(parts, order) : NaN
-    if (order && entry.soldAt && parts.pair[0] !== parts.pair[1]) shown.add(order)
+    if (parts?.pair && parts.pair[0] !== parts.pair[1] && wallMillis(parts, ownOrder(parts))) shown.add(ownOrder(parts))
+    dated.push({ entry, parts })
   })
-  await eachInTurns(doubtful, ({ entry, parts }) => {
+  shown.delete(undefined)
+  await eachInTurns(dated, ({ entry, parts }) => {
+    const { line, dateText: value } = entry
     // Nobody writes the month first with dots.
-    const order = dateOrder ?? (shown.size === 1 ? [...shown][0] : parts.dotted && 'dmy')
-    const doubt = 'could have the day or the month first. Choose the date order, or write dates as 2027-01-31.'
-    if (!order) throw question('dateOrder', { line: entry.line, value: entry.dateText }, doubt)
-    entry.soldAt = instantOf(parts, order)
+    const likely = shown.size === 1 ? [...shown][0] : parts?.dotted ? 'dmy' : undefined
+    const wall =
+      parts && wallMillis(parts, parts.pair && (ownOrder(parts) ?? answer('dateOrder', likely, { line, value })))
+    const offset = () => parts.offset ?? zoneOffset(wall - zoneOffset(wall, event.timeZone), event.timeZone)
+    const soldAt = wall > DAY && wall < now + 2 * DAY ? wall - offset() : NaN
+    if (soldAt <= now + DAY) entry.soldAt = soldAt
+    else note(line, `The date ${quoted(value)} cannot be read, and is left out`)
   })
-  for (const entry of entries) if (entry.soldAt > latest) entry.soldAt = NaN
 }

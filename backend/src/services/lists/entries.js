@@ -1,168 +1,139 @@
-// Reads each row of a list into an entry: who it is, which ticket, and any `problem` that makes us skip it.
-import { contactSchema, line as textLine, scannedText } from '../../../../shared/src/schemas/fields.js'
-import { externalId } from '../../../../shared/src/schemas/sales.js'
+// Reads a list's rows into entries, and accounts for each row that does not become one.
+import { LIMITS } from '../../../../shared/src/limits.js'
 import { fullName } from '../../../../shared/src/text.js'
-import { invalid } from '../../utils/apiError.js'
+import { conflict, invalid } from '../../utils/apiError.js'
 import { eachInTurns } from '../../utils/pacing.js'
-import { isRounded, keyword, orBlank, readCode } from './cells.js'
-import { currencyInHeading } from './headings.js'
-import { countryCodeOf, readName } from './people.js'
-import { splitAmount } from './prices.js'
+import { TOO_MANY_TICKETS } from '../door/ticketWriter.js'
+import { keyword, readCell } from './cells.js'
+import { eachRow } from './csv.js'
+import { createFieldReader } from './fields.js'
+import { createRowSorter } from './layout.js'
 import { quoted } from './questions.js'
-import { sizeOf } from './refunds.js'
-import { createStatusReader } from './statuses.js'
 
-const MOST_PER_ROW = 1000
-const NAME_FIELDS = ['fullName', 'firstName', 'lastName', 'buyerFullName', 'buyerFirstName', 'buyerLastName']
 const COUNT = '(?: (?:\\d+|of|guests?|attendees?|people|participants?|tickets?|rows?|records?|sold|paid|count))'
 const FOOTER = new RegExp(
   `^(?:(?:grand |sub ?)?(?:totals?|summe|gesamt|totaal|totale)${COUNT}*|(?:sum|count|page|\\d+)${COUNT}+|` +
     '(?:report )?(?:exported|generated|printed|downloaded|created|last updated) .*|end of (?:report|list)|[\\d ]*)$',
 )
-const REFUND_AS_TYPE = /^(?:refund(?:ed)?|cancell?(?:ed|ation))$/i
-// As a mail program copies a recipient.
-const NAME_AND_ADDRESS = /^"?([^<>]*?)"? ?<([^<>]+@[^<>]+)>[,;]?$/
-const RULES = {
-  firstName: ['first name', contactSchema.shape.firstName],
-  lastName: ['last name', contactSchema.shape.lastName],
-  email: ['e-mail', contactSchema.shape.email],
-  company: ['company', contactSchema.shape.company],
-  altCode: ['barcode', scannedText],
-  externalId: ['ticket id', externalId],
-  typeName: ['ticket type', textLine('Enter a ticket type')],
+const CODES = { altCode: 'barcode', externalId: 'ticket id' }
+// A spreadsheet keeps 15 digits of a number, and writes the rest as zeros or as an exponent.
+const EXPONENT = /^(?:\d(?:[.,]\d+)?e\+\d+|\d[.,]\d+e\d+)$/i
+const ZEROED = /^[1-9]\d{10}(?!0000)\d{4}0+$/
+
+/** Throws 409 for a count of rows or tickets that is well past an event's limit, before they fill the memory. */
+export function assertMayFit(count) {
+  if (count > LIMITS.ticketsPerEvent * 1.2) throw conflict('too_many_tickets', TOO_MANY_TICKETS)
 }
 
-// A refund needs only what finds its ticket, so its other cells may be blank or wrong.
-function applyRules(entry) {
-  const isRefund = entry.status === 'cancelled'
-  for (const field in RULES) {
-    const text = entry[field]
-    if (!text) {
-      if (text === '') entry[field] = isRefund ? undefined : null
-      continue
-    }
-    const [label, rule] = RULES[field]
-    const { data, error } = rule.safeParse(text)
-    entry[field] = data
-    if (error && !isRefund) entry.problem ??= `The ${label} ${quoted(text)} cannot be used. ${error.issues[0].message}.`
+// One code may end in zeros by chance. A column is rounded when its long numbers all do.
+function checkRounding(entries, field, note) {
+  const coded = entries.filter((entry) => entry[field])
+  const long = coded.filter((entry) => /^\d{16,}$/.test(entry[field]))
+  const zeros = long.map((entry) => entry[field].slice(15)).join('')
+  const zeroed = /^0{5,}$/.test(zeros) ? long.filter((entry) => ZEROED.test(entry[field])) : []
+  const rounded = [...coded.filter((entry) => EXPONENT.test(entry[field])), ...zeroed]
+  const lost = (entry) =>
+    `spreadsheet has rounded the ${CODES[field]} to ${quoted(entry[field])}, so its digits are lost.`
+  if (rounded.length * 2 > coded.length) {
+    throw invalid(
+      `Line ${rounded[0].line}: a ${lost(rounded[0])} Download the list from the shop again and import it ` +
+        'without saving it in a spreadsheet, or leave this column out.',
+    )
+  }
+  for (const entry of rounded) {
+    note(entry.line, `A ${lost(entry)} It is left out.`)
+    entry[field] = undefined
   }
 }
 
-function readQuantity(entry, text) {
-  if (!text) return
-  const quantity = Number(text.replace(/[.,]0{1,2}$/, ''))
-  if (quantity === 0) Object.assign(entry, { status: 'cancelled', refundsAll: true })
-  else if (/^\d+(?:[.,]0{1,2})?$/.test(text) && quantity <= MOST_PER_ROW) entry.quantity = quantity
-  else if (entry.status !== 'cancelled') {
-    entry.problem ??= `${quoted(text)} is not a quantity. Write a whole number up to ${MOST_PER_ROW}.`
-  }
-}
-
-function assertWhole(code, line, what) {
-  if (!isRounded(code)) return
-  throw invalid(
-    `Line ${line}: a spreadsheet has rounded the ${what} to ${quoted(code)}, so its digits are lost. ` +
-      'Download the list from the shop again and import it without saving it in a spreadsheet, or leave this column out.',
-  )
-}
-
-function createEntryReader(chosen, statusOf) {
-  const headingCurrency = currencyInHeading(chosen.price?.[0].header ?? '')
-  const hasEmail = chosen.email || chosen.buyerEmail
-
-  return (row) => {
-    const cell = (field) => (chosen[field] ? row.cells[chosen[field][0].slot] : '')
-    const address = (field) => orBlank(cell(field)).replace(/^mailto:|^.*<(.+)>$/i, '$1')
-    const [, ownName = cell('fullName'), ownAddress] = NAME_AND_ADDRESS.exec(cell('fullName')) ?? []
-    const name =
-      readName(ownName, cell('firstName'), cell('lastName')) ??
-      readName(cell('buyerFullName'), cell('buyerFirstName'), cell('buyerLastName'))
-    const [priceText, countryText, date] = [cell('price'), cell('country'), cell('soldAt')].map(orBlank)
-    const { status, problem, refundText, note } = statusOf(row)
-    const entry = {
-      line: row.line,
-      row,
-      problem,
-      status,
-      refundText,
-      note,
-      refundsAll: false,
-      firstName: name?.firstName,
-      lastName: name?.lastName,
-      email: address('email') || ownAddress || (hasEmail && address('buyerEmail')),
-      company: chosen.company && cell('company') && (orBlank(cell('company')) || undefined),
-      countryText,
-      countryCode: countryText
-        ? countryCodeOf(countryText)
-        : chosen.country && status !== 'cancelled'
-          ? null
-          : undefined,
-      altCode: readCode(cell('barcode')),
-      externalId: readCode(cell('ticketId')),
-      orderId: isRounded(cell('orderId')) ? '' : readCode(cell('orderId')),
-      buyer: cell('buyerEmail') || cell('email'),
-      typeName: cell('ticketType'),
-      type: undefined,
-      quantity: 1,
-      priceText,
-      amount: priceText ? splitAmount(priceText) : null,
-      currencyText: orBlank(cell('currency')) || headingCurrency,
-      minor: undefined,
-      prices: undefined,
-      dateText: date && cell('soldTime') && !date.includes(':') ? `${date} ${cell('soldTime')}` : date,
-      soldAt: undefined,
-    }
-    // A list of transactions says "Refund" where others name the ticket's type.
-    if (REFUND_AS_TYPE.test(entry.typeName)) Object.assign(entry, { status: 'cancelled', typeName: '' })
-    assertWhole(entry.altCode, row.line, 'barcode')
-    assertWhole(entry.externalId, row.line, 'ticket id')
-    readQuantity(entry, orBlank(cell('quantity')))
-    if (refundText && entry.quantity === 1 && sizeOf(refundText) === sizeOf(priceText)) entry.status = 'cancelled'
-    const isBare = !entry.altCode && !entry.externalId && !entry.email?.includes('@')
-    if (name && isBare && FOOTER.test(keyword(fullName(name)))) entry.problem = 'This line is not a person'
-    applyRules(entry)
-    const isFindableRefund = entry.status === 'cancelled' && (entry.altCode || entry.externalId)
-    if (!entry.firstName && !isFindableRefund) entry.problem ??= 'This line has no name'
-    return entry
-  }
-}
-
-// A ticket that is listed twice is taken once, and a refund on either line counts.
-function createRepeatCheck(byPersonToo) {
-  const [ids, barcodes] = [new Map(), new Map()]
+// Some shops name the buyer on an order's first row alone. A row with no name at all goes by its address or barcode.
+function createNamer() {
+  const orders = new Map()
   return (entry) => {
-    const id = entry.externalId ?? (byPersonToo ? `${fullName(entry)}\n${entry.email}` : null)
-    const earlier = ids.get(id) ?? barcodes.get(entry.altCode)
-    if (!earlier) {
-      if (id) ids.set(id, entry)
-      if (entry.altCode) barcodes.set(entry.altCode, entry)
-      return
+    const first = orders.get(entry.orderId)
+    if (entry.firstName && entry.orderId && !first) orders.set(entry.orderId, entry)
+    if (!entry.firstName && first && (!entry.email || entry.email === first.email)) {
+      for (const field of ['firstName', 'lastName', 'email', 'buyerName', 'buyerEmail']) entry[field] = first[field]
     }
-    const isSame = ids.has(id) || !entry.firstName || !earlier.firstName || fullName(entry) === fullName(earlier)
-    entry.isRepeat = isSame
-    const differs = (entry.status === 'cancelled') !== (earlier.status === 'cancelled')
-    entry.problem = isSame
-      ? `This ticket is already on line ${earlier.line}${differs ? ' with another status, and counts as cancelled' : ''}`
-      : `This barcode is already on line ${earlier.line}, under another name`
-    if (isSame && entry.status === 'cancelled') earlier.status = 'cancelled'
+    if (entry.firstName) return
+    entry.firstName = (entry.email ?? entry.altCode)?.slice(0, LIMITS.nameLength)
+    entry.unnamed = true
   }
 }
 
-/** The entries of the rows that fit the table. Throws a 422 if no column holds names. */
-export async function readEntries({ columns, rows }, chosen) {
-  if (!NAME_FIELDS.some((field) => chosen[field])) {
+// A ticket that is listed twice is taken once, and a refund on either line counts. Two people cannot share a code.
+function createRepeatCheck({ columns, note, skip }) {
+  const seen = { externalId: new Map(), altCode: new Map() }
+  const people = new Map()
+  // A webinar's attendance report has a row for each time that someone joined.
+  const isAttendance = columns.some(({ header }) => keyword(header) === 'join time')
+  const differ = (a, b) => a && b && a !== b
+  const isSame = (entry, other) =>
+    !differ(entry.altCode, other.altCode) &&
+    (entry.unnamed || other.unnamed || keyword(fullName(entry)) === keyword(fullName(other)))
+
+  function repeats(entry, earlier) {
+    const differs = (entry.status === 'cancelled') !== (earlier.status === 'cancelled')
+    skip(
+      entry.line,
+      `This ticket is already on line ${earlier.line}${differs ? ' with another status, and counts as cancelled' : ''}`,
+    )
+    if (differs) earlier.status = 'cancelled'
+    return true
+  }
+
+  return (entry) => {
+    for (const field in CODES) {
+      const earlier = seen[field].get(entry[field])
+      if (!earlier) continue
+      if (isSame(entry, earlier)) return repeats(entry, earlier)
+      note(
+        entry.line,
+        `The ${CODES[field]} ${quoted(entry[field])} is on line ${earlier.line} too, and is left out here`,
+      )
+      entry[field] = undefined
+    }
+    for (const field in seen) if (entry[field]) seen[field].set(entry[field], entry)
+    if (entry.altCode || entry.externalId || entry.status === 'cancelled') return false
+    const person = `${fullName(entry)}\n${entry.email}`
+    const earlier = people.get(person)
+    if (earlier && isAttendance) return repeats(entry, earlier)
+    if (!earlier) people.set(person, entry)
+    else note(entry.line, `Line ${earlier.line} has the same name and e-mail. Each is a ticket.`)
+    return false
+  }
+}
+
+/** Gives the entries, each with its status. Every other row goes to the list's `passedOver` or `skip`. */
+export async function readEntries(bytes, layout, list) {
+  const { columns, statuses, note, skip, passedOver, doubtful } = list
+  if (!columns.some(({ field }) => /Name$|mail$|^barcode$|^ticketId$/.test(field))) {
     throw invalid('No column of names was found. Choose the column that holds them, or head it “Name”.')
   }
-  if (rows.length === 0) throw invalid('The list has headings, but nobody below them')
-  const fitting = rows.filter((row) => !row.problem)
-  const readEntry = createEntryReader(chosen, await createStatusReader(chosen, fitting))
-  // A webinar's attendance report has a row for each time that someone joined.
-  const checkRepeat = createRepeatCheck(columns.some(({ header }) => keyword(header) === 'join time'))
+  const [sort, readFields, name] = [createRowSorter(layout), createFieldReader(columns, note), createNamer()]
   const entries = []
-  await eachInTurns(fitting, (row) => {
-    const entry = readEntry(row)
-    if (!entry.problem) checkRepeat(entry)
+  let rows = 0
+  await eachRow(bytes, layout, (row) => {
+    assertMayFit(++rows)
+    const { line, cells } = row
+    const { kind, text, problem } = sort(row) ?? {}
+    if (kind) return passedOver.push({ line, kind, text })
+    const spills = cells.slice(columns.length).some((cell) => /\S/.test(cell))
+    if (problem || spills) for (const cell of cells) doubtful.add(readCell(cell).toLowerCase())
+    if (problem) return skip(line, problem)
+    if (spills) note(line, 'This line has more cells than the headings, so its values may be in the wrong columns')
+    const entry = readFields(row)
+    name(entry)
+    if (!entry.firstName && !entry.externalId) return skip(line, 'This line has no name, e-mail or barcode')
+    const isBare = !entry.altCode && !entry.externalId && !entry.email
+    if (isBare && FOOTER.test(keyword(fullName(entry)))) return skip(line, `${quoted(fullName(entry))} is not a person`)
+    statuses.read(entry, cells, note)
     entries.push(entry)
   })
-  return entries
+  if (rows <= 1 && layout.line > 0) throw invalid('The list has headings, but nobody below them')
+  for (const field in CODES) checkRounding(entries, field, note)
+  await statuses.decide(entries)
+  const [isRepeat, distinct] = [createRepeatCheck(list), []]
+  await eachInTurns(entries, (entry) => (entry.isRefund || !isRepeat(entry)) && distinct.push(entry))
+  return distinct
 }

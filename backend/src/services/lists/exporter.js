@@ -1,23 +1,22 @@
-// An event's tickets as CSV that a spreadsheet opens right and that imports again unchanged.
+// An event's tickets by name, as a CSV file or a workbook that a spreadsheet opens safely and an import reads back.
 import { stringify } from 'csv-stringify/sync'
-import { memoize } from 'es-toolkit'
+import { chunk, keyBy } from 'es-toolkit'
 import { moneyText } from '../../../../shared/src/money.js'
-import { MINUTE, toIso, zoneOffset } from '../../../../shared/src/times.js'
+import { fold } from '../../../../shared/src/text.js'
+import { toIso, zoneOffset } from '../../../../shared/src/times.js'
+import { selectIn } from '../../db/bulk.js'
+import { rest } from '../../utils/pacing.js'
+import { nameLookup, TICKET_COLUMNS, ticketLink, ticketPages } from '../door/tickets.js'
 import { loadTicketTypes } from '../events/events.js'
-import { TICKET_COLUMNS, ticketLink, ticketPages } from '../door/tickets.js'
 import { defuse } from './cells.js'
+import { workbookOf } from './workbook.js'
 
-// Without this mark, Excel reads the file in the machine's own encoding.
-const BYTE_ORDER_MARK = '\ufeff'
-const QUARTER = 15 * MINUTE
+const PAGE_ROWS = 1000
 
-const csv = (rows) =>
-  stringify(rows, { record_delimiter: 'windows', quoted_match: /[;\t\n]/, cast: { string: defuse } })
-
-function columnsFor(settings, { timeZone }) {
-  const offsetAt = memoize((quarter) => zoneOffset(quarter * QUARTER, timeZone))
+function columnsFor(settings, { timeZone }, asPrice) {
   const wallTime = (at) =>
-    toIso(at + offsetAt(Math.floor(at / QUARTER)))
+    at &&
+    toIso(at + zoneOffset(at, timeZone))
       .slice(0, 19)
       .replace('T', ' ')
   return {
@@ -30,22 +29,60 @@ function columnsFor(settings, { timeZone }) {
     'Ticket code': (ticket) => ticket.code,
     'Shop barcode': (ticket) => ticket.altCode,
     Status: (ticket) => ticket.status,
-    Price: (ticket, type) => moneyText(ticket.pricePaidMinor, type.currency),
+    Price: (ticket, type) => asPrice(moneyText(ticket.pricePaidMinor, type.currency)),
     Currency: (_ticket, type) => type.currency,
-    [`Checked in at (${timeZone})`]: ({ checkedInAt }) => (checkedInAt === null ? null : wallTime(checkedInAt)),
+    [`Checked in at (${timeZone})`]: (ticket) => wallTime(ticket.checkedInAt),
     'Check-in method': (ticket) => ticket.checkInMethod,
     Link: (ticket) => ticketLink(settings, ticket),
+    'Checked in by': (ticket, _type, nameOf) => nameOf(ticket.checkedInBy),
+    [`Sold at (${timeZone})`]: (ticket) => wallTime(ticket.soldAt),
+    'Order number': (ticket) => ticket.orderId,
+    'Buyer name': (ticket) => ticket.buyerName,
+    'Buyer e-mail': (ticket) => ticket.buyerEmail,
+    Note: (ticket) => ticket.note,
   }
 }
 
-/** The file's text, a page of tickets at a time. */
-export async function* exportPieces({ db, settings }, event) {
-  const columns = columnsFor(settings, event)
-  const cells = Object.values(columns)
-  yield BYTE_ORDER_MARK + csv([Object.keys(columns)])
-  for await (const page of ticketPages(db, event.id, [...TICKET_COLUMNS, 'pricePaidMinor', 'linkToken'])) {
-    // Read with each page, since an import may add types meanwhile.
-    const types = new Map((await loadTicketTypes(db, event.id)).map((type) => [type.id, type]))
-    yield csv(page.map((ticket) => cells.map((cell) => cell(ticket, types.get(ticket.ticketTypeId)))))
+async function idsByName(db, eventId) {
+  const people = []
+  for await (const page of ticketPages(db, eventId, ['id', 'code', 'firstName', 'lastName'])) {
+    for (const { id, firstName, lastName } of page)
+      people.push({ id, key: fold(`${lastName ?? firstName}\t${firstName}\t${id}`) })
   }
+  return people.sort((a, b) => (a.key < b.key ? -1 : 1)).map(({ id }) => id)
+}
+
+async function* pagesOfRows({ db, settings }, event, asPrice) {
+  const columns = columnsFor(settings, event, asPrice)
+  const cells = Object.values(columns)
+  yield [Object.keys(columns)]
+  for (const ids of chunk(await idsByName(db, event.id), PAGE_ROWS)) {
+    const rows = await selectIn(
+      () => db('tickets').select(...TICKET_COLUMNS, 'pricePaidMinor', 'soldAt', 'linkToken'),
+      'id',
+      ids,
+    )
+    // Read with each page, since an import may add types meanwhile.
+    const [tickets, types] = [rows, await loadTicketTypes(db, event.id)].map((items) => keyBy(items, ({ id }) => id))
+    const nameOf = await nameLookup(
+      db,
+      rows.map((row) => row.checkedInBy),
+    )
+    yield ids
+      .flatMap((id) => tickets[id] ?? [])
+      .map((row) => cells.map((cell) => cell(row, types[row.ticketTypeId], nameOf)))
+    await rest()
+  }
+}
+
+/** Each format's file, as a function from `(parts, event)` to its pieces. */
+export const EXPORTS = {
+  async *csv(parts, event) {
+    // Without this mark, Excel reads the file in the machine's own encoding.
+    yield '\ufeff'
+    for await (const rows of pagesOfRows(parts, event, String)) {
+      yield stringify(rows, { record_delimiter: 'windows', quoted_match: /[;\t\n]/, cast: { string: defuse } })
+    }
+  },
+  xlsx: async (parts, event) => [await workbookOf(pagesOfRows(parts, event, Number))],
 }

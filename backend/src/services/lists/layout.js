@@ -1,101 +1,97 @@
-// Finds a list's separator and its row of headings, from the start of its text.
-import { parse } from 'csv-parse/sync'
+// Finds a list's separator and its row of headings, and tells the other lines that are not people.
 import { maxBy, sumBy } from 'es-toolkit'
 import { invalid } from '../../utils/apiError.js'
-import { readCell } from './cells.js'
+import { keyword, readCell } from './cells.js'
+import { firstRows } from './csv.js'
 import { meaningsOf } from './headings.js'
 import { question } from './questions.js'
 
-const SEPARATORS = [',', ';', '\t', '|']
+const SEPARATORS = ['\t', ';', '|', ',']
 // In a list of one column, a comma belongs to the name.
 const NO_SEPARATOR = '\x1f'
 const ROWS_SEARCHED = 40
 const MOST_COLUMNS = 2000
+const NAMES_SOMEBODY = /Name$|mail$|^barcode$/
 
-export const CSV_OPTIONS = {
-  record_delimiter: '\n',
-  relax_column_count: true,
-  relax_quotes: true,
-  skip_empty_lines: true,
-  ltrim: true,
+const filled = ({ cells }) => cells.filter((cell) => /\S/.test(cell))
+const hasAddress = ({ cells }) => cells.some((cell) => /\S@\S/.test(cell))
+const meaningsIn = (row) => (hasAddress(row) ? [] : filled(row).flatMap((cell) => meaningsOf(readCell(cell))[0] ?? []))
+// A row of headings is known by a plain heading for a name, an address or a barcode. `Guest` could be anybody's role.
+const plainHeadings = (row) => meaningsIn(row).filter(({ field, vague }) => !vague && NAMES_SOMEBODY.test(field)).length
+
+// A report may hold several tables, each after a gap or a title. A person's row has its own table's width.
+function startsTable(row, before, width) {
+  if (row.line === before.line + before.breaks + 1 && filled(before).length > 1) return false
+  const looksOther = row.cells.length !== width && filled(row).length > 1 && meaningsOf(readCell(row.cells[0]))[0]
+  return meaningsIn(row).length * 2 > filled(row).length && (plainHeadings(row) > 2 || looksOther)
 }
 
-/** The line on which a record starts, given the one on which it ends. */
-export const firstLineOf = (cells, lastLine) =>
-  lastLine - sumBy(cells, (cell) => (cell.includes('\n') ? cell.split('\n').length - 1 : 0))
-
-/** How many fields a row's cells would name as headings. A vague heading counts half. */
-export function headingScore(cells) {
-  const weights = new Map()
-  for (const [meaning] of cells.filter(Boolean).map(meaningsOf)) {
-    if (meaning) weights.set(meaning.field, Math.max(weights.get(meaning.field) ?? 0, meaning.vague ? 0.5 : 1))
-  }
-  return sumBy([...weights.values()], (weight) => weight)
+function headingRow(rows) {
+  const first = rows.slice(0, ROWS_SEARCHED).findIndex(plainHeadings)
+  if (first < 0) return meaningsOf(readCell(rows[0].cells[0]))[0]?.field === 'fullName' ? rows[0] : undefined
+  const starts = (row, nth) =>
+    nth === first || (nth > first && startsTable(row, rows[nth - 1], rows[first].cells.length))
+  return maxBy(rows.slice(0, ROWS_SEARCHED).filter(starts), plainHeadings)
 }
 
-/** Whether any of the cells holds an e-mail address. */
-export const hasAddress = (cells) => cells.some((cell) => /\S@\S/.test(cell))
-
-function firstRows(text, delimiter) {
-  const options = { ...CSV_OPTIONS, delimiter, info: true, skip_records_with_error: true, to_line: 500 }
-  return parse(text, { ...options, skip_records_with_empty_values: true, to: ROWS_SEARCHED })
-    .map(({ record, info }) => {
-      const cells = record.slice(0, MOST_COLUMNS + 1).map(readCell)
-      return { delimiter, cells, filled: cells.filter(Boolean).length, line: firstLineOf(record, info.lines) }
-    })
-    .filter(({ filled, cells }) => filled > 0 && !/^sep=/i.test(cells[0]))
-}
-
-// A lone `Attendees` above a wider table is its title.
-function isTitle(row, next) {
-  if (row.filled > 1 || !next) return false
-  const parts = next.cells.flatMap((cell) => cell.split(/[,;\t|]/)).filter(Boolean)
-  return parts.length > 2 || (parts.length > 1 && hasAddress(parts))
-}
-
-function headedRow(tables) {
-  const scored = tables.flatMap((rows) =>
-    rows
-      .filter((row, index) => !hasAddress(row.cells) && !isTitle(row, rows[index + 1]))
-      .map((row) => ({ row, score: headingScore(row.cells), isFirst: row === rows[0] }))
-      // One vague word further down is more likely somebody's ticket type or company.
-      .filter(({ score, isFirst }) => score >= 1 || (score > 0 && isFirst)),
+function findTable(bytes, hasHeader) {
+  const tables = SEPARATORS.map((delimiter) => ({ delimiter, rows: firstRows(bytes, delimiter) })).filter(
+    ({ rows }) => rows.length > 0,
   )
-  const best = maxBy(scored, ({ score }) => score)
-  const equals = scored.filter(({ score, row }) => score === best.score && row.line === best.row.line)
-  return maxBy(equals, ({ row }) => row.cells.length)?.row
-}
-
-// Without a known heading, the table starts at the first row that is as wide as most.
-function unheadedRow(tables) {
-  const usualWidth = (rows) => rows.map((row) => row.filled).sort((a, b) => a - b)[rows.length >> 1] ?? 0
-  const rows = maxBy(tables, usualWidth)
-  return rows.find((row) => row.filled >= Math.min(usualWidth(rows), 2))
-}
-
-/** `{ delimiter, headings, line, above }`: the table starts on `line`, and `headings` are blank if it has none. */
-export function findLayout(text, { hasHeader }) {
-  const tables = SEPARATORS.filter((mark) => mark === ',' || text.includes(mark)).map((mark) => firstRows(text, mark))
-  const known = hasHeader === false ? undefined : headedRow(tables)
-  const row = known ?? unheadedRow(tables)
-  if (!row)
-    throw invalid('The file has no rows that can be read. Check that it is not empty and that its quotes close.')
-  const { cells, line } = row
-  if (cells.length > MOST_COLUMNS) throw invalid(`A list can have at most ${MOST_COLUMNS} columns`)
-  const rows = tables.find((table) => table.includes(row))
-  const headed = known
-    ? true
-    : (hasHeader ?? (hasAddress(cells) ? false : rows.some((r) => hasAddress(r.cells)) || null))
-  if (headed === null) {
-    const doubt =
-      'is no heading that we know. Say whether it is a heading or a person, or add a first line such as “Name”.'
-    throw question('hasHeader', { line, value: cells.filter(Boolean).join(', ') }, doubt)
+  if (tables.length === 0) throw invalid('The file has no rows. Check that it is not empty and that its quotes close.')
+  if (tables.some(({ rows }) => rows.some(({ cells }) => cells.length > MOST_COLUMNS))) {
+    throw invalid(`A list can have at most ${MOST_COLUMNS} columns`)
   }
-  return {
-    delimiter: cells.length === 1 ? NO_SEPARATOR : row.delimiter,
-    headed,
-    headings: headed ? cells : cells.map(() => ''),
-    line,
-    above: rows.filter((other) => other.line < line && other.filled > 1 && hasAddress(other.cells)),
+  const headed = tables.map((table) => ({ ...table, top: headingRow(table.rows) })).filter(({ top }) => top)
+  if (headed.length > 0 && hasHeader !== false) {
+    return maxBy(headed, ({ top }) => plainHeadings(top) * MOST_COLUMNS + filled(top).length)
+  }
+  // People put a space after a comma, as in `López, Ana`, and programs put none.
+  const isTyped = !hasHeader && !/,[^ ]/.test(bytes.subarray(0, 4096).toString())
+  const fitting = tables.filter(({ delimiter }) => delimiter !== ',' || !isTyped)
+  return maxBy(fitting, ({ rows }) => sumBy(rows, (row) => filled(row).length)) ?? tables[0]
+}
+
+/** Gives `{ delimiter, headings, line, sample }`. In a list without headings they are blank, and `line` is 0. */
+export function findLayout(bytes, { hasHeader, guests }) {
+  const { rows, delimiter, top: known } = findTable(bytes, hasHeader)
+  const [first, second = first] = rows
+  if (!known && hasHeader === undefined && !guests && !hasAddress(first)) {
+    throw question('hasHeader', { line: first.line, value: filled(first).map(readCell).join(', ') })
+  }
+  const isTitle = filled(first).length === 1 && filled(second).length > 1 && !hasAddress(second)
+  const top = known ?? (hasHeader ? (isTitle ? second : first) : undefined)
+  const headings = top?.cells.map(readCell) ?? maxBy(rows, ({ cells }) => cells.length).cells.map(() => '')
+  const line = top?.line ?? 0
+  const separator = headings.length === 1 ? NO_SEPARATOR : delimiter
+  return { delimiter: separator, headings, line, sample: firstRows(bytes, separator).filter((row) => row.line > line) }
+}
+
+/** A function that gives a row's `{ kind, text }` if it is a `title` or a `heading`, or its `problem`, or nothing. */
+export function createRowSorter({ headings, line }) {
+  const own = keyword(headings.join(' '))
+  let before, otherTable
+
+  function sort(row) {
+    const text = () => readCell(filled(row).join(', ')).slice(0, 200)
+    const isOwn = own && own.startsWith(keyword(row.cells[0])) && keyword(row.cells.join(' ')) === own
+    if (row.line === line || isOwn) {
+      otherTable = undefined
+      return { kind: 'heading', text: text() }
+    }
+    if (row.line < line) {
+      const isTitle = filled(row).length === 1 && !hasAddress(row) && headings.length > 1
+      return isTitle ? { kind: 'title', text: text() } : { problem: `“${text()}” is above the headings` }
+    }
+    if (line > 0 && startsTable(row, before, headings.length)) {
+      otherTable = `This line is in another table, whose headings on line ${row.line} differ. Import it as a file of its own.`
+    }
+    return otherTable && { problem: otherTable }
+  }
+
+  return (row) => {
+    const sorted = sort(row)
+    before = row
+    return sorted
   }
 }

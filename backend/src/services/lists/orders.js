@@ -1,115 +1,75 @@
-// Turns quantities and totals, which may be a row's or its whole order's, into a price for each ticket.
-import { sum, sumBy } from 'es-toolkit'
-import { eachInTurns } from '../../utils/pacing.js'
-import { question } from './questions.js'
-import { assertMayFit } from './size.js'
+// Turns quantities and amounts, which may be a row's or its whole order's, into one sale for each ticket.
+import { pick, sumBy } from 'es-toolkit'
+import { LIST_QUESTIONS } from '../../../../shared/src/lists.js'
+import { eachInTurns, groupInTurns } from '../../utils/pacing.js'
+import { assertMayFit } from './entries.js'
 
-// Fees and discounts move what was paid this far from the list price.
-const NEAR = 0.25
-const CLEAR_MAJORITY = 4
+const amountsIn = (order) => [...new Set(order.flatMap((entry) => entry.minor ?? []))]
+const listPrice = (sales) => sumBy(sales, ({ type }) => type.priceMinor)
 
-const ticketsIn = (entries) => sumBy(entries, (entry) => entry.quantity)
-
-async function groupByOrder(entries, keyOf) {
-  const orders = new Map()
-  await eachInTurns(entries, (entry) => {
-    const key = keyOf(entry) || entry
-    if (orders.has(key)) orders.get(key).push(entry)
-    else orders.set(key, [entry])
+/** Sets the prices of `sales` so that they add up to `amount`: their types' prices where those do, else even shares. */
+export function share(amount, sales) {
+  const [addsUp, each] = [listPrice(sales) === amount, Math.floor(amount / sales.length)]
+  sales.forEach((sale, nth) => {
+    sale.pricePaidMinor = addsUp ? sale.type.priceMinor : each + (nth < amount % sales.length ? 1 : 0)
   })
-  return [...orders.values()]
+}
+
+/** A sale for each of a row's tickets. The first has the barcode. */
+export function salesOf(entry) {
+  const idOf = (nth) => entry.externalId && `${entry.externalId.slice(0, 190)}#${nth + 1}`
+  const saleOf = (_, nth) => (nth === 0 ? entry : { ...entry, altCode: null, externalId: idOf(nth) })
+  return Array.from({ length: entry.quantity }, saleOf)
 }
 
 // Some shops write an order's quantity on each of its tickets' rows.
-function settleQuantities(order, quantityIs) {
-  if (order.every((entry) => entry.quantity === 1)) return
-  const perType = new Map()
-  for (const { type } of order) perType.set(type, (perType.get(type) ?? 0) + 1)
-  const arePeople = order.some((entry) => entry.altCode || entry.firstName !== order[0].firstName)
-  const isRepeated = arePeople && order.every((entry) => entry.quantity === order.length)
-  for (const entry of order) {
-    if (entry.quantity === 1 || quantityIs === 'row') continue
-    if (quantityIs === 'order' || isRepeated || entry.quantity === perType.get(entry.type)) entry.quantity = 1
-    else if (entry.altCode && !entry.problem) {
-      const doubt = 'is the quantity of a row with one barcode. Say whether the row is one ticket or that many.'
-      throw question('quantityIs', { line: entry.line, value: String(entry.quantity) }, doubt)
-    }
+function settleQuantities(order, answer) {
+  const arePeople = order.some(({ altCode, firstName }) => altCode || firstName !== order[0].firstName)
+  const isRepeated = arePeople && order.every(({ quantity }) => quantity === order.length)
+  for (const entry of order.filter(({ quantity }) => quantity > 1)) {
+    const shown = isRepeated ? 'order' : entry.altCode ? undefined : 'row'
+    if (answer('quantityIs', shown, { line: entry.line, value: String(entry.quantity) }) === 'order') entry.quantity = 1
   }
 }
 
-// The one amount that an order's rows give, on each row or on its first alone.
-function soleAmount(order) {
-  const amounts = new Set(order.flatMap((entry) => entry.minor ?? []))
-  return amounts.size === 1 ? [...amounts][0] : undefined
+// The heading allows one or two `scopes` for an amount. Of two, one is taken unasked only if it gives the types' prices.
+function scopeOf(orders, scopes, answer) {
+  const coveredBy = (row, order) => ({ ticket: [row[0]], row, order: order.flat() })
+  const doubts = orders
+    .flatMap((order) => (scopes.includes('order') ? order.slice(0, 1) : order).map((row) => coveredBy(row, order)))
+    .filter((covered) => covered.row[0].minor > 0 && covered[scopes[0]].length < covered[scopes.at(-1)].length)
+  const differs = doubts.some(({ order }) => scopes.includes('order') && amountsIn(order).length > 1)
+  if (doubts.length === 0 || differs) return answer('priceIs', scopes[0])
+  const fitting = scopes.filter((scope) => doubts.some((doubt) => listPrice(doubt[scope]) === doubt.row[0].minor))
+  const [{ line, amount }] = doubts[0].row
+  const labels = pick(LIST_QUESTIONS.priceIs.choices, scopes)
+  return answer('priceIs', fitting.length === 1 ? fitting[0] : undefined, { line, value: amount.text }, labels)
 }
 
-// Each place where two readings differ, with the amount that either would lead one to expect there.
-function casesIn(order, scopes, usual) {
-  const ofRow = (entry) => usual(entry) * entry.quantity
-  if (scopes.includes('ticket')) {
-    return order
-      .filter((entry) => entry.quantity > 1 && entry.minor > 0)
-      .map((entry) => ({ entry, ticket: usual(entry), row: ofRow(entry) }))
-  }
-  if (order.length === 1 || !soleAmount(order)) return []
-  const entry = order.find(({ minor }) => minor > 0)
-  return [{ entry, row: ofRow(entry), order: sumBy(order, ofRow) }]
-}
-
-async function scopeOf(orders, scopes, usual) {
-  if (scopes.length === 1) return scopes[0]
-  const votes = [0, 0]
-  let doubtful
-  let differsWithinOrder = false
-  await eachInTurns(orders, (order) => {
-    differsWithinOrder ||= order.length > 1 && new Set(order.flatMap((entry) => entry.minor || [])).size > 1
-    for (const { entry, ...expected } of casesIn(order, scopes, usual)) {
-      doubtful ??= entry
-      scopes.forEach((scope, i) => (votes[i] += Math.abs(entry.minor - expected[scope]) <= expected[scope] * NEAR))
-    }
-  })
-  if (!doubtful || (differsWithinOrder && scopes.includes('order'))) return scopes[0]
-  const winner = scopes.find((_scope, i) => votes[i] > votes[1 - i] * CLEAR_MAJORITY)
-  if (winner || (scopes[0] === 'ticket' && sum(votes) === 0)) return winner ?? 'ticket'
-  const doubt = `could be the price of ${scopes[0] === 'ticket' ? 'one ticket or of all in its row' : 'its row or of the whole order'}. Say which it is.`
-  throw question('priceIs', { line: doubtful.line, value: doubtful.priceText }, doubt, scopes)
-}
-
-// Shares add up to the amount exactly: by the usual prices where those make it, and else evenly.
-function share(amount, entries, usual) {
-  const count = ticketsIn(entries)
-  const addsUp = sumBy(entries, (entry) => usual(entry) * entry.quantity) === amount
-  let left = amount % count
-  for (const entry of entries) {
-    entry.prices = Array.from({ length: entry.quantity }, () =>
-      addsUp ? usual(entry) : Math.floor(amount / count) + (left-- > 0 ? 1 : 0),
-    )
-  }
-}
-
-/**
- * Settles each entry's `quantity`, and gives those with an amount their `prices`, one per ticket. `scopes` are what
- * the price column's heading allows: the price of a `ticket`, a `row` or an `order`.
- */
-export async function priceTickets(entries, scopes, { priceIs, quantityIs }) {
-  const allowed = priceIs ? [priceIs] : scopes
+/** Gives a sale for each ticket of the entries, with its `pricePaidMinor` where the list has one. */
+export async function priceTickets(entries, { columns, answer, note }) {
+  const isPrice = ({ field }) => field === 'price'
+  const scopes = columns.find(isPrice)?.meanings.find(isPrice)?.scopes ?? ['row', 'order']
   // An order's total with no order number: one buyer's rows of one moment and amount are one order.
-  const byBuyer = ({ buyer, dateText, priceText }) =>
-    allowed[0] === 'order' && buyer && `${buyer} ${dateText} ${priceText}`
-  const orders = await groupByOrder(entries, (entry) => entry.orderId || byBuyer(entry))
-  const paidAlone = new Map()
+  const byBuyer = ({ buyerEmail, email, dateText, minor }) =>
+    scopes[0] === 'order' && (buyerEmail || email) && `${buyerEmail || email} ${dateText} ${minor}`
+  const groups = [...(await groupInTurns(entries, (entry) => entry.orderId || byBuyer(entry) || entry)).values()]
+  await eachInTurns(groups, (order) => settleQuantities(order, answer))
+  assertMayFit(sumBy(entries, ({ quantity }) => quantity))
+  const orders = groups.map((order) => order.map(salesOf))
+  const scope = scopeOf(
+    orders.filter((order) => order.length > 1 || order[0].length > 1),
+    scopes,
+    answer,
+  )
   await eachInTurns(orders, (order) => {
-    settleQuantities(order, quantityIs)
-    const [{ type, minor }] = order
-    if (ticketsIn(order) === 1 && minor > 0) paidAlone.set(type, Math.max(minor, paidAlone.get(type) ?? 0))
-  })
-  assertMayFit(ticketsIn(entries))
-  const usual = ({ type }) => paidAlone.get(type) ?? type?.priceMinor ?? NaN
-  const scope = await scopeOf(orders, allowed, usual)
-  await eachInTurns(orders, (order) => {
-    if (scope === 'order' && soleAmount(order) !== undefined) return share(soleAmount(order), order, usual)
-    for (const entry of order) {
-      if (entry.minor !== undefined) share(entry.minor * (scope === 'ticket' ? entry.quantity : 1), [entry], () => NaN)
+    const totals = scope === 'order' ? amountsIn(order.flat()) : []
+    for (const row of order) {
+      const [{ minor, line }] = row
+      if (minor !== undefined) share(minor * (scope === 'ticket' ? row.length : 1), row)
+      if (row.length > 1) note(line, `This line is ${row.length} tickets under one name`)
     }
+    if (totals.length === 1) share(totals[0], order.flat())
   })
+  return orders.flat(2).sort((a, b) => a.line - b.line)
 }

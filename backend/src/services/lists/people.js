@@ -5,6 +5,7 @@ import { keyword } from './cells.js'
 
 const SUFFIX = /^(?:[js]r|ii|iii|iv|ph\.? ?d|m\.?d|mba|msc|esq|cpa|inc|ltd|llc)\.?$/i
 const PARTICLE = /^(?:van|von|der|den|de|del|della|di|da|do|dos|du|la|le|ten|ter|zu|bin|al|el)$/i
+const ADDRESS = /(?:mailto:)?([^\s"<>(),;:@]{1,64}@[^\s"<>(),;:@]+\.[^\s"<>(),;:@]+)/
 // What Eventbrite writes while a buyer has not named the attendee.
 const UNNAMED = /^info requested$/i
 const COUNTRY_LANGUAGES = ['en', 'de', 'fr', 'es', 'pt', 'nl', 'it']
@@ -30,6 +31,16 @@ export function readName(full, first, last) {
   if (first && (last || !full)) return { firstName: first, lastName: last }
   if (full) return splitName(full)
   return last ? { firstName: last, lastName: '' } : null
+}
+
+/** A cell that may hold an address beside the name, as `{ name, address, rest }`. */
+export function splitContact(text) {
+  const match = text.includes('@') && ADDRESS.exec(text)
+  if (!match) return { name: text }
+  const [before, after] = [text.slice(0, match.index), text.slice(match.index + match[0].length)].map((part) =>
+    part.replace(/^[\s"'>),;:–-]+|[\s"'<(,;:–-]+$/g, ''),
+  )
+  return { name: before || after, address: match[1], rest: before && after }
 }
 
 const countryKey = (text) => keyword(text.replaceAll('&', ' and ')).replace(/^the /, '').replaceAll(' ', '')

@@ -1,11 +1,12 @@
-// Amounts as lists write them. The whole column shows its decimal mark, and each price must be in its type's currency.
+// Amounts as lists write them. The whole column shows its decimal mark.
 import { memoize } from 'es-toolkit'
 import { isCurrency, parseMoney } from '../../../../shared/src/money.js'
 import { eachInTurns } from '../../utils/pacing.js'
-import { question, quoted } from './questions.js'
+import { quoted } from './questions.js'
 
 const FREE = /^(?:free|comp|complimentary|gratis|gratuit[oe]?|kostenlos|frei)$/i
-const AMOUNT = /^([^\d\-−(.,]{0,8}\.?(?<!^\.))? ?([.,]?\d[\d.,'’ ]*(?:e[+-]?\d{1,2})?)(?:(?<=[.,])[-–]+)? ?(\D{0,8})$/i
+const NEGATIVE = /^(\D{0,8}?)[-−] ?|^\((.*)\)$/
+const AMOUNT = /^([^\d\-−(.,#]{0,8}\.?(?<!^\.))? ?([.,]?\d[\d.,'’ ]*(?:e[+-]?\d{1,2})?)(?:(?<=[.,])[-–]+)? ?(\D{0,8})$/i
 const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2}[.,]\d{3}$/
 // What a sign means when it is not the sign of the event's own currency.
 // prettier-ignore
@@ -29,13 +30,21 @@ export function currencyOf(sign, likely) {
   return key === ownSign(likely) ? likely : USUAL_CURRENCY.get(key)
 }
 
-/** A price cell as `{ number, sign }`, both text, or null. */
-export function splitAmount(cell) {
-  if (FREE.test(cell)) return { number: '0', sign: '' }
-  const [, before = '', number, after] = (cell.length < 40 && AMOUNT.exec(cell.normalize('NFKC'))) || []
+/** The currency that a heading such as `Price (EUR)` or `Price in €` names, as written, or an empty text. */
+export function currencyInHeading(heading) {
+  const [, sign = ''] = /(\p{Sc}|(?<![a-z])[a-z]{3})[)\]]?$/iu.exec(heading) ?? []
+  return sign.length === 1 || isCurrency(sign.toUpperCase()) ? sign : ''
+}
+
+/** A cell as `{ text, number, sign, negative }`, or null if it is no amount. `sign` is its currency, as written. */
+export function splitAmount(text) {
+  if (FREE.test(text)) return { text, number: '0', sign: '', negative: false }
+  const size = text.normalize('NFKC').replace(NEGATIVE, '$1$2')
+  const [, before = '', number, after] = (text.length < 40 && AMOUNT.exec(size)) || []
   if (!number) return null
   const digits = /e/i.test(number) ? String(Number(number.replace(',', '.'))) : number.trim()
-  return { number: digits, sign: (/^[a-z]{3}$/i.test(after) ? after : before || after).trim() }
+  const sign = (/^[a-z]{3}$/i.test(after) ? after : before || after).trim()
+  return { text, number: digits, sign, negative: NEGATIVE.test(text) && /[1-9]/.test(digits) }
 }
 
 /** Whether the text has the shape of an amount. */
@@ -51,31 +60,22 @@ function markShownBy(number) {
   return isRepeated ? { '.': ',', ',': '.' }[decimal] : decimal
 }
 
-function readPrice({ line, priceText, amount, currencyText, type }, mark) {
-  if (!amount) return { error: `${quoted(priceText)} is not a price. Write an amount such as 25.00.` }
-  if (!/[1-9]/.test(amount.number)) return { minor: 0 }
-  const foreign = [currencyText, amount.sign].find((sign) => currencyOf(sign, type.currency) !== type.currency)
-  if (foreign) return { error: `The price is in ${quoted(foreign)}, but ${type.name} is sold in ${type.currency}` }
-  const isDoubtful = THOUSANDS_OR_DECIMALS.test(amount.number)
-  const { minor, error } = parseMoney(amount.number, type.currency, isDoubtful ? mark : undefined)
-  if (error && isDoubtful && !mark) {
-    const doubt = 'could be thousands or decimals. Choose the decimal mark, or write prices with two decimals.'
-    throw question('decimalMark', { line, value: priceText }, doubt)
-  }
-  return error ? { error: `${quoted(priceText)} is not a price. ${error}.` } : { minor }
-}
-
-/** Sets `minor` on each entry that has a `priceText` and a `type`, or else its `problem`. */
-export async function readPrices(entries, decimalMark) {
+/** Gives `minorOf(amount, entry, fits)`: its size in the currency of the entry's type, or else undefined and a note. */
+export async function createAmountReader(entries, { answer, note }) {
   const shown = new Set()
   await eachInTurns(entries, ({ amount }) => amount && shown.add(markShownBy(amount.number)))
   shown.delete(undefined)
-  const mark = decimalMark ?? (shown.size === 1 ? [...shown][0] : undefined)
-  await eachInTurns(entries, (entry) => {
-    if (!entry.priceText || !entry.type) return
-    const { minor, error } = readPrice(entry, mark)
-    entry.minor = minor
-    // A refund applies whatever became of its price.
-    if (error && entry.status !== 'cancelled') entry.problem ??= error
-  })
+  const likely = shown.size === 1 ? [...shown][0] : undefined
+  return (amount, { line, type }, fits = true) => {
+    if (!amount) return undefined
+    const { number, text: value } = amount
+    let { minor } = fits && parseMoney(number, type.currency)
+    // Without a mark, `1.200` can be read only in a currency with no decimals or with three.
+    if (fits && THOUSANDS_OR_DECIMALS.test(number)) {
+      const mark = answer('decimalMark', likely ?? (minor === undefined ? undefined : ''), { line, value })
+      minor = parseMoney(number, type.currency, mark).minor
+    }
+    if (minor === undefined) note(line, `The amount ${quoted(value)} cannot be used, and is left out`)
+    return minor
+  }
 }

@@ -1,20 +1,20 @@
 // The refusals of a list that cannot be read without guessing, each with the option that settles it.
+import { LIST_QUESTIONS } from '../../../../shared/src/lists.js'
 import { ApiError } from '../../utils/apiError.js'
-
-const CHOICES = {
-  hasHeader: { 1: 'It is a heading', 0: 'It is a person' },
-  dateOrder: { dmy: 'Day first', mdy: 'Month first' },
-  decimalMark: { '.': 'Decimal point, as in 1,200.50', ',': 'Decimal comma, as in 1.200,50' },
-  priceIs: { ticket: 'The price of one ticket', row: 'The total of its row', order: 'The total of the whole order' },
-  quantityIs: { row: 'A row is that many tickets', order: 'Each row is one ticket' },
-}
 
 /** A cell's text for a message, in quotes and cut short. */
 export const quoted = (text) => `“${text.length > 60 ? `${text.slice(0, 60).toWellFormed()}…` : text}”`
 
 /** A 422 about one value, whose `question` tells a client what to ask and which option takes the answer. */
-export function question(option, { line, value }, doubt, answers = Object.keys(CHOICES[option])) {
-  const choices = answers.map((answer) => ({ value: answer, label: CHOICES[option][answer] }))
-  const message = `Line ${line}: ${quoted(value)} ${doubt}`
+export function question(option, { line, value }, labels = LIST_QUESTIONS[option].choices) {
+  const choices = Object.entries(labels).map(([answer, label]) => ({ value: answer, label }))
+  const message = `${line ? `Line ${line}: ` : ''}${quoted(value)} ${LIST_QUESTIONS[option].doubt}`
   return new ApiError(422, 'invalid', message, undefined, { question: { option, line, value, choices } })
+}
+
+/** Gives `answer(option, shown, example, labels)`: the user's word, else what the list has shown, else their last word. */
+export const createAnswers = (options, remembered) => (option, shown, example, labels) => {
+  const answer = options[option] ?? shown ?? remembered[option]
+  if (answer === undefined) throw question(option, example, labels)
+  return answer
 }

@@ -1,116 +1,162 @@
-// Finds the ticket that a sale was sent as before: by the shop's id, else its barcode, else its name and e-mail.
-import { minBy } from 'es-toolkit'
-import { asOwnCode, createCodeIndex } from '../../../../shared/src/codes.js'
-import { fullName } from '../../../../shared/src/text.js'
+// Finds the ticket that each sale was sent as before: by its id, its barcode, its order, then its name and address.
+import { groupBy, memoize } from 'es-toolkit'
+import { asOwnCode } from '../../../../shared/src/codes.js'
+import { fullName, searchWords } from '../../../../shared/src/text.js'
+import { eachInTurns } from '../../utils/pacing.js'
 import { personKeyOf } from '../door/ticketWriter.js'
 
-// A person's tickets wait in one line per kind, so a sale never walks past tickets that it cannot be.
-function kindOf(ticket) {
-  if (ticket.shopCopy === null) return 'walkIn'
-  if (ticket.externalId) return ticket.altCode ? 'both' : 'id'
-  return ticket.altCode ? 'barcode' : 'bare'
+// Where a sale and a ticket both have one of these, and it did not match them, they are two tickets.
+const [ID, BARCODE, ORDER] = [1, 2, 4]
+const marksOf = (item) => (item.externalId ? ID : 0) | (item.altCode ? BARCODE : 0) | (item.orderId ? ORDER : 0)
+
+const isOff = ({ status }) => status === 'cancelled'
+const wasOff = (ticket) => isOff(ticket.sent ?? ticket)
+
+/** A person's name, however it is spaced, cased or accented. */
+export const nameKeyOf = (person) => person.firstName && searchWords(fullName(person)).join(' ')
+
+/** A ticket's row for matching, with what its shop last `sent`. A walk-in has none. */
+export const asCandidate = ({ shopCopy, ...row }) => Object.assign(row, { sent: JSON.parse(shopCopy), sale: null })
+
+// One person's sales and tickets pair off in order, except that a refund takes no ticket that a valid row needs.
+function pairInOrder(sales, tickets) {
+  const open = (test) => sales.filter((sale) => !sale.ticket && test(sale))
+  const free = (test) => tickets.filter((ticket) => !ticket.sale && test(ticket))
+  const pair = (some, others) =>
+    some.slice(0, others.length).forEach((sale, nth) => ((sale.ticket = others[nth]).sale = sale))
+  pair(open(isOff), free(wasOff))
+  const needing = open((sale) => !isOff(sale))
+  const valid = free((ticket) => !wasOff(ticket))
+  const unused = valid.filter((ticket) => ticket.checkedInAt === null)
+  pair(open(isOff), unused.slice(0, Math.max(0, valid.length - needing.length)))
+  pair(
+    needing,
+    free((ticket) => !wasOff(ticket)),
+  )
+  pair(open(Boolean), free(Boolean))
 }
 
-// Another id or another barcode means another ticket, even under the same name.
-function kindsFor(sale) {
-  return [
-    'bare',
-    !sale.externalId && 'id',
-    !sale.altCode && 'barcode',
-    !sale.externalId && !sale.altCode && 'both',
-    sale.status !== 'cancelled' && 'walkIn',
-  ].filter(Boolean)
-}
-
-/** A matcher for one sending. Tell it all the sales with `expect`, and teach it tickets with `learn`, oldest first. */
-export function createSaleMatcher() {
-  const listedIds = new Set()
-  const listedCodes = new Set()
-  const known = new Map()
-  const byExternalId = new Map()
-  const byCode = createCodeIndex()
-  const lines = new Map()
-  const claimed = new Set()
-  const listedWithoutEmail = new Set()
-
-  const isSpokenFor = ({ id, externalId, altCode, code }) =>
-    claimed.has(id) || listedIds.has(externalId) || listedCodes.has(altCode) || listedCodes.has(code)
-
-  const isFree = (ticket, kind) =>
-    !isSpokenFor(ticket) && kindOf(ticket) === kind && (kind !== 'walkIn' || ticket.status !== 'cancelled')
-
-  function firstFree(personKey, kind) {
-    const line = lines.get(personKey + kind)
-    if (!line) return []
-    while (line.next < line.ids.length && !isFree(known.get(line.ids[line.next]), kind)) line.next++
-    return known.get(line.ids[line.next]) ?? []
+function pairGroup({ sales, tickets }, apart) {
+  if (sales.length === 1 && tickets.length === 1) {
+    const [[sale], [ticket]] = [sales, tickets]
+    if (!ticket.sale && !(marksOf(sale) & marksOf(ticket) & apart)) (sale.ticket = ticket).sale = sale
+    return
   }
-
-  function joinLine(key, id) {
-    if (lines.has(key)) lines.get(key).ids.push(id)
-    else lines.set(key, { ids: [id], next: 0 })
-  }
-
-  const oldestFree = (personKey, kinds) =>
-    minBy(
-      kinds.flatMap((kind) => firstFree(personKey, kind)),
-      (ticket) => ticket.position,
-    )
-
-  // Tickets that were first listed without an e-mail also wait under the one that a later list gave them, or none.
-  function byNameAlone(sale) {
-    const nameKey = personKeyOf({ firstName: sale.firstName, lastName: sale.lastName })
-    const kinds = kindsFor(sale).filter((kind) => kind !== 'walkIn' && lines.has(nameKey + kind))
-    for (const kind of kinds) {
-      const line = lines.get(nameKey + kind)
-      for (line.sorted ??= 0; line.sorted < line.ids.length; line.sorted++) {
-        const ticket = known.get(line.ids[line.sorted])
-        if (isFree(ticket, kind)) joinLine(`${nameKey} ${JSON.parse(ticket.shopCopy).email ?? ''} ${kind}`, ticket.id)
-      }
+  for (const [marks, alike] of Object.entries(groupBy(tickets, (ticket) => marksOf(ticket) & apart))) {
+    const fitting = sales.filter((sale) => !(marksOf(sale) & marks))
+    const byType = groupBy(fitting, (sale) => sale.type.id)
+    for (const [id, own] of Object.entries(groupBy(alike, (ticket) => ticket.ticketTypeId))) {
+      pairInOrder(byType[id] ?? [], own)
     }
-    const own = oldestFree(`${nameKey} ${sale.email} `, kinds)
-    return own ?? (listedWithoutEmail.has(fullName(sale)) ? undefined : oldestFree(`${nameKey}  `, kinds))
+    pairInOrder(fitting, alike)
   }
+}
 
-  function byPerson(sale) {
-    if (lines.size === 0 || !sale.firstName) return undefined
-    const ticket = oldestFree(personKeyOf(sale), kindsFor(sale))
-    return ticket ?? (sale.imported && sale.email ? byNameAlone(sale) : undefined)
-  }
-
+// Each way to match gives a sale's key, a ticket's keys, and the marks that keep the two `apart`.
+function waysToMatch(fromList) {
+  const nameOf = memoize(nameKeyOf)
+  const keyOf = memoize((person) => person.firstName && personKeyOf(person))
+  const alike = (key, apart, test = () => true) => ({
+    ofSale: (sale) => key(sale, sale),
+    ofTicket: (ticket) => [ticket.sent && test(ticket) && key(ticket.sent, ticket)],
+    apart,
+  })
+  const inOrder =
+    (key) =>
+    (person, { orderId }) =>
+      orderId && key(person) && `${orderId}\n${key(person)}`
+  const addressOf = ({ email }) => email
+  const isUnnamed = ({ firstName, email }) => firstName === email
+  const where = (test, key) => (person) => test(person) && key(person)
+  const strictly = ID | BARCODE | ORDER
+  const isValid = (ticket) => !isOff(ticket)
+  const person = (apart) => ({
+    ofSale: keyOf,
+    ofTicket: (ticket) => (ticket.sent ? [ticket.personKey, keyOf(ticket.sent)] : []),
+    apart,
+  })
   return {
-    claimed,
-
-    expect(sale) {
-      const { externalId, altCode } = sale
-      if (!sale.email) listedWithoutEmail.add(fullName(sale))
-      if (externalId) listedIds.add(externalId)
-      if (altCode) listedCodes.add(altCode).add(asOwnCode(altCode) ?? altCode)
-    },
-
-    learn(ticket) {
-      if (known.has(ticket.id)) byCode.remove(known.get(ticket.id), ticket.id)
-      known.set(ticket.id, ticket)
-      byCode.add(ticket, ticket.id)
-      if (ticket.externalId) byExternalId.set(ticket.externalId, ticket.id)
-      if (!isSpokenFor(ticket)) joinLine(ticket.personKey + kindOf(ticket), ticket.id)
-    },
-
-    /** Frees a ticket's codes before they change. `learn` it again afterwards. */
-    forgetCodes: (ticket) => byCode.remove(ticket, ticket.id),
-
-    /** Gives `{ ticket }`, with no ticket for a new sale, or `{ barcodeTaken: true }`. */
-    match(sale) {
-      const sameId = known.get(byExternalId.get(sale.externalId))
-      const sameCode = sale.altCode ? known.get(byCode.find(sale.altCode)) : undefined
-      // A shop's call may update a ticket twice, but a list has one line for each.
-      if (sameId && sale.imported && claimed.has(sameId.id)) return { barcodeTaken: true }
-      if (sameId) return sameCode && sameCode !== sameId ? { barcodeTaken: true } : { ticket: sameId }
-      if (!sameCode) return { ticket: byPerson(sale) }
-      const otherId = sale.externalId && sameCode.externalId
-      const otherPerson = () => sale.firstName && sameCode.personKey !== personKeyOf(sale)
-      const someoneElses = otherId && (listedIds.has(sameCode.externalId) || otherPerson())
-      return claimed.has(sameCode.id) || someoneElses ? { barcodeTaken: true } : { ticket: sameCode }
-    },
+    codes: [
+      { ofSale: (sale) => sale.externalId, ofTicket: (t) => [t.externalId, fromList && t.sent?.listId] },
+      { ofSale: (sale) => sale.altCode && asOwnCode(sale.altCode), ofTicket: (t) => [t.code, t.tempCode] },
+      { ofSale: (sale) => sale.altCode, ofTicket: (t) => [(fromList || !t.externalId) && t.altCode] },
+      // A shop may give a ticket a new id, but not another person's barcode.
+      {
+        ofSale: (sale) => sale.altCode && `${keyOf(sale)} ${sale.altCode}`,
+        ofTicket: (t) => [!fromList && t.altCode && `${t.personKey} ${t.altCode}`],
+      },
+    ],
+    people: [
+      alike(inOrder(keyOf), ID | BARCODE),
+      alike(inOrder(nameOf), ID | BARCODE),
+      ...(fromList ? [alike(inOrder(nameOf), ID, isValid)] : []),
+      alike(inOrder(addressOf), ID | BARCODE),
+      person(strictly),
+      // A late buyer may have been let in as a walk-in.
+      { ofSale: where(isValid, keyOf), ofTicket: (t) => [!t.sent && isValid(t) && t.personKey] },
+    ],
+    // One of the two has only half of the name and address.
+    halves: [
+      alike(nameOf, strictly, ({ sent }) => !sent.email),
+      { ...alike(nameOf, strictly), ofSale: where(({ email }) => !email, nameOf) },
+      alike(addressOf, strictly, ({ sent }) => isUnnamed(sent)),
+      { ...alike(addressOf, strictly), ofSale: where(isUnnamed, addressOf) },
+    ],
+    recoded: person(0),
+    lookalikes: [person(0), alike(nameOf, 0, isValid), alike(addressOf, 0, isValid)],
   }
+}
+
+async function groupsFor({ ofSale, ofTicket }, sales, tickets) {
+  const groups = new Map()
+  if (sales.every((sale) => sale.ticket)) return []
+  await eachInTurns(tickets, (ticket) => {
+    if (ticket.sale) return
+    for (const key of new Set(ofTicket(ticket))) {
+      if (groups.has(key)) groups.get(key).tickets.push(ticket)
+      else if (key) groups.set(key, { sales: [], tickets: [ticket] })
+    }
+  })
+  if (groups.size > 0) await eachInTurns(sales, (sale) => sale.ticket || groups.get(ofSale(sale))?.sales.push(sale))
+  return [...groups.values()].filter((group) => group.sales.length > 0)
+}
+
+async function pairBy(ways, sales, tickets) {
+  for (const way of ways) {
+    await eachInTurns(await groupsFor(way, sales, tickets), (group) => pairGroup(group, way.apart ?? 0))
+  }
+}
+
+// A list of mostly the same people, with none of their codes, has its codes in another column.
+async function isRecoded(way, sales, tickets) {
+  if (sales.some((sale) => sale.ticket)) return false
+  const common = (await groupsFor(way, sales, tickets)).flatMap((group) => group.sales)
+  return common.length * 2 > sales.length
+}
+
+/**
+ * Sets each sale's `ticket` and that ticket's `sale`. `tickets` come from `asCandidate`, oldest first. A list gives
+ * `list`: `recoded` says whether its ids or barcodes are in other columns than last time, if that is known, and
+ * `samePeople` is the user's word on whether a name or an address is enough.
+ */
+export async function matchSales(sales, tickets, list) {
+  const ways = waysToMatch(Boolean(list))
+  await pairBy(ways.codes, sales, tickets)
+  const recoded = list && (list.samePeople ?? list.recoded ?? (await isRecoded(ways.recoded, sales, tickets)))
+  await pairBy(ways.people, sales, tickets)
+  if (recoded) await pairBy([ways.recoded], sales, tickets)
+  if (list) await pairBy(ways.halves, sales, tickets)
+  if (list?.samePeople) await pairBy(ways.lookalikes, sales, tickets)
+}
+
+/** The new, valid sales that share a name or an address with a valid ticket that no sale has, each with one such. */
+export async function findLookalikes(sales, tickets) {
+  const found = new Map()
+  const [valid, held] = [sales, tickets].map((items) => items.filter((item) => !isOff(item)))
+  for (const way of waysToMatch(true).lookalikes) {
+    for (const group of await groupsFor(way, valid, held)) {
+      for (const sale of group.sales) if (!found.has(sale)) found.set(sale, group.tickets[0])
+    }
+  }
+  return found
 }

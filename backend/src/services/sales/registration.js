@@ -1,116 +1,126 @@
 // Records sales, from the shop's call and from imported lists alike. Sending one again doubles nobody.
-import { setImmediate as nextTurn } from 'node:timers/promises'
-import { chunk, pickBy } from 'es-toolkit'
-import { fullName } from '../../../../shared/src/text.js'
-import { invalidField } from '../../utils/apiError.js'
+import { isEmptyObject, uniqBy } from 'es-toolkit'
+import { createCodeIndex } from '../../../../shared/src/codes.js'
+import { selectIn } from '../../db/bulk.js'
+import { conflict, invalidField } from '../../utils/apiError.js'
 import { eachInTurns } from '../../utils/pacing.js'
-import { assertOpen, loadEvent } from '../events/events.js'
+import { assertQuota } from '../account/quotas.js'
 import { ticketsScannedAs, ticketsWith } from '../door/tickets.js'
 import { createTicketWriter, personKeyOf } from '../door/ticketWriter.js'
-import { createSaleMatcher } from './matcher.js'
-import { isSomeoneElse, newSaleFields, saleChanges } from './saleChanges.js'
+import { assertOpen, changeEvent, loadEvent, loadTicketTypes } from '../events/events.js'
+import { asCandidate, matchSales } from './matcher.js'
+import { newSaleFields, saleChanges } from './saleChanges.js'
 
 export const BARCODE_TAKEN = 'This barcode belongs to another ticket'
-const HELD_BACK = 'An export changes no status, and nothing that was edited in the app. Change those in the app.'
-const SALES_PER_LOOKUP = 500
 
-async function loadCandidates(db, eventId, sales) {
-  const found = new Map()
-  const asked = new Set()
-  const keep = (tickets) => tickets.forEach((ticket) => found.set(ticket.id, ticket))
-  for (const part of chunk(sales, SALES_PER_LOOKUP)) {
-    const byId = await ticketsWith(
-      db,
-      eventId,
-      'externalId',
-      part.flatMap((sale) => sale.externalId ?? []),
-    )
-    keep(byId)
-    const [ids, barcodes] = [new Set(byId.map((t) => t.externalId)), new Set(byId.map((t) => t.altCode))]
-    const newBarcodes = part.flatMap((sale) => sale.altCode ?? []).filter((barcode) => !barcodes.has(barcode))
-    keep(await ticketsScannedAs(db, eventId, newBarcodes))
-    const people = part
-      .filter((sale) => !ids.has(sale.externalId))
-      .map(personKeyOf)
-      .filter((key) => !asked.has(key))
-    keep(await ticketsWith(db, eventId, 'personKey', people))
-    for (const key of people) asked.add(key)
-    await nextTurn()
-  }
-  return [...found.values()].sort((a, b) => a.position - b.position)
-}
+const oldestFirst = (tickets) => tickets.sort((a, b) => a.position - b.position)
 
 /**
- * Prepares to record `sales`, which are valid registrations whose `externalId` and `ticketTypeId` may be absent.
- * A refund may also lack a name. The slow look-ups happen here, outside any transaction, unless the caller has
- * `loaded` the `event` and then all its `tickets`, oldest first. Those rows change as sales are applied.
+ * Matches `sales`, each with its `type`, to the `tickets` that were read after `event`. A list's sales have a `line`,
+ * and it gives `list` as `matchSales` takes it. The slow work happens here, outside any transaction.
  */
-export async function prepareSales({ db }, eventId, sales, loaded) {
-  const matcher = createSaleMatcher()
-  await eachInTurns(sales, matcher.expect)
-  const before = loaded?.event ?? (await loadEvent(db, eventId))
-  const rehearsal = { event: structuredClone(before), now: 0, revision: 0 }
-  let seenRevision = before.revision
-  if (before.tally.tickets > 0) {
-    await eachInTurns(loaded?.tickets ?? (await loadCandidates(db, eventId, sales)), matcher.learn)
+export async function openSending(event, sales, tickets, list) {
+  const codes = createCodeIndex()
+  const seen = { revision: event.revision, ids: new Set() }
+  await eachInTurns(tickets, (ticket) => seen.ids.add(ticket.id) && codes.add(ticket, ticket.id))
+  // A shop's call may speak of one ticket twice.
+  const distinct = list ? sales : uniqBy(sales, (sale) => sale.externalId)
+  await matchSales(distinct, tickets, list)
+
+  // Another import, the shop or a door may have made tickets since.
+  async function catchUp({ trx }) {
+    const changed = await trx('tickets').where({ eventId: event.id }).where('revision', '>', seen.revision)
+    for (const row of changed) codes.add(row, row.id)
+    const made = oldestFirst(changed.filter((row) => !seen.ids.has(row.id))).map(asCandidate)
+    for (const row of made) seen.ids.add(row.id)
+    const waiting = made.length > 0 ? distinct.filter((sale) => !sale.ticket && !sale.recorded) : []
+    await matchSales(waiting, made, list && { recoded: false })
   }
 
-  function applySale(writer, sale, type, typeById) {
-    const { ticket: known, barcodeTaken } = matcher.match(sale)
-    if (barcodeTaken) return { outcome: 'barcode_taken' }
-    if (!known && !sale.firstName) return { outcome: 'not_found' }
-    // Two shops may number their tickets alike.
-    const replaces =
-      sale.imported && sale.externalId && known?.externalId === sale.externalId && isSomeoneElse(known, sale)
-    if (replaces && known.checkedInAt !== null) return { outcome: 'someone_else' }
-    let note = replaces && `This line replaces ${fullName(known)}, whose ticket has the same id`
-    const ticket = known ?? writer.add(newSaleFields(sale, type))
-    let outcome = 'added'
-    if (known) {
-      const { shown, kept, heldBack } = saleChanges(ticket, sale, type, typeById.get(ticket.ticketTypeId))
-      if (heldBack) note = HELD_BACK
-      const fields = pickBy({ ...shown, ...kept }, (value, field) => value !== ticket[field])
-      matcher.forgetCodes(ticket)
-      if (Object.keys(fields).length > 0) writer.update(ticket, fields)
-      outcome = Object.keys(shown).length > 0 ? 'updated' : 'unchanged'
-    }
-    matcher.claimed.add(ticket.id)
-    // A list never comes back to a ticket, and whole rows of a long one would fill the memory.
-    const { id, code, altCode, tempCode, externalId, personKey } = ticket
-    matcher.learn(sale.imported ? { id, code, altCode, tempCode, externalId, personKey } : ticket)
-    return { outcome, ticket, note }
-  }
+  const hasTakenBarcode = ({ altCode, ticket }) =>
+    Boolean(altCode) && ![undefined, ticket?.id].includes(codes.find(altCode))
 
-  function applySales(writer, types, part) {
-    const typeById = new Map(types.map((type) => [type.id, type]))
-    return part.map((sale, index) => {
-      const type = sale.ticketTypeId ? typeById.get(sale.ticketTypeId) : types[0]
-      if (!type) throw invalidField(`registrations.${index}.ticketTypeId`, 'This ticket type is not in the event')
-      return applySale(writer, sale, type, typeById)
-    })
+  function write(writer, sale, row, types) {
+    if (!row) return { row: writer.add(newSaleFields(sale)), outcome: 'added' }
+    const heldType = types.find(({ id }) => id === row.ticketTypeId)
+    const { shown, kept, passesOn } = saleChanges(asCandidate(row), sale, heldType)
+    if (passesOn) kept.personKey = personKeyOf(sale)
+    codes.remove(row, row.id)
+    if (!isEmptyObject({ ...shown, ...kept })) writer.update(row, { ...shown, ...kept })
+    if (passesOn) writer.replaceLink(row)
+    return { row, outcome: isEmptyObject(shown) ? 'unchanged' : 'updated' }
   }
 
   return {
-    /** The ids of the tickets that sales have been matched to or have made. */
-    claimed: matcher.claimed,
+    hasTakenBarcode,
 
     /**
-     * Records some of the sales inside `changeEvent`, and gives `{ outcome, ticket, note }` for each: `added`,
-     * `updated`, `unchanged`, `barcode_taken`, `not_found` for a nameless refund of no known ticket, or
-     * `someone_else` for a list's row under the id of another person who is checked in.
+     * Records some of the sales inside `changeEvent`, and gives each one's `{ row, outcome }`. `onTakenBarcode(sale)`
+     * throws, or takes the barcode off the sale.
      */
-    async record(change, types, part) {
+    async record(change, types, part, onTakenBarcode) {
       assertOpen(change.event, change.now)
-      const changedMeanwhile = await change.trx('tickets').where({ eventId }).where('revision', '>', seenRevision)
-      changedMeanwhile.sort((a, b) => a.position - b.position).forEach(matcher.learn)
+      await catchUp(change)
+      const ids = part.flatMap((sale) => sale.ticket?.id ?? [])
+      const rows = new Map((await selectIn(() => change.trx('tickets'), 'id', ids)).map((row) => [row.id, row]))
+      const sentAs = new Map()
       const writer = createTicketWriter(change)
-      const outcomes = applySales(writer, types, part)
+      const written = part.map((sale) => {
+        if (!list) sale.ticket ??= sentAs.get(sale.externalId)
+        if (hasTakenBarcode(sale)) onTakenBarcode(sale)
+        const { row, outcome } = write(writer, sale, rows.get(sale.ticket?.id), types)
+        rows.set(row.id, row)
+        sentAs.set(sale.externalId, row)
+        codes.add(row, row.id)
+        seen.ids.add(row.id)
+        sale.recorded = true
+        return { row, outcome }
+      })
       await writer.save()
-      seenRevision = change.event.revision
-      return outcomes
+      seen.revision = change.event.revision
+      return written
     },
-
-    /** Gives what `record` would, and saves nothing. Prepare again before recording. */
-    rehearse: (types, part) => applySales(createTicketWriter(rehearsal), types, part),
   }
+}
+
+async function loadCandidates(db, eventId, sales) {
+  const valuesOf = (some, field) => some.flatMap((sale) => sale[field] ?? [])
+  const byId = await ticketsWith(db, eventId, 'externalId', valuesOf(sales, 'externalId'))
+  const known = new Set(valuesOf(byId, 'externalId'))
+  const others = sales.filter((sale) => !known.has(sale.externalId))
+  const ordered = others.filter((sale) => sale.orderId)
+  const found = [
+    ...byId,
+    ...(await ticketsScannedAs(db, eventId, valuesOf(sales, 'altCode'))),
+    ...(await ticketsWith(db, eventId, 'personKey', others.map(personKeyOf))),
+    ...(await ticketsWith(db, eventId, 'email', valuesOf(ordered, 'email'))),
+  ]
+  return oldestFirst(uniqBy(found, (row) => row.id)).map(asCandidate)
+}
+
+function assignTypes(sales, types) {
+  sales.forEach((sale, index) => {
+    sale.type = types.find(({ id }) => id === sale.ticketTypeId)
+    if (!sale.type) throw invalidField(`registrations.${index}.ticketTypeId`, 'This ticket type is not in the event')
+  })
+}
+
+/** Records all of a shop's registrations or none, and gives their tickets' rows. `byKey` says that a sales key sent them. */
+export async function registerSales(parts, eventId, sales, { byKey }) {
+  const { db, settings } = parts
+  const event = await loadEvent(db, eventId)
+  assignTypes(sales, await loadTicketTypes(db, eventId))
+  const sending = await openSending(event, sales, await loadCandidates(db, eventId, sales))
+  return changeEvent(parts, eventId, async (change) => {
+    const { trx } = change
+    const types = await loadTicketTypes(trx, eventId)
+    assignTypes(sales, types)
+    const written = await sending.record(change, types, sales, (sale) => {
+      throw conflict('code_in_use', BARCODE_TAKEN, { [`registrations.${sales.indexOf(sale)}.altCode`]: BARCODE_TAKEN })
+    })
+    await assertQuota({ db: trx, settings }, event, 'tickets', written.filter((w) => w.outcome === 'added').length)
+    // Not through `touch`, since a sale that changes nothing is no news to phones.
+    if (byKey && sales.length > 0) await trx('events').where({ id: eventId }).update({ lastSaleAt: change.now })
+    return written.map(({ row }) => row)
+  })
 }

@@ -1,18 +1,21 @@
 // What a sale makes of a ticket. The ticket keeps a copy of what the shop last sent, and only differences apply.
-import { pickBy } from 'es-toolkit'
+import { pick, pickBy } from 'es-toolkit'
 import { asOwnCode } from '../../../../shared/src/codes.js'
-import { CONTACT_FIELDS } from '../../../../shared/src/schemas/fields.js'
-import { fold, fullName } from '../../../../shared/src/text.js'
+import { CONTACT_FIELDS, ORDER_FIELDS } from '../../../../shared/src/schemas/fields.js'
+import { nameKeyOf } from './matcher.js'
 
-// A list's `typeName` is only kept, so that its type is still found after the Owner renames it.
-const SALE_FIELDS = ['ticketTypeId', 'typeName', 'pricePaidMinor', 'soldAt', 'altCode', 'status']
+const TEXT_FIELDS = [...CONTACT_FIELDS, ...ORDER_FIELDS]
+const SALE_FIELDS = ['pricePaidMinor', 'soldAt', 'altCode', 'status']
 const MISSING = 'missing'
 
-// A blank contact field is a value. Any other blank field was just not sent.
+// A blank text field is a value. Any other blank field was just not sent.
 function sentFields(sale) {
   const sent = {}
-  for (const field of CONTACT_FIELDS) if (sale[field] !== undefined) sent[field] = sale[field]
+  for (const field of TEXT_FIELDS) if (sale[field] !== undefined) sent[field] = sale[field]
   for (const field of SALE_FIELDS) if ((sale[field] ?? null) !== null) sent[field] = sale[field]
+  // A list's name for the type is kept, so that the type is still found after the Owner renames it.
+  if (sale.typeName) sent.typeName = sale.typeName
+  if (sale.typeName || sale.ticketTypeId) sent.ticketTypeId = sale.type.id
   return sent
 }
 
@@ -23,58 +26,90 @@ export const tidy = (text) =>
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
 
-const same = (a, b) => a === b || (typeof a === 'string' && typeof b === 'string' && tidy(a) === tidy(b))
+const same = (a, b) => a === (b ?? null) || (typeof a === 'string' && typeof b === 'string' && tidy(a) === tidy(b))
 
-/** The fields of the ticket for a sale that is new. `type` is its ticket type. */
-export function newSaleFields(sale, type) {
+/** The fields of the ticket for a sale that is new. */
+export function newSaleFields(sale) {
   const fields = sentFields(sale)
   fields.status ??= 'valid'
-  fields.shopCopy = JSON.stringify(fields)
-  fields.ticketTypeId ??= type.id
-  fields.pricePaidMinor ??= type.priceMinor
+  fields.shopCopy = JSON.stringify(fields.status === 'valid' ? fields : { ...fields, neverValid: true })
+  fields.ticketTypeId = sale.type.id
+  fields.pricePaidMinor ??= sale.type.priceMinor
   return Object.assign(fields, { externalId: sale.externalId, source: 'registration', imported: sale.imported })
 }
 
-/** Whether the sale names a person, and shares no name, e-mail or barcode with the ticket or with its shop's copy. */
-export function isSomeoneElse(ticket, sale) {
+// What a sale says about a ticket that exists. A list's refund often has blanks or zeros in its other cells.
+function saidAbout(ticket, sale, last, heldType) {
+  const sent = sentFields(sale)
+  if (sale.unnamed) for (const field of ['firstName', 'lastName']) delete sent[field]
+  const isInCurrency = (sent.ticketTypeId ? sale.type : heldType).currency === sale.type.currency
+  if (!isInCurrency) delete sent.pricePaidMinor
+  if (!sale.line || sale.status !== 'cancelled') return sent
+  const paid = last.pricePaidMinor ?? ticket.pricePaidMinor
+  const isPart = sale.refundMinor < paid && heldType.currency === sale.type.currency
+  return isPart ? { pricePaidMinor: paid, left: paid - sale.refundMinor } : pick(sent, ['status', 'altCode'])
+}
+
+// An export holds what was done in the app. Taken for the shop's word, the shop's next list would undo that.
+function exportChanges(ticket, { altCode: _code, soldAt: _time, ...sent }, last) {
+  // The export may be older than an edit. A restored ticket looks untouched, so the status is always the app's.
+  const isApps = (field) => field === 'status' || (CONTACT_FIELDS.includes(field) && !same(ticket[field], last[field]))
+  const differing = pickBy(sent, (value, field) => field in ticket && !same(value, ticket[field]))
+  const shown = pickBy(differing, (value, field) => !isApps(field) && !same(value, last[field]))
+  return { shown, kept: {}, heldBack: Object.keys(differing).some(isApps) }
+}
+
+// The shop's call finds a ticket by its own id alone, so a list's other id for it goes into the copy.
+function idsFor(ticket, { externalId, line }) {
+  if (!externalId || externalId === ticket.externalId) return {}
+  if (!ticket.externalId) return { externalId }
+  return line ? { listId: externalId } : { externalId, listId: ticket.sent?.listId ?? ticket.externalId }
+}
+
+function isSomeoneElse(ticket, sent, last) {
   const agrees = (other) =>
-    (sale.altCode && sale.altCode === other.altCode) ||
-    (sale.email && sale.email === other.email) ||
-    fold(fullName(sale)) === fold(fullName(other))
-  return Boolean(sale.firstName) && !agrees(ticket) && !agrees(JSON.parse(ticket.shopCopy) ?? ticket)
+    (sent.email && sent.email === other.email) ||
+    (sent.firstName === other.firstName && same(sent.lastName, other.lastName)) ||
+    nameKeyOf(sent) === nameKeyOf(other)
+  return Boolean(sent.firstName) && !agrees(last) && !agrees(ticket)
 }
 
 /**
- * What a known sale changes: `shown` to users, and `kept` for the next sending. `heldType` is the ticket's own.
- * `heldBack` says that a row of our own export differs where the app's word counts.
+ * What a sale changes in its `ticket`, whose type is `heldType`: the fields `shown` to users, and those `kept` for the
+ * next sending. `passesOn` says that it names another person. `comesBack` says that a list calls a refunded ticket
+ * valid, which applies only to a sale marked `restores`. `heldBack` says that a row of our own export differs where
+ * the app's word counts.
  */
-export function saleChanges(ticket, sale, type, heldType) {
-  const sent = sentFields(sale)
-  // Our own export lists a ticket's code where a shop lists its barcode.
-  const isOwnExport = sent.altCode && [ticket.code, ticket.tempCode ?? ticket.code].includes(asOwnCode(sent.altCode))
-  if (isOwnExport) delete sent.altCode
+export function saleChanges(ticket, sale, heldType) {
   // For a walk-in, the shop's first sending fills blanks and leaves what staff typed.
-  const typed = () => pickBy(sent, (_value, field) => CONTACT_FIELDS.includes(field) && ticket[field] !== null)
-  const last = ticket.shopCopy ? JSON.parse(ticket.shopCopy) : { status: 'valid', ...typed() }
+  const typed = () => pickBy(pick(sale, CONTACT_FIELDS), (_value, field) => ticket[field] !== null)
+  const last = ticket.sent ?? { status: 'valid', ...typed() }
+  const { left, ...sent } = saidAbout(ticket, sale, last, heldType)
+  // Our own export lists a ticket's code where a shop lists its barcode.
+  const ownCode = sale.altCode && asOwnCode(sale.altCode)
+  if (ownCode && [ticket.code, ticket.tempCode].includes(ownCode)) return exportChanges(ticket, sent, last)
+
   if (last.status === MISSING) sent.status ??= 'valid'
-  const isNew = (value, field) => !same(value, last[field] ?? null) && !same(value, ticket[field])
-  const shown = pickBy(sent, (value, field) => field !== 'typeName' && isNew(value, field))
-  if (shown.ticketTypeId && sent.pricePaidMinor === undefined) shown.pricePaidMinor = type.priceMinor
-  if (!shown.ticketTypeId && heldType.currency !== type.currency) delete shown.pricePaidMinor
-  // An export holds what was done in the app. Taken for the shop's word, the shop's next list would undo that.
-  if (isOwnExport) {
-    // The export may be older than an edit. A restored ticket looks untouched, so the status is always the app's.
-    const isApps = (field) =>
-      field === 'status' || (CONTACT_FIELDS.includes(field) && !same(ticket[field], last[field] ?? null))
-    const heldBack = Object.keys(sent).some((field) => isApps(field) && !same(sent[field], ticket[field]))
-    return { shown: pickBy(shown, (_value, field) => !isApps(field)), kept: {}, heldBack }
+  const wasRefunded = last.status === 'cancelled' && !last.neverValid && ticket.status === 'cancelled'
+  const comesBack = Boolean(sale.line) && wasRefunded && sent.status === 'valid'
+  if (comesBack && !sale.restores) delete sent.status
+  const passesOn = isSomeoneElse(ticket, sent, last)
+  if (passesOn) for (const field of [...CONTACT_FIELDS, 'note']) sent[field] ??= null
+
+  const isNews = (value, field) => !same(value, last[field]) || (passesOn && TEXT_FIELDS.includes(field))
+  const shown = pickBy(sent, (value, field) => field in ticket && isNews(value, field) && !same(value, ticket[field]))
+  if (shown.ticketTypeId && sent.pricePaidMinor === undefined) shown.pricePaidMinor = sale.type.priceMinor
+  if (left < ticket.pricePaidMinor) shown.pricePaidMinor = left
+
+  const { externalId, listId } = idsFor(ticket, sale)
+  const kept = externalId ? { externalId } : {}
+  if (sale.imported && !ticket.imported) kept.imported = 1
+  if (listId) sent.listId = listId
+  if (last.neverValid && sent.status === 'valid') sent.neverValid = false
+  if (!ticket.sent || Object.keys(sent).some((field) => sent[field] !== last[field])) {
+    kept.shopCopy = JSON.stringify({ ...last, ...sent })
   }
-  const kept = {
-    shopCopy: JSON.stringify(Object.assign(last, sent)),
-    externalId: sale.externalId ?? ticket.externalId,
-    imported: sale.imported ? 1 : ticket.imported,
-  }
-  return { shown, kept }
+  return { shown, kept, passesOn, comesBack }
 }
 
 /** The fields that cancel a ticket because a list no longer has it, until a later one has it again. */

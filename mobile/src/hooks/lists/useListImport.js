@@ -2,7 +2,7 @@
 import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
 import { mapValues } from 'es-toolkit'
 import { useId, useState } from 'react'
-import { STATUS_FIELDS } from '@organizer/shared/lists.js'
+import { SEVERAL_COLUMNS } from '@organizer/shared/lists.js'
 import { capacity } from '@organizer/shared/schemas/events.js'
 import { counted } from '@organizer/shared/text.js'
 import { useConfirm } from '../../context/ConfirmContext.jsx'
@@ -55,7 +55,7 @@ export function useListPreview(file) {
   const asked = open && { [open.option]: answered[open.option] ?? { ...open, message: refusal.message } }
 
   function setColumn(index, field) {
-    const displaces = (other) => other === field && !STATUS_FIELDS.includes(field)
+    const displaces = (other) => other === field && !SEVERAL_COLUMNS.includes(field)
     setChosen({ ...mapValues(chosen, (other) => (displaces(other) ? null : other)), [index]: field })
   }
 
