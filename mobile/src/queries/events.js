@@ -4,12 +4,12 @@ import { useSession } from '../context/SessionContext.jsx'
 
 export const EVENTS = ['events']
 
-/** The query of `{ events, invites }`. */
+/** The query of `{ events, invites, expiredInvites }`. */
 export function useEvents(options) {
   const { api, doors } = useSession()
   async function queryFn({ signal }) {
     const list = await api.get('/events', { signal })
-    doors.keepListsOf(list.events.map((event) => event.id)).catch(() => {})
+    doors.keepUpWith(list.events).catch(() => {})
     return list
   }
   return useQuery({ queryKey: EVENTS, queryFn, ...options })
@@ -26,10 +26,29 @@ export function useEventChanges() {
   async function change(eventId, replacement) {
     // A list that was asked for before the change would undo it.
     await queryClient.cancelQueries({ queryKey: EVENTS })
-    queryClient.setQueryData(EVENTS, ({ events, invites } = { events: [], invites: [] }) => ({
-      invites,
-      events: events.filter((event) => event.id !== eventId).concat(replacement),
+    queryClient.setQueryData(EVENTS, (list = { events: [], invites: [] }) => ({
+      ...list,
+      events: list.events.filter((event) => event.id !== eventId).concat(replacement),
+      invites: list.invites.filter((invite) => invite.eventId !== eventId),
     }))
   }
   return { put: (event) => change(event.id, [event]), drop: (eventId) => change(eventId, []) }
+}
+
+/** Gives `accept(invite)`, which gives its event once that is in the list. */
+export function useAcceptInvite() {
+  const { api } = useSession()
+  const queryClient = useQueryClient()
+  const { put } = useEventChanges()
+  return async ({ id, eventId }) => {
+    await api.post(`/invites/${id}/accept`).catch((error) => {
+      // An earlier try went through, or the user's other phone accepted.
+      if (error.reason === 'already_member') return
+      queryClient.invalidateQueries({ queryKey: EVENTS })
+      throw error
+    })
+    const event = await api.get(`/events/${eventId}`)
+    await put(event)
+    return event
+  }
 }

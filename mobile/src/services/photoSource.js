@@ -7,7 +7,7 @@ import { PHOTO_EDGE } from '@organizer/shared/schemas/gallery.js'
 const PHOTO_TYPE = /^image\/(jpe?g|png|hei[cf])$/
 const JPEG_QUALITY = 0.85
 
-/** The address of the file that the user picks, or null if they pick none. Throws when the gallery does not take it. */
+/** The `{ uri, mimeType }` of the file that the user picks, or null if they pick none. Throws when the gallery does not take it. */
 export async function pickFromLibrary() {
   // Without `current`, iOS hands over a HEIC file as a much larger JPEG.
   const { assets } = await launchImageLibraryAsync({
@@ -19,11 +19,14 @@ export async function pickFromLibrary() {
   if (mimeType && !PHOTO_TYPE.test(mimeType)) throw new Error('Choose a JPEG, PNG or HEIC photo.')
   if (fileSize > LIMITS.photoBytes)
     throw new Error(`This photo is over ${LIMITS.photoBytes / 1024 / 1024} MB. Choose a smaller one.`)
-  return uri
+  return { uri, mimeType }
 }
 
-/** Gives `{ uri, width, height }` of a JPEG copy that is upright, has no location and fits PHOTO_EDGE. */
-export async function shrinkPhoto(uri) {
+/**
+ * Gives `{ uri, width, height }` of a copy that is upright, has no location and fits PHOTO_EDGE. A PNG stays one, since
+ * a JPEG would be black where it is clear. The server puts it on white.
+ */
+export async function shrinkPhoto({ uri, mimeType }) {
   const context = ImageManipulator.manipulate(uri)
   let image
   try {
@@ -36,7 +39,8 @@ export async function shrinkPhoto(uri) {
       image = await context.resize({ width: scaled(image.width), height: scaled(image.height) }).renderAsync()
       original.release()
     }
-    return await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
+    const format = mimeType === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG
+    return await image.saveAsync({ format, compress: JPEG_QUALITY })
   } catch (cause) {
     throw new Error('This photo could not be read on this device. Choose another, or a JPEG copy of it.', { cause })
   } finally {

@@ -1,83 +1,66 @@
 // The form of a new announcement, or of one that has not gone out.
 import { useNavigation } from '@react-navigation/native'
 import { useRef, useState } from 'react'
-import { z } from 'zod'
 import { announcementSchema } from '@organizer/shared/schemas/announcements.js'
-import { formatDateTime, fromWallTime, HOUR, toIso, toWallTime } from '@organizer/shared/times.js'
+import { formatDateTime, HOUR, toWallTime, zoneLabel } from '@organizer/shared/times.js'
 import { useEvent } from '../../context/EventContext.jsx'
 import { useNotice } from '../../context/NoticeContext.jsx'
-import { useSession } from '../../context/SessionContext.jsx'
-import { useAnnouncements } from './useAnnouncements.js'
+import { useAnnouncementChanges } from '../../queries/announcements.js'
+import { changeOfPlan } from '../../utils/changeOfPlan.js'
+import { withSendTime } from '../../utils/sendTime.js'
+import { useCreateKey } from '../useCreateKey.js'
 import { useLeaveGuard } from '../useLeaveGuard.js'
 import { useNow } from '../useNow.js'
 import { useSchemaForm } from '../useSchemaForm.js'
 
-// The form holds a wall time in the zone, which counts only when the announcement is for later.
-function formSchema({ event, zone, now, later }) {
-  const rules = announcementSchema(event, now)
-  const scheduled = z
-    .string()
-    .min(1, 'Choose a date and time')
-    .transform((wallTime) => toIso(fromWallTime(wallTime, zone)))
-    .pipe(z.string('The clocks skip this time. Choose another.'))
-    .pipe(rules.shape.sendAt)
-  return rules.extend({ sendAt: later ? scheduled : z.string().transform(() => null) })
-}
+const WORDS = ['title', 'body', 'topic', 'sessionName']
+const FIRST_TRY_SENT =
+  'Your first try went through, so attendees have the earlier words. Send this only if they need a second announcement.'
 
-function outcome({ state, sending, sendAt }, { later, zone }) {
-  if (state === 'failed') return 'The announcement could not be sent. Re-send it from Announcements.'
+function outcome({ state, sending, sendAt, repeated }, { later, zone }) {
+  if (state === 'failed') return 'It is on attendees’ pages, but not every phone was notified. You can re-send it.'
+  if (repeated) return 'Your first try went through, so it is announced once.'
   if (state === 'sent') return 'Announcement sent.'
-  return later && !sending ? `Scheduled for ${formatDateTime(sendAt, zone)}.` : 'The announcement is going out.'
+  if (later && !sending) return `Scheduled for ${formatDateTime(sendAt, zone)}, ${zoneLabel(zone)}.`
+  return 'The announcement is going out.'
 }
 
-/** Takes the `announcement` to edit or a `draft` to start from. Gives the `form`, `later`, `setLater` and the `list`. */
-export function useCompose({ announcement, draft }) {
-  const { api, user } = useSession()
-  const { event, path, zone } = useEvent()
+/** Takes the `announcement` to edit, or the `news` of a change of plan and the revision `since` which it holds. */
+export function useCompose({ announcement, news, since }) {
+  const { event, zone } = useEvent()
+  const changes = useAnnouncementChanges()
+  const once = useCreateKey()
   const navigation = useNavigation()
   const notify = useNotice()
   const now = useNow()
-  const list = useAnnouncements()
-  const wasScheduled = announcement?.state === 'scheduled'
-  const [later, setLater] = useState(wasScheduled)
-  const { title = '', body = '', topic = 'general', sessionName } = announcement ?? draft ?? {}
-  const [startTime] = useState(() => toWallTime(wasScheduled ? announcement.sendAt : now + HOUR, zone))
+  const [defaultValues] = useState(() => {
+    const draft = announcement ?? (news ? changeOfPlan(news, event).draft : {})
+    const { title = '', body = '', topic = 'general', sessionName, state, sendAt } = draft
+    const later = state === 'scheduled'
+    const wallTime = toWallTime(later ? sendAt : now + HOUR, zone)
+    return { title, body, topic, sessionName: sessionName ?? '', later, sendAt: wallTime }
+  })
+  // A change of plan has one key however often this screen is opened, so that it is announced once.
+  const newsKey = useRef(news && `news-${since}`)
 
-  // A try that got no reply may still have arrived, and attendees must not be sent it twice.
-  const idsBeforeFirstTry = useRef(null)
   async function create(fields) {
-    if (idsBeforeFirstTry.current) {
-      const { data } = await list.refetch({ throwOnError: true })
-      const arrived = data.announcements.find(
-        (other) =>
-          !idsBeforeFirstTry.current.has(other.id) &&
-          other.createdBy === user.id &&
-          other.title === fields.title &&
-          other.body === fields.body,
-      )
-      if (arrived) return arrived.state === 'scheduled' && arrived.editable ? update(arrived, fields) : arrived
-    }
-    idsBeforeFirstTry.current ??= new Set(list.data?.announcements.map(({ id }) => id))
-    return api.post(`${path}/announcements`, fields)
+    const made = await once((createKey) => changes.create(fields, newsKey.current ?? createKey))
+    newsKey.current = null
+    if (!made.repeated) return made
+    if (made.state === 'scheduled' && made.editable) return changes.update(made, fields)
+    if (WORDS.some((name) => made[name] !== fields[name])) throw new Error(FIRST_TRY_SENT)
+    return made
   }
-  const update = ({ id }, fields) => api.patch(`${path}/announcements/${id}`, fields)
 
   const form = useSchemaForm({
-    schema: formSchema({ event, zone, now, later }),
-    defaultValues: { title, body, topic, sessionName: sessionName ?? '', sendAt: startTime },
-    async onValid(values) {
-      const fields = { ...values, sendAt: toIso(values.sendAt) }
-      const saved = await (announcement ? update(announcement, fields) : create(fields))
-      notify(outcome(saved, { later, zone }))
+    schema: withSendTime(announcementSchema(event, now), zone),
+    defaultValues,
+    async onValid(fields) {
+      const saved = await (announcement ? changes.update(announcement, fields) : create(fields))
+      notify(outcome(saved, { later: fields.sendAt !== null, zone }))
       leave(() => navigation.goBack())
     },
   })
   const leave = useLeaveGuard(form.formState.isDirty)
-
-  function chooseTiming(isLater) {
-    setLater(isLater)
-    form.clearErrors('sendAt')
-  }
-
-  return { form, later, setLater: chooseTiming, list }
+  return form
 }

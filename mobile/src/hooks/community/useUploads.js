@@ -1,20 +1,19 @@
 // The user's photos on their way to a gallery. Each is stored first, and stays until the server has it.
 import { useQuery, useQueryClient } from '@tanstack/react-query'
-import { MINUTE } from '@organizer/shared/times.js'
 import { useSession } from '../../context/SessionContext.jsx'
 import { unsentPhotosOf } from '../../database/unsentPhotos.js'
+import { usePhotoUpload } from '../../queries/gallery.js'
 import { newId } from '../../services/device.js'
-import { galleryKey } from './useGallery.js'
 
 const queryKey = ['uploads']
-const UPLOAD_TIMEOUT_MS = 2 * MINUTE
 
 /**
  * Gives the `uploads` of all events, each maybe `sending` or with a `failure`; `post({ eventId, uri, caption })`,
  * which resolves once the photo is stored; `send(upload)`, which never rejects; and `discard(upload)`.
  */
 export function useUploads() {
-  const { api, user } = useSession()
+  const { user } = useSession()
+  const uploadPhoto = usePhotoUpload()
   const queryClient = useQueryClient()
   const store = unsentPhotosOf(user.id)
   const stored = { queryKey, queryFn: store.load, staleTime: 'static' }
@@ -32,9 +31,7 @@ export function useUploads() {
   async function send(upload) {
     mark(upload, { sending: true, failure: null })
     try {
-      const options = { timeout: UPLOAD_TIMEOUT_MS }
-      await api.post(`/events/${upload.eventId}/photos`, await store.formFor(upload), options)
-      await queryClient.invalidateQueries({ queryKey: galleryKey(upload.eventId) })
+      await uploadPhoto(upload.eventId, await store.formFor(upload))
       await discard(upload)
     } catch (error) {
       mark(upload, { sending: false, failure: error.message })

@@ -43,7 +43,8 @@ export default function AddPhotoScreen({ navigation }) {
   }
   const library = useAction(() => prepare(pickFromLibrary))
 
-  if (shooting) return <PhotoCamera onPhoto={(taken) => prepare(() => taken)} onCancel={() => setSource({})} />
+  if (shooting)
+    return <PhotoCamera onPhoto={(taken) => prepare(() => ({ uri: taken }))} onCancel={() => setSource({})} />
 
   if (!uri) {
     return (
@@ -104,6 +105,6 @@ export default function AddPhotoScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  preview: { aspectRatio: 4 / 3, borderRadius: RADIUS.lg, backgroundColor: COLOR.border },
+  preview: { aspectRatio: 4 / 3, borderRadius: RADIUS.lg, backgroundColor: COLOR.card },
   change: { position: 'absolute', top: SPACE.sm, right: SPACE.sm },
 })

@@ -10,7 +10,7 @@ import SoftButton from '../../components/SoftButton.jsx'
 import Tag from '../../components/Tag.jsx'
 import { SPACE, TONE } from '../../constants/tokens.js'
 import { useEvent } from '../../context/EventContext.jsx'
-import { useAnnouncementActions } from '../../hooks/community/useAnnouncements.js'
+import { useAnnouncementActions } from '../../hooks/community/useAnnouncementActions.js'
 import { PHONE_ZONE } from '../../utils/phoneZone.js'
 
 const STATES = {
@@ -57,6 +57,7 @@ export default function AnnouncementCard({ announcement, onEdit }) {
         <Fact icon="smartphone" color={failedCount > 0 ? TONE.red.text : undefined}>
           {`Sent ${sentCount.toLocaleString()} · Failed ${failedCount.toLocaleString()}`}
         </Fact>
+        {state === 'failed' && <Fact icon="eye">Attendees can read it on their page.</Fact>}
       </View>
       {!ended && state !== 'sent' && !sending && <Actions announcement={announcement} onEdit={onEdit} />}
     </Card>
@@ -65,5 +66,5 @@ export default function AnnouncementCard({ announcement, onEdit }) {
 
 const styles = StyleSheet.create({
   lines: { gap: SPACE.xs },
-  action: { flexGrow: 1, paddingHorizontal: 12 },
+  action: { flexGrow: 1, paddingHorizontal: SPACE.snug },
 })

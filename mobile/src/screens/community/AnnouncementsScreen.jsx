@@ -8,7 +8,7 @@ import PullToRefresh from '../../components/PullToRefresh.jsx'
 import RefreshFailure from '../../components/RefreshFailure.jsx'
 import { SPACE } from '../../constants/tokens.js'
 import { useEvent } from '../../context/EventContext.jsx'
-import { useAnnouncements } from '../../hooks/community/useAnnouncements.js'
+import { useAnnouncements } from '../../queries/announcements.js'
 import AnnouncementCard from './AnnouncementCard.jsx'
 import EndedNote from './EndedNote.jsx'
 import SenderNote from './SenderNote.jsx'
@@ -16,7 +16,7 @@ import SenderNote from './SenderNote.jsx'
 export default function AnnouncementsScreen({ navigation }) {
   const { event, ended } = useEvent()
   const query = useAnnouncements()
-  const compose = (announcement) => navigation.navigate('Compose', { eventId: event.id, announcement })
+  const compose = (announcementId) => navigation.navigate('Compose', { eventId: event.id, announcementId })
 
   const header = (
     <>
@@ -40,7 +40,7 @@ export default function AnnouncementsScreen({ navigation }) {
     <Frame footer={!ended && <MainButton label="Compose" icon="edit-3" onPress={() => compose()} />}>
       <FlatList
         data={query.data?.announcements}
-        renderItem={({ item }) => <AnnouncementCard announcement={item} onEdit={() => compose(item)} />}
+        renderItem={({ item }) => <AnnouncementCard announcement={item} onEdit={() => compose(item.id)} />}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={empty}
@@ -52,6 +52,6 @@ export default function AnnouncementsScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  list: { padding: SPACE.md, gap: 12 },
-  header: { gap: 12 },
+  list: { padding: SPACE.md, gap: SPACE.snug },
+  header: { gap: SPACE.snug },
 })

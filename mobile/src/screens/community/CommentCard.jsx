@@ -7,7 +7,7 @@ import Row from '../../components/Row.jsx'
 import Tag from '../../components/Tag.jsx'
 import { COLOR, SPACE } from '../../constants/tokens.js'
 import { useEvent } from '../../context/EventContext.jsx'
-import { useCommentActions } from '../../hooks/community/useGallery.js'
+import { useCommentActions } from '../../hooks/community/usePhotoActions.js'
 import Byline from './Byline.jsx'
 
 export default function CommentCard({ comment }) {
@@ -41,7 +41,7 @@ export default function CommentCard({ comment }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACE.xs, paddingVertical: 12 },
+  card: { gap: SPACE.xs, paddingVertical: SPACE.snug },
   head: { marginRight: -SPACE.sm },
   mark: { alignSelf: 'flex-start' },
 })

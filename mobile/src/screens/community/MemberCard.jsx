@@ -15,7 +15,8 @@ import Tag from '../../components/Tag.jsx'
 import Tap from '../../components/Tap.jsx'
 import { ROLE_OPTIONS } from '../../constants/roles.js'
 import { COLOR, SPACE } from '../../constants/tokens.js'
-import { memberName, useMemberChanges } from '../../hooks/community/useTeam.js'
+import { memberName } from '../../hooks/community/teamWords.js'
+import { useMemberActions } from '../../hooks/community/useMemberActions.js'
 import { PHONE_ZONE } from '../../utils/phoneZone.js'
 
 function stateOf({ state, expired, expiresAt }) {
@@ -49,13 +50,13 @@ function MemberActions({ member, changes }) {
 }
 
 /** Without `onToggle` it is read-only. */
-export default function MemberCard({ member, open, onToggle }) {
-  const changes = useMemberChanges(member)
+export default function MemberCard({ member, members, open, onToggle }) {
+  const changes = useMemberActions(member, members)
   const { label, tone, icon } = stateOf(member)
   const name = `${memberName(member)}${changes.isSelf ? ' (you)' : ''}`
   const spoken = `${name}, ${ROLE_LABELS[member.role]}, ${label}`
   const summary = (
-    <Row gap={12}>
+    <Row gap={SPACE.snug}>
       <IconTile icon={icon} tone={tone} />
       <View style={styles.words}>
         <Copy variant="strong">{name}</Copy>
@@ -64,7 +65,7 @@ export default function MemberCard({ member, open, onToggle }) {
             {member.inviteEmail}
           </Copy>
         )}
-        <Row wrap gap={6} style={styles.tags}>
+        <Row wrap gap={SPACE.close} style={styles.tags}>
           <Tag label={ROLE_LABELS[member.role]} tone="indigo" />
           <Tag label={label} tone={tone} />
         </Row>
@@ -92,6 +93,6 @@ export default function MemberCard({ member, open, onToggle }) {
 const styles = StyleSheet.create({
   words: { flex: 1 },
   tags: { marginTop: SPACE.xs },
-  actions: { gap: 12, paddingTop: 12, borderTopWidth: 1, borderTopColor: COLOR.border },
+  actions: { gap: SPACE.snug, paddingTop: SPACE.snug, borderTopWidth: 1, borderTopColor: COLOR.border },
   action: { flexGrow: 1 },
 })

@@ -6,9 +6,9 @@ import Callout from '../../components/Callout.jsx'
 import Copy from '../../components/Copy.jsx'
 import Row from '../../components/Row.jsx'
 import SoftButton from '../../components/SoftButton.jsx'
-import { RADIUS } from '../../constants/tokens.js'
+import { RADIUS, SPACE } from '../../constants/tokens.js'
 import { useEvent } from '../../context/EventContext.jsx'
-import { usePhotoActions } from '../../hooks/community/useGallery.js'
+import { usePhotoActions } from '../../hooks/community/usePhotoActions.js'
 import Byline from './Byline.jsx'
 import GalleryImage from './GalleryImage.jsx'
 
@@ -64,5 +64,5 @@ export default function PhotoDetail({ photo, refreshedAt, onRemoved }) {
 
 const styles = StyleSheet.create({
   image: { borderRadius: RADIUS.lg },
-  action: { flexGrow: 1, paddingHorizontal: 12 },
+  action: { flexGrow: 1, paddingHorizontal: SPACE.snug },
 })

@@ -1,7 +1,7 @@
 // One photo with its likes and its thread of comments.
 import { useRef } from 'react'
 import { FlatList, StyleSheet, View } from 'react-native'
-import { COMMENT_LENGTH, commentSchema } from '@organizer/shared/schemas/gallery.js'
+import { COMMENT_LENGTH } from '@organizer/shared/schemas/gallery.js'
 import { counted } from '@organizer/shared/text.js'
 import BlankSlate from '../../components/BlankSlate.jsx'
 import Callout from '../../components/Callout.jsx'
@@ -15,10 +15,9 @@ import Row from '../../components/Row.jsx'
 import Section from '../../components/Section.jsx'
 import SoftButton from '../../components/SoftButton.jsx'
 import { SIZE, SPACE } from '../../constants/tokens.js'
-import { useNotice } from '../../context/NoticeContext.jsx'
-import { useAddComment, usePhoto } from '../../hooks/community/useGallery.js'
+import { useCommentForm, usePhotoActions } from '../../hooks/community/usePhotoActions.js'
 import { useLeaveGuard } from '../../hooks/useLeaveGuard.js'
-import { useSchemaForm } from '../../hooks/useSchemaForm.js'
+import { usePhoto } from '../../queries/gallery.js'
 import CommentCard from './CommentCard.jsx'
 import PhotoDetail from './PhotoDetail.jsx'
 
@@ -26,20 +25,9 @@ const renderComment = ({ item }) => <CommentCard comment={item} />
 
 function Thread({ query, navigation }) {
   const photo = query.data
-  const addComment = useAddComment(photo.id)
-  const notify = useNotice()
   const list = useRef(null)
   const followsEnd = useRef(false)
-  const form = useSchemaForm({
-    schema: commentSchema,
-    defaultValues: { text: '' },
-    async onValid(fields) {
-      await addComment(fields)
-      followsEnd.current = true
-      form.reset()
-      notify('Comment posted.')
-    },
-  })
+  const form = useCommentForm(photo.id, () => (followsEnd.current = true))
   const leave = useLeaveGuard(form.formState.isDirty)
 
   // The user's own comment is brought into view, once it has been laid out.
@@ -91,6 +79,12 @@ function Thread({ query, navigation }) {
   )
 }
 
+// A photo that was hidden while its author had it open is still theirs to delete.
+function DeleteOwn({ photo, onRemoved }) {
+  const { remove } = usePhotoActions(photo, onRemoved)
+  return <SoftButton label="Delete photo" icon="trash-2" tone="red" {...remove} />
+}
+
 export default function PhotoScreen({ navigation, route }) {
   const query = usePhoto(route.params.photoId)
   const gone = query.error?.status === 404
@@ -100,6 +94,7 @@ export default function PhotoScreen({ navigation, route }) {
       {gone ? (
         <BlankSlate icon="image" tone="grey" title="This photo is no longer here" text="It was deleted or hidden.">
           <SoftButton label="Back to the gallery" onPress={() => navigation.goBack()} />
+          {query.data?.mine && <DeleteOwn photo={query.data} onRemoved={() => navigation.goBack()} />}
         </BlankSlate>
       ) : (
         <Loaded query={query} what="the photo" />
@@ -110,7 +105,7 @@ export default function PhotoScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   thread: { padding: SPACE.md, gap: SPACE.sm },
-  header: { gap: 12 },
+  header: { gap: SPACE.snug },
   composer: { alignItems: 'flex-start' },
   field: { flex: 1 },
   // Level with the input, under the field's label.

@@ -8,9 +8,10 @@ import Page from '../../components/Page.jsx'
 import RefreshFailure from '../../components/RefreshFailure.jsx'
 import Section from '../../components/Section.jsx'
 import { useEvent } from '../../context/EventContext.jsx'
-import { useTeam } from '../../hooks/community/useTeam.js'
+import { useTeam } from '../../queries/team.js'
 import EndedNote from './EndedNote.jsx'
 import MemberCard from './MemberCard.jsx'
+import SignInQr from './SignInQr.jsx'
 
 const GROUPS = { active: 'Members', invited: 'Invites', removed: 'No longer on the team' }
 
@@ -29,6 +30,7 @@ export default function TeamScreen({ navigation }) {
           <MemberCard
             key={member.id}
             member={member}
+            members={everyone}
             open={member.id === openId}
             onToggle={manages && (() => setOpenId(member.id === openId ? null : member.id))}
           />
@@ -41,11 +43,12 @@ export default function TeamScreen({ navigation }) {
   return (
     <Page
       onRefresh={query.refetch}
-      footer={manages && <MainButton label="Invite someone" icon="user-plus" onPress={invite} />}
+      footer={manages && <MainButton label="Invite people" icon="user-plus" onPress={invite} />}
     >
       <EndedNote text="Its team can no longer be changed." />
       {!ended && !manages && <Callout tone="grey" text="Only an Owner can invite people or change their roles." />}
       <RefreshFailure query={query} />
+      {!ended && query.data && <SignInQr url={query.data.appUrl} />}
       <Loaded query={query} what="the team">
         {({ members }) => Object.entries(GROUPS).map((group) => renderGroup(group, members))}
       </Loaded>

@@ -6,7 +6,7 @@ import Card from '../../components/Card.jsx'
 import Copy from '../../components/Copy.jsx'
 import Row from '../../components/Row.jsx'
 import SoftButton from '../../components/SoftButton.jsx'
-import { RADIUS, SIZE, TONE } from '../../constants/tokens.js'
+import { RADIUS, SIZE, SPACE, TONE } from '../../constants/tokens.js'
 import { useConfirm } from '../../context/ConfirmContext.jsx'
 import { useAction } from '../../hooks/useAction.js'
 
@@ -19,7 +19,7 @@ export default function UploadCard({ upload, onRetry, onDiscard }) {
   })
   return (
     <Card>
-      <Row gap={12}>
+      <Row gap={SPACE.snug}>
         <Image source={uri} cachePolicy="none" style={styles.preview} />
         <View style={styles.words} aria-live="polite">
           <Copy variant="strong" color={sending ? undefined : TONE.red.text}>

@@ -1,5 +1,6 @@
 // The user's events and invites.
-import { ROLE_LABELS } from '@organizer/shared/permissions.js'
+import { useIsFocused } from '@react-navigation/native'
+import { useState } from 'react'
 import { counted } from '@organizer/shared/text.js'
 import BlankSlate from '../../components/BlankSlate.jsx'
 import Callout from '../../components/Callout.jsx'
@@ -9,28 +10,20 @@ import Loaded from '../../components/Loaded.jsx'
 import MainButton from '../../components/MainButton.jsx'
 import Page from '../../components/Page.jsx'
 import Section from '../../components/Section.jsx'
+import SoftButton from '../../components/SoftButton.jsx'
 import { COLOR } from '../../constants/tokens.js'
 import { useSession } from '../../context/SessionContext.jsx'
-import { useAction } from '../../hooks/useAction.js'
-import { useEvents } from '../../queries/events.js'
-import { countEntries } from '../../hooks/door/useQueueCounts.js'
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus.js'
 import { useStore } from '../../hooks/useStore.js'
+import { useEvents } from '../../queries/events.js'
+import { countEntries } from '../../services/door/queue.js'
 import EventSummary from './EventSummary.jsx'
+import { AcceptFooter, ExpiredInvites, OpenInvites } from './Invites.jsx'
 
-function Invite({ invite, onAnswered }) {
-  const { api } = useSession()
-  const accept = useAction(() => api.post(`/invites/${invite.id}/accept`).finally(onAnswered))
-  const action = { label: 'Accept invite', name: `Accept invite to ${invite.eventName}`, ...accept }
-  return (
-    <Callout
-      icon="mail"
-      title={invite.eventName}
-      text={`You are invited as ${ROLE_LABELS[invite.role]}.`}
-      action={action}
-    />
-  )
-}
+// Nothing tells this screen of a new invite or of others' check-ins.
+const REFRESH_MS = 10_000
+
+const causeOf = (error) => error.message.split('.')[0]
 
 function UnsentWork({ events, navigation }) {
   const queues = useStore(useSession().doors.queues)
@@ -74,10 +67,11 @@ function EventGroup({ title, events, navigation }) {
 
 export default function EventListScreen({ navigation }) {
   const { user } = useSession()
-  const query = useRefreshOnFocus(useEvents({ refetchOnMount: false }))
-  const { refetch } = query
+  const query = useRefreshOnFocus(useEvents({ refetchOnMount: false, refetchInterval: useIsFocused() && REFRESH_MS }))
+  const [chosenId, setChosenId] = useState(null)
+  const invite = query.data?.invites.find(({ id }) => id === chosenId) ?? query.data?.invites[0]
 
-  const create = <MainButton label="Create Event" icon="plus" onPress={() => navigation.navigate('NewEvent')} />
+  const create = { label: 'Create Event', icon: 'plus', onPress: () => navigation.navigate('NewEvent') }
   const hero = (
     <Hero>
       <Copy variant="hero" color={COLOR.onAccent} numberOfLines={2}>
@@ -87,17 +81,20 @@ export default function EventListScreen({ navigation }) {
     </Hero>
   )
 
-  function renderList({ events, invites }) {
+  function renderList({ events, invites, expiredInvites }) {
     const byStart = [...events].sort((a, b) => a.startAt.localeCompare(b.startAt))
     return (
       <>
         {query.error && (
-          <Callout tone="amber" icon="wifi-off" text="No network. These are the events saved on this phone." />
+          <Callout
+            tone="amber"
+            icon="wifi-off"
+            text={`${causeOf(query.error)}. These are the events saved on this phone.`}
+          />
         )}
         <UnsentWork events={events} navigation={navigation} />
-        {invites.map((invite) => (
-          <Invite key={invite.id} invite={invite} onAnswered={refetch} />
-        ))}
+        <ExpiredInvites invites={expiredInvites} />
+        <OpenInvites invites={invites} chosen={invite} onChoose={setChosenId} />
         <EventGroup
           title="Your events"
           events={byStart.filter((event) => event.status !== 'ended')}
@@ -108,21 +105,23 @@ export default function EventListScreen({ navigation }) {
           events={byStart.filter((event) => event.status === 'ended').reverse()}
           navigation={navigation}
         />
-        {events.length === 0 && (
+        {invite && <SoftButton {...create} />}
+        {!invite && events.length === 0 && (
           <BlankSlate
             icon="calendar"
             title="No events yet"
             text="Create one and you are its Owner. Invites from other organizers show up here too."
           >
-            {create}
+            <MainButton {...create} />
           </BlankSlate>
         )}
       </>
     )
   }
 
+  const footer = invite ? <AcceptFooter invite={invite} /> : query.data?.events.length > 0 && <MainButton {...create} />
   return (
-    <Page top={hero} onRefresh={refetch} footer={query.data?.events.length > 0 && create}>
+    <Page top={hero} onRefresh={query.refetch} footer={footer}>
       <Loaded query={query} what="your events">
         {renderList}
       </Loaded>
