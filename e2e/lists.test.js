@@ -1,10 +1,11 @@
-// Lists in and out through the app, and connecting a shop.
+// Lists in and out through the app.
 import assert from 'node:assert/strict'
 import { readFile } from 'node:fs/promises'
 import path from 'node:path'
 import { after, test } from 'node:test'
 import { parse } from 'csv-parse/sync'
-import { createClient } from '../backend/test/support/client.js'
+import { readSheet } from 'read-excel-file/node'
+import writeWorkbook from 'write-excel-file/node'
 import { createEvent, fullRoster, scan, sell } from '../backend/test/support/fixtures.js'
 import { showCode } from './support/camera.js'
 import { openScanner, seesVerdict } from './support/door.js'
@@ -30,6 +31,14 @@ async function chooseFile(app, file, button = 'Choose a file') {
   await chooser.setFiles(file)
 }
 
+// The page scrolls inside the window, so only a tall window shows all of it.
+async function shotWhole(app, name) {
+  const size = app.page.viewportSize()
+  await app.page.setViewportSize({ ...size, height: 3000 })
+  await app.shot(name)
+  await app.page.setViewportSize(size)
+}
+
 async function importIt(app) {
   await app.tap('Import')
   await app.sees('List imported')
@@ -38,8 +47,8 @@ async function importIt(app) {
 const EXAMPLES = {
   'eventbrite-classic.csv': { sold: 3, revenue: '€1,250.00', says: /^Of these, 1 is refunded/ },
   'luma.csv': { sold: 2, revenue: '€80.00', says: /^Of these, 2 are refunded/ },
-  'pretix-check-in-list.csv': { sold: 3, revenue: '€1,234.50', says: 'Capacity of Student' },
-  'typed-by-hand.csv': { sold: 3, revenue: '€75.00', says: 'This list has no barcodes' },
+  'pretix-check-in-list.csv': { sold: 3, revenue: '€1,234.50', says: 'New type' },
+  'typed-by-hand.csv': { sold: 4, revenue: '€100.00', says: 'This list has no barcodes' },
 }
 
 for (const [name, { sold, revenue, says }] of Object.entries(EXAMPLES)) {
@@ -48,7 +57,7 @@ for (const [name, { sold, revenue, says }] of Object.entries(EXAMPLES)) {
     await app.shot('import-start')
     await chooseFile(app, example(name))
     await app.sees(says)
-    await app.shot(`import-${path.parse(name).name}`)
+    await shotWhole(app, `import-${path.parse(name).name}`)
     assert.deepEqual(await fullRoster(owner, event), [])
     await importIt(app)
     await app.shot('import-result')
@@ -90,14 +99,16 @@ test('columns are corrected when none was taken for the name, and doubts are ask
     'Aino Virtanen;Kite Oy;aino@example.com;7/3/26;1.200',
   ]
   await chooseFile(app, csv(lines, 'A very long name of a file (final) (2) exported on Monday.csv'))
-  await app.sees(/^No column of names was found/)
+  await app.sees('How are prices written?')
   await app.shot('import-no-name-narrow')
+  await app.choose('Decimal comma, as in 1.200,50')
+  await app.sees('How are dates written?')
+  await app.choose('Day first')
+  await app.sees('No column of names was found.')
   await app.pick('Column Who invited them to come along to this event', 'Full name')
   await app.pick('Column Kuka', 'Full name')
   await app.button('Column Who invited them to come along to this event: Left out').waitFor()
   await app.pick('Column Who invited them to come along to this event', 'Company')
-  const answers = { 'How are dates written?': 'Day first', 'How are prices written?': 'Decimal comma, as in 1.200,50' }
-  await Promise.all(Object.keys(answers).map((title) => app.sees(title).then(() => app.choose(answers[title]))))
   await app.figures('New: 1')
   await app.shot('import-questions-narrow')
   await importIt(app)
@@ -128,28 +139,130 @@ test('a newer export applies a refund, and cancels a missing person when told to
 
 test('thousands of skipped lines stay light', async (t) => {
   const { app } = await open(t, 'Import a list')
-  const rows = Array.from({ length: 6000 }, (_, i) => `Guest ${i},guest${i}${i % 2 ? '@' : '(at)'}example.com`)
-  await chooseFile(app, csv(['Name,Email', ...rows]))
+  const rows = Array.from({ length: 6000 }, (_, i) => (i % 2 ? `Guest ${i},` : ',Olmo'))
+  await chooseFile(app, csv(['Name,Company', ...rows]))
   await app.sees('3,000 lines are skipped, as listed below.')
-  assert.equal(await app.text(/^Line \d+$/).count(), 5)
+  assert.equal(await app.text(/^This line has no name/).count(), 5)
   await app.tap('Show more skipped lines')
   await app.sees('Line 110')
-  assert.equal(await app.text(/^Line \d+$/).count(), 55)
+  assert.equal(await app.text(/^This line has no name/).count(), 55)
 })
 
-test('a workbook or another encoding gets a message that says how to save it', async (t) => {
-  const { app } = await open(t, 'Import a list')
-  const workbook = Buffer.from('504b03041400060008000000210062ee9d685e01', 'hex')
-  await chooseFile(app, { name: 'guests.xlsx', mimeType: 'application/zip', buffer: workbook })
-  await app.sees(/save it as “CSV UTF-8”/)
-  await app.shot('import-workbook')
+test('a workbook’s barcode scans green, and a file in another encoding is told how to be saved', async (t) => {
+  const { event, app } = await open(t, 'Import a list')
+  await chooseFile(app, { ...csv([], 'latin.csv'), buffer: Buffer.from('Name\nJürgen', 'latin1') })
+  await app.sees(/Save it as .xlsx or “CSV UTF-8”/)
+  await app.shot('import-unreadable')
+  const data = [
+    ['Name', 'Barcode'],
+    ['Ida Falk', '73920184756129381427'],
+  ]
+  const buffer = await writeWorkbook([
+    { sheet: 'Costs', data: [['Hall', 900]] },
+    { sheet: 'Guests', data },
+  ]).toBuffer()
+  await chooseFile(app, { name: 'guests.xlsx', mimeType: 'application/zip', buffer }, 'Choose another file')
+  await app.choose('Guests')
+  await app.figures('New: 1')
+  await importIt(app)
+  await app.tap('Go to Dashboard')
+  await app.tap('All events')
+  await openScanner(app, event, 1)
+  await showCode(app.page, '73920184756129381427')
+  await seesVerdict(app, 'Checked in', 'Ida Falk')
+})
+
+test('a shop’s file with one corrected column, and then its newer export, doubles nobody', async (t) => {
+  const { owner, event, app } = await open(t, 'Import a list')
+  const row = (name, status = 'Paid') => `${name},${name}@example.com,CODE-${name},QR-${name},${status},nut allergy`
+  const file = (...rows) => csv(['Name,Email,Ticket code,QR content,Status,Diet', ...rows])
+  await chooseFile(app, file(row('Ana'), row('Ben', 'Flagged')))
+  await app.sees(/^Line 3: “Flagged” does not say/)
+  assert.ok(await app.button('Import').isDisabled())
+  await app.shot('import-status-question')
+  await app.pick('Flagged under Status', 'Valid')
+  await app.figures('New: 2')
+  await app.tap('Show 2 other columns')
+  await app.pick('Column QR content', 'Barcode')
+  await app.pick('Column Diet', 'Note for the door')
+  await importIt(app)
+  await chooseFile(app, file(row('Ana'), row('Ben', 'Flagged'), row('Cy')), 'Import another list')
+  await app.figures('New: 1', 'Updated: 0', 'Unchanged: 2')
+  await importIt(app)
+  const held = (await fullRoster(owner, event)).map(({ altCode, note }) => `${altCode} ${note}`)
+  assert.deepEqual(
+    held.sort(),
+    ['Ana', 'Ben', 'Cy'].map((name) => `QR-${name} Diet: nut allergy`),
+  )
+})
+
+test('the preview says who changes, offers room for walk-ins, and brings a refund back only when ticked', async (t) => {
+  const { owner, event, app } = await open(t, 'Import a list', { viewport: { width: 320, height: 640 } })
+  const long = 'Maximiliane Featherstonehaugh-Cholmondeley'
+  const rows = (...lines) => ['Name,Email,Barcode,Price,Status', ...lines]
+  const earlier = (status) =>
+    rows(`${long},m@example.com,B1,25,${status}`, 'Jon One,j@example.com,B2,25,Paid', 'Di Wu,d@example.com,B3,25,Paid')
+  for (const status of ['Paid', 'Refunded']) await owner.ok.post(`${event.path}/imports`, earlier(status).join('\n'))
+  const many = Array.from({ length: 120 }, (_, nth) => `Guest ${nth},,G${nth},${nth ? 25 : ''},Paid`)
   await chooseFile(
     app,
-    { ...csv([], 'latin.csv'), buffer: Buffer.from('Name\nJürgen', 'latin1') },
-    'Choose another file',
+    csv(
+      rows(
+        `${long},m@example.com,B1,25,Paid`,
+        'John One,j@example.com,B2,20,Paid',
+        'Di Wu,d@example.com,B9,25,Paid',
+        ...many,
+      ),
+    ),
   )
-  await app.sees('latin.csv')
-  await app.sees(/save it as “CSV UTF-8”/)
+  await app.sees('First name: Jon → John')
+  await app.sees('Changes from 100')
+  await app.sees(/^1 new ticket has the name or e-mail.*Di Wu/)
+  await shotWhole(app, 'import-changes')
+  await app.choose('The same tickets')
+  await app.sees('Barcode: B3 → B9')
+  await app.page.getByRole('switch', { name: long }).click()
+  await app.sees('Status: cancelled → valid')
+  await app.choose('Nothing, they are free')
+  await app.sees('123 valid tickets · 17 places left')
+  await importIt(app)
+  await app.tap('Go to Dashboard')
+  await app.figures('General: 123/140', 'Revenue: €3,045.00')
+})
+
+test('a pasted guest is found at the door, and is not checked in', async (t) => {
+  const { owner, event, app } = await open(t, 'Add guests')
+  await app.shot('guests-empty')
+  await app.fill('Guests', 'Ida\tFalk\tida@example.com\nTom\tBerg\t')
+  await app.tap('Preview')
+  await app.sees('General · ida@example.com')
+  await app.tap('Change the guests')
+  await app.fill('Guests', 'Ida Falk, ida@example.com\nTom Berg\nLópez, Ana')
+  await app.shot('guests-typed')
+  await app.tap('Preview')
+  await app.figures('New: 3')
+  await shotWhole(app, 'guests-preview')
+  await app.tap('Add to the list')
+  await app.sees('Guest list saved')
+  await app.shot('guests-saved')
+  await app.tap('Go to Dashboard')
+  await app.tab('Check-in')
+  await app.page.getByRole('textbox').filter({ visible: true }).fill('lopez')
+  await app.sees('Ana López')
+  await app.lacks('Tom Berg')
+  assert.deepEqual(
+    (await fullRoster(owner, event)).map(({ checkedInAt }) => checkedInAt),
+    [null, null, null],
+  )
+})
+
+test('a proxy’s refusal of a large file is named', async (t) => {
+  const { app } = await open(t, 'Import a list')
+  await app.page.route(/\/imports/, (route) =>
+    route.fulfill({ status: 413, contentType: 'text/html', body: '<h1>413</h1>' }),
+  )
+  await chooseFile(app, example('luma.csv'))
+  await app.sees(/^The proxy in front of the server refuses a file this large/)
 })
 
 test('the export downloads the server’s file, byte for byte', async (t) => {
@@ -158,9 +271,17 @@ test('the export downloads the server’s file, byte for byte', async (t) => {
   const [ticket] = await sell(owner, event, [{ firstName: '王小明', company: '=SUM(A1:A2)' }])
   const app = await phone(t, owner)
   await app.openEvent(event.name)
-  await app.tap('Export the list')
-  const [download] = await Promise.all([app.page.waitForEvent('download'), app.answer('Export anyway')])
-  assert.equal(download.suggestedFilename(), 'fete-dete-2027-attendees.csv')
+  async function exported(format) {
+    await app.tap('Export the list')
+    await app.sees(/PUBLIC_URL/)
+    await app.shot('export')
+    return (await Promise.all([app.page.waitForEvent('download'), app.answer(format)]))[0]
+  }
+  const workbook = await exported('Workbook')
+  assert.equal(workbook.suggestedFilename(), 'fete-dete-2027-tickets.xlsx')
+  assert.ok((await readSheet(await workbook.path()))[1].includes(ticket.code))
+  const download = await exported('CSV')
+  assert.equal(download.suggestedFilename(), 'fete-dete-2027-tickets.csv')
   const bytes = await readFile(await download.path())
   const direct = await fetch(`${server.url}${event.path}/export`, {
     headers: { Authorization: `Bearer ${owner.token}` },
@@ -168,36 +289,4 @@ test('the export downloads the server’s file, byte for byte', async (t) => {
   assert.deepEqual(bytes, Buffer.from(await direct.arrayBuffer()))
   const [, cells] = parse(bytes, { bom: true })
   for (const cell of ['王小明', "'=SUM(A1:A2)", ticket.code, ticket.link]) assert.ok(cells.includes(cell), cell)
-})
-
-test('a shop sells with what the screen gives it, until its key is replaced', async (t) => {
-  const { event, app } = await open(t, 'Connect a shop', { permissions: ['clipboard-read', 'clipboard-write'] })
-  async function copied(what) {
-    await app.tap(`Copy ${what}`)
-    await app.sees(`Copied the ${what}.`)
-    return app.page.evaluate(() => navigator.clipboard.readText())
-  }
-  await app.shot('shop')
-  await app.tap('Make a sales key')
-  await app.sees(/^It replaces the last one/)
-  await app.answer('Make key')
-  await app.sees('Copy it now')
-  await app.shot('shop-key')
-  const key = await copied('sales key')
-  const address = await copied('address')
-  assert.equal(address, `${server.url}${event.path}/registrations`)
-  assert.equal(await copied('id of General'), event.ticketTypes[0].id)
-  const body = JSON.parse(await copied('request body'))
-  const post = () => createClient(server.url, key).post(new URL(address).pathname, body)
-  assert.equal((await post()).status, 200)
-
-  await app.page.setViewportSize({ width: 320, height: 640 })
-  await app.tap('Make another key')
-  await app.answer('Make key')
-  await app.lacks(key)
-  await app.sees('Copy it now')
-  await app.shot('shop-narrow')
-  assert.equal((await post()).status, 401)
-  await app.back()
-  await app.figures('Tickets sold: 1')
 })

@@ -1,12 +1,8 @@
-// Picks a list's file and sends it to the import call. Its bytes stay untouched, so the server can judge its encoding.
+// Picks a list's file, and reads its bytes.
 import { getDocumentAsync } from 'expo-document-picker'
 import { File } from 'expo-file-system'
 import { Platform } from 'react-native'
 import { LIMITS } from '@organizer/shared/limits.js'
-import { importQuery } from '@organizer/shared/lists.js'
-import { MINUTE } from '@organizer/shared/times.js'
-
-const UPLOAD_MS = 10 * MINUTE
 
 /** Gives `{ name, bytes }` of the file that the user picks, or null if they pick none. */
 export async function pickList() {
@@ -20,13 +16,4 @@ export async function pickList() {
   } finally {
     if (Platform.OS === 'ios') file.delete()
   }
-}
-
-/** Sends the file with the import's `options`, and gives the server's report. */
-export function sendList(api, { path, file, options, signal }) {
-  return api.post(`${path}/imports?${importQuery(options)}`, file.bytes, {
-    headers: { 'Content-Type': 'text/csv' },
-    timeout: UPLOAD_MS,
-    signal,
-  })
 }

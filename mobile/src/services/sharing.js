@@ -11,12 +11,12 @@ export async function shareLink(link) {
   return 'shared'
 }
 
-/** Shares a CSV file, so that it can be saved or sent. */
-export async function shareCsv(name, text) {
+/** Shares a file, so that it can be saved or sent. `type` is its `{ mimeType, UTI }`. */
+export async function shareFile(name, bytes, type) {
   const file = new File(sharedFolder(), name)
   file.create({ overwrite: true, intermediates: true })
-  file.write(text)
-  await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' })
+  file.write(bytes)
+  await shareAsync(file.uri, type)
 }
 
 /** Removes the files that were shared. They are kept until then, since the app that gets one may read it late. */

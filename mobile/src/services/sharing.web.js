@@ -7,9 +7,9 @@ export async function shareLink(link) {
   return 'copied'
 }
 
-/** Downloads a CSV file. */
-export async function shareCsv(name, text) {
-  const href = URL.createObjectURL(new Blob([text], { type: 'text/csv' }))
+/** Downloads a file. */
+export async function shareFile(name, bytes, { mimeType }) {
+  const href = URL.createObjectURL(new Blob([bytes], { type: mimeType }))
   Object.assign(document.createElement('a'), { href, download: name }).click()
   setTimeout(() => URL.revokeObjectURL(href), 60_000)
 }

@@ -47,7 +47,7 @@ export const TICKET_HEADINGS = {
     tipo entrada, tipo ingresso, tipo bilhete, producto, produto, ticketsoort, soort ticket, tipo biglietto, prodotto,
     ?ticket, ?type, ?category, ?pass, ?tier, ?kategorie, ?billet, ?entrada, ?ingresso, ?bilhete, ?biglietto`,
   barcode: `barcode, barcode number, barcode value, barcode id, ticket barcode, qr code, qr code url, qr code data,
-    qr code value, qr, secret, ticket secret, ticket code, public id, check in code, scan code, security code, qr content,
+    qr code value, qr, secret, ticket secret, ticket code, public id, check in code, scan code, security code,
     strichcode, code barres, code barre, code billet, codigo barras, codigo qr, streepjescode, codice a barre, codice qr,
     ?code, ?codigo, ?codice`,
   ticketId: `attendee number, attendee id, ticket id, ticket reference, ticket ref, api id, guest id, participant id,

@@ -1,29 +1,32 @@
-// Exports the open event's list as a CSV file.
-import { fold } from '@organizer/shared/text.js'
+// Exports the open event's tickets as a workbook or a CSV file.
+import { exportName } from '@organizer/shared/lists.js'
+import { LOCAL_LINKS } from '../../constants/messages.js'
 import { useConfirm } from '../../context/ConfirmContext.jsx'
 import { useEvent } from '../../context/EventContext.jsx'
-import { useSession } from '../../context/SessionContext.jsx'
-import { shareCsv } from '../../services/sharing'
+import { useListDownload } from '../../queries/lists.js'
+import { shareFile } from '../../services/sharing'
 import { useAction } from '../useAction.js'
-import { LOCAL_LINKS } from '../../constants/messages.js'
 
-const BYTE_ORDER_MARK = '\ufeff'
+const FORMATS = {
+  csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
+  xlsx: {
+    mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    UTI: 'org.openxmlformats.spreadsheetml.sheet',
+  },
+}
+const WHICH = 'A workbook opens in a spreadsheet with its barcodes whole. CSV is for other programs.'
 
 /** Gives the action. */
 export function useListExport() {
-  const { api } = useSession()
-  const { event, path } = useEvent()
+  const { event } = useEvent()
+  const download = useListDownload()
   const confirm = useConfirm()
 
   return useAction(async () => {
-    if (!event.linksReachOthers && !(await confirm({ ...LOCAL_LINKS, yes: 'Export anyway' }))) return
-    const text = await api.get(`${path}/export`, { responseType: 'text', timeout: 120_000 })
-    const name =
-      fold(event.name)
-        .match(/[a-z\d]+/g)
-        ?.join('-')
-        .slice(0, 60) ?? 'event'
-    // Decoding took off the mark that tells Excel the file is UTF-8.
-    await shareCsv(`${name}-attendees.csv`, BYTE_ORDER_MARK + text.trimStart())
+    const text = event.linksReachOthers ? WHICH : `${WHICH}\n\n${LOCAL_LINKS.text}`
+    const answer = await confirm({ title: 'Export the list', text, yes: 'Workbook', other: 'CSV' })
+    if (!answer) return
+    const format = answer === 'other' ? 'csv' : 'xlsx'
+    await shareFile(exportName(event, format), await download(format), FORMATS[format])
   })
 }

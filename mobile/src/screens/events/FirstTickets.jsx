@@ -1,28 +1,24 @@
 // Says how to get tickets into an event that has none.
-import { useNavigation } from '@react-navigation/native'
 import Card from '../../components/Card.jsx'
 import Copy from '../../components/Copy.jsx'
 import MainButton from '../../components/MainButton.jsx'
+import SoftButton from '../../components/SoftButton.jsx'
 import { useEvent } from '../../context/EventContext.jsx'
+import { useOpener } from '../../hooks/useOpener.js'
 
 export default function FirstTickets() {
-  const navigation = useNavigation()
-  const { event, may } = useEvent()
+  const open = useOpener()
+  const { may } = useEvent()
   const imports = may('transferLists')
   return (
     <Card title="No tickets yet">
       <Copy quiet>
         {imports
-          ? 'Import the CSV list from your ticket shop, or connect the shop so that sales arrive as they happen. Walk-ins can be added at any time.'
+          ? 'Import the list from your ticket shop, or type in your guests. Walk-ins can be added at any time.'
           : 'They show here once an organizer imports the list. Walk-ins can be added at any time.'}
       </Copy>
-      {imports && (
-        <MainButton
-          label="Import tickets"
-          icon="upload"
-          onPress={() => navigation.navigate('Import', { eventId: event.id })}
-        />
-      )}
+      {imports && <MainButton label="Import tickets" icon="upload" onPress={open('Import')} />}
+      {imports && <SoftButton label="Add guests" icon="user-plus" onPress={open('AddGuests')} />}
     </Card>
   )
 }

@@ -17,9 +17,12 @@ export default function ManageMenu() {
           <MenuRow
             icon="upload"
             label="Import a list"
-            detail="A CSV file from any ticket shop"
+            detail="A workbook or CSV file from any ticket shop"
             onPress={open('Import')}
           />
+        )}
+        {!ended && (
+          <MenuRow icon="user-plus" label="Add guests" detail="Type or paste their names" onPress={open('AddGuests')} />
         )}
         {!ended && may('connectShop') && (
           <MenuRow
@@ -37,7 +40,12 @@ export default function ManageMenu() {
             onPress={open('LinkMails')}
           />
         )}
-        <MenuRow icon="download" label="Export the list" detail="With check-in times and links" {...exportList} />
+        <MenuRow
+          icon="download"
+          label="Export the list"
+          detail="A workbook or CSV, with check-ins and links"
+          {...exportList}
+        />
         {may('editEvent') && (
           <MenuRow
             icon="edit-2"

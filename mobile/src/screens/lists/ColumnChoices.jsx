@@ -10,7 +10,7 @@ import Row from '../../components/Row.jsx'
 import Section from '../../components/Section.jsx'
 import ShortList from '../../components/ShortList.jsx'
 import SoftButton from '../../components/SoftButton.jsx'
-import { SIZE } from '../../constants/tokens.js'
+import { SIZE, SPACE } from '../../constants/tokens.js'
 
 const OPTIONS = [
   { value: null, label: 'Leave out' },
@@ -20,7 +20,7 @@ const OPTIONS = [
 function Column({ column: { index, header, sample, field }, onChange }) {
   const name = `Column ${header || index + 1}`
   return (
-    <Row gap={12}>
+    <Row gap={SPACE.snug}>
       <View style={styles.words}>
         <Copy variant="label" numberOfLines={2}>
           {header || name}
@@ -73,5 +73,5 @@ export default function ColumnChoices({ columns, showAll, onChange }) {
 
 const styles = StyleSheet.create({
   words: { flex: 1 },
-  picker: { width: '54%', minHeight: SIZE.target, paddingHorizontal: 12 },
+  picker: { width: '54%', minHeight: SIZE.target, paddingHorizontal: SPACE.snug },
 })

@@ -4,6 +4,7 @@ import Callout from '../../components/Callout.jsx'
 import Fact from '../../components/Fact.jsx'
 import FigureTile from '../../components/FigureTile.jsx'
 import Row from '../../components/Row.jsx'
+import { useEvent } from '../../context/EventContext.jsx'
 
 const WITHOUT_BARCODE = 'Find these people by name, or e-mail everyone their personal link.'
 
@@ -13,7 +14,8 @@ function BarcodeNote({ report: { hasBarcodes, withoutBarcode } }) {
   return <Callout tone="amber" title={title} text={`The shop’s own tickets will not scan. ${WITHOUT_BARCODE}`} />
 }
 
-export default function ImportCounts({ report }) {
+export default function ImportCounts({ report, guests }) {
+  const { format } = useEvent()
   const { added, updated, unchanged, cancelled, skipped } = report
   return (
     <>
@@ -23,12 +25,12 @@ export default function ImportCounts({ report }) {
         <FigureTile label="Unchanged" value={unchanged} tone="grey" />
       </Row>
       {cancelled > 0 && (
-        <Fact icon="slash">{`Of these, ${counted(cancelled, 'is', 'are')} refunded, declined or unpaid, and not valid at the door.`}</Fact>
+        <Fact icon="slash">{`Of these, ${counted(cancelled, 'is', 'are')} refunded, declined or unpaid, and not valid.`}</Fact>
       )}
       {skipped.length > 0 && (
         <Fact icon="corner-down-right">{`${counted(skipped.length, 'line is', 'lines are')} skipped, as listed below.`}</Fact>
       )}
-      <BarcodeNote report={report} />
+      {!guests && !format.joinsByLink && <BarcodeNote report={report} />}
     </>
   )
 }

@@ -1,9 +1,9 @@
-// What importing a file would do, with the questions and corrections that come first.
+// What importing a file or typed guests would do, with the questions and corrections that come first.
 import { StyleSheet, View } from 'react-native'
 import { ActivityIndicator } from 'react-native-paper'
+import { counted } from '@organizer/shared/text.js'
 import Callout from '../../components/Callout.jsx'
 import Card from '../../components/Card.jsx'
-import Choices from '../../components/Choices.jsx'
 import Copy from '../../components/Copy.jsx'
 import IconTile from '../../components/IconTile.jsx'
 import Loaded from '../../components/Loaded.jsx'
@@ -11,28 +11,33 @@ import MainButton from '../../components/MainButton.jsx'
 import Page from '../../components/Page.jsx'
 import Row from '../../components/Row.jsx'
 import SoftButton from '../../components/SoftButton.jsx'
+import { SPACE } from '../../constants/tokens.js'
+import { useListChoices } from '../../hooks/lists/useListChoices.js'
+import { useListImport } from '../../hooks/lists/useListImport.js'
 import { useLeaveGuard } from '../../hooks/useLeaveGuard.js'
-import { useListImport, useListPreview } from '../../hooks/lists/useListImport.js'
 import ColumnChoices from './ColumnChoices.jsx'
+import ComingBack from './ComingBack.jsx'
 import ImportCounts from './ImportCounts.jsx'
 import ImportResult from './ImportResult.jsx'
 import LineNotes from './LineNotes.jsx'
 import MissingPeople from './MissingPeople.jsx'
-import NewTypes from './NewTypes.jsx'
+import PeopleChanges from './PeopleChanges.jsx'
+import Question from './Question.jsx'
+import StatusChoices from './StatusChoices.jsx'
+import TypePlaces, { TypeChangeNote } from './TypePlaces.jsx'
+import Warnings from './Warnings.jsx'
 
-const QUESTION_TITLES = {
-  hasHeader: 'Is the first line a heading?',
-  dateOrder: 'How are dates written?',
-  decimalMark: 'How are prices written?',
-  priceIs: 'What is the amount for?',
-  quantityIs: 'What does the quantity mean?',
-}
+const BLANK_PRICES = [
+  { value: 'type', label: 'Their type’s price' },
+  { value: 'free', label: 'Nothing, they are free' },
+]
+const NO_HEADINGS = { option: 'hasHeader', message: 'Without headings, every line is a person.' }
 
-function FileCard({ name, reading, change }) {
+function FileCard({ name, icon, reading, change }) {
   return (
     <Card>
-      <Row gap={12}>
-        <IconTile icon="file-text" />
+      <Row gap={SPACE.snug}>
+        <IconTile icon={icon} />
         <View style={styles.words}>
           <Copy variant="strong" numberOfLines={2}>
             {name}
@@ -42,61 +47,91 @@ function FileCard({ name, reading, change }) {
           </Copy>
         </View>
         {reading && <ActivityIndicator size={18} />}
-        <SoftButton label="Change" name="Change file" {...change} />
+        <SoftButton label="Change" {...change} />
       </Row>
     </Card>
   )
 }
 
-function Question({ question, onAnswer }) {
-  const title = QUESTION_TITLES[question.option]
+function Report({ report, choices: { options, set }, settings }) {
+  const { blankPrices } = report
   return (
-    <Card title={title}>
-      <Copy variant="small" quiet>
-        {question.message}
-      </Copy>
-      <Choices label={title} options={question.choices} value={question.answer} onChange={onAnswer} />
-    </Card>
+    <>
+      <ImportCounts report={report} guests={options.guests} />
+      <Warnings report={report} samePeople={options.samePeople} onSamePeople={(samePeople) => set({ samePeople })} />
+      <TypeChangeNote types={settings.types} />
+      {blankPrices.count > 0 && (
+        <Question
+          title="What did they pay?"
+          message={`${counted(blankPrices.count, 'ticket has', 'tickets have')} no price. This is what counts as revenue.`}
+          choices={BLANK_PRICES}
+          value={options.blankPrices ?? blankPrices.choice}
+          onAnswer={(choice) => set({ blankPrices: choice })}
+        />
+      )}
+      <ComingBack people={report.comingBack} restore={options.restore} onChange={(restore) => set({ restore })} />
+      <PeopleChanges report={report} />
+      <MissingPeople
+        people={report.missing}
+        cancels={Boolean(options.cancelMissing)}
+        onChange={(cancelMissing) => set({ cancelMissing })}
+      />
+      <LineNotes title="Skipped lines" lines={report.skipped} />
+      <LineNotes title="Notes" lines={report.notes} />
+      <TypePlaces types={settings.types} onType={settings.type} />
+    </>
   )
 }
 
-export default function ImportPreview({ file, choose }) {
-  const preview = useListPreview(file)
-  const { query, questions, columns } = preview
-  const list = useListImport(file, preview)
-  useLeaveGuard(list.edited && !list.result)
-  if (list.result) return <ImportResult report={list.result} choose={choose} />
+/** `file` is `{ name, bytes, options }`. The action `change` leads back to it, and `again` to another after the import. */
+export default function ImportPreview({ file, words, change, again }) {
+  const choices = useListChoices(file)
+  const { query, options, columns } = choices
+  const list = useListImport(file, choices)
+  useLeaveGuard((options.guests || choices.edited || list.settings.edited) && !list.result)
+  if (list.result) return <ImportResult report={list.result} guests={options.guests} words={words} again={again} />
 
   const { report, refusal } = query.data ?? {}
   const refused = refusal && !refusal.question
   const footer =
     refused && columns.length === 0 ? (
-      <MainButton label="Choose another file" icon="folder" {...choose} />
+      <MainButton label={words.other} icon={words.icon} {...change} />
     ) : (
       <>
         <Callout tone="red" text={list.failure} />
-        <MainButton label="Import" icon="upload" {...list.start} disabled={!report || list.start.disabled} />
+        <MainButton label={words.start} icon="upload" {...list.start} />
       </>
     )
   return (
     <Page footer={footer}>
-      <FileCard name={file.name} reading={query.isFetching} change={{ ...choose, disabled: list.start.busy }} />
-      {questions.map((question) => (
-        <Question key={question.option} question={question} onAnswer={(value) => preview.answer(question, value)} />
+      <FileCard
+        name={file.name}
+        icon={words.icon}
+        reading={query.isFetching}
+        change={{ ...change, name: words.change, disabled: list.start.busy }}
+      />
+      {choices.questions.map((question) => (
+        <Question
+          key={question.option}
+          {...question}
+          value={options[question.option]}
+          onAnswer={(value) => choices.answer(question, value)}
+        />
       ))}
       <Loaded query={query} what="the preview">
         {() => refused && <Callout tone="red" title="This list cannot be imported yet" text={refusal.message} />}
       </Loaded>
-      {report && (
-        <>
-          <ImportCounts report={report} />
-          <NewTypes types={list.newTypes} onCapacity={list.setCapacity} />
-          <MissingPeople people={report.missing} cancels={list.cancelsMissing} onChange={list.setCancelsMissing} />
-          <LineNotes title="Skipped lines" lines={report.skipped} />
-          <LineNotes title="Notes" lines={report.notes} />
-        </>
-      )}
-      <ColumnChoices columns={columns} showAll={refused} onChange={preview.setColumn} />
+      {refusal?.question?.option === 'statuses' && <Callout tone="amber" icon="help-circle" text={refusal.message} />}
+      {report && <Report report={report} choices={choices} settings={list.settings} />}
+      <StatusChoices statuses={choices.statuses} onChange={choices.setStatus} />
+      <ColumnChoices
+        columns={columns}
+        showAll={refused || report?.warnings.some(({ kind }) => kind === 'names')}
+        onChange={choices.setColumn}
+      />
+      <LineNotes title="Titles and headings" lines={report?.passedOver ?? []}>
+        <SoftButton label="This list has no headings" tone="grey" onPress={() => choices.answer(NO_HEADINGS, '0')} />
+      </LineNotes>
     </Page>
   )
 }

@@ -1,28 +1,37 @@
-// Imports a CSV list of attendees: choose a file, check its preview, import it.
+// Imports a list of attendees: choose a file, check its preview, import it.
 import BlankSlate from '../../components/BlankSlate.jsx'
 import Card from '../../components/Card.jsx'
 import Fact from '../../components/Fact.jsx'
 import MainButton from '../../components/MainButton.jsx'
 import Page from '../../components/Page.jsx'
-import { useListFile } from '../../hooks/lists/useListImport.js'
+import { useListFile } from '../../hooks/lists/useListFile.js'
 import ImportPreview from './ImportPreview.jsx'
+
+const WORDS = {
+  icon: 'file-text',
+  change: 'Change file',
+  other: 'Choose another file',
+  start: 'Import',
+  done: 'List imported',
+  again: 'Import another list',
+}
 
 export default function ImportScreen() {
   const { file, choose } = useListFile()
-  if (file) return <ImportPreview key={file.key} file={file} choose={choose} />
+  if (file) return <ImportPreview key={file.key} file={file} words={WORDS} change={choose} again={choose} />
   return (
     <Page footer={<MainButton label="Choose a file" icon="folder" {...choose} />}>
       <BlankSlate
         icon="upload"
         title="Bring in your attendees"
-        text="Export the attendee list from your ticket shop, or save a spreadsheet as CSV UTF-8."
+        text="Export the attendee list from your ticket shop, or take your own spreadsheet, as a workbook (.xlsx) or CSV."
       />
       <Card>
         <Fact icon="columns" variant="body">
           Only a column of names is needed. E-mail, ticket type, price and barcode are found by their headings.
         </Fact>
         <Fact icon="eye" variant="body">
-          You see a preview before anything is saved.
+          You see who changes before anything is saved, and your corrections are remembered.
         </Fact>
         <Fact icon="refresh-cw" variant="body">
           Import a newer export at any time. It adds new people, applies refunds and doubles nobody.

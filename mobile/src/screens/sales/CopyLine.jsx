@@ -28,6 +28,6 @@ export default function CopyLine({ label, what = label.toLowerCase(), value }) {
 }
 
 const styles = StyleSheet.create({
-  line: { backgroundColor: COLOR.tint, borderRadius: RADIUS.md, paddingLeft: 12, paddingVertical: SPACE.sm },
+  line: { backgroundColor: COLOR.tint, borderRadius: RADIUS.md, paddingLeft: SPACE.snug, paddingVertical: SPACE.sm },
   words: { flex: 1 },
 })

@@ -1,15 +1,12 @@
 // What a ticket shop needs to send its sales as they happen: a key, the call's address and the ticket types' ids.
-import Callout from '../../components/Callout.jsx'
 import Card from '../../components/Card.jsx'
 import Copy from '../../components/Copy.jsx'
-import MainButton from '../../components/MainButton.jsx'
 import Page from '../../components/Page.jsx'
 import ShortList from '../../components/ShortList.jsx'
-import SoftButton from '../../components/SoftButton.jsx'
 import { useEvent } from '../../context/EventContext.jsx'
 import { useSession } from '../../context/SessionContext.jsx'
-import { useSalesKey } from '../../hooks/sales/useSalesKey.js'
 import CopyLine from './CopyLine.jsx'
+import KeyState from './KeyState.jsx'
 
 function exampleBody({ ticketTypes }) {
   const sale = {
@@ -19,6 +16,8 @@ function exampleBody({ ticketTypes }) {
     lastName: 'López',
     email: 'ana@example.com',
     altCode: '10482211901170012300',
+    pricePaidMinor: ticketTypes[0].priceMinor,
+    orderId: '1042',
   }
   return JSON.stringify({ registrations: [sale] }, null, 2)
 }
@@ -37,24 +36,12 @@ function Step({ title, text, children }) {
 export default function ShopScreen() {
   const { serverUrl } = useSession()
   const { event, path } = useEvent()
-  const { key, make } = useSalesKey()
+
   return (
     <Page>
       <Copy quiet>Give these to whoever sets up your shop. Each sale and refund then shows here as it happens.</Copy>
       <Step title="1. Sales key" text="The shop sends it as its bearer token. It opens only the call below.">
-        {key ? (
-          <>
-            <CopyLine label="Sales key" value={key} />
-            <Callout
-              tone="amber"
-              title="Copy it now"
-              text="It is shown only this once. Keep it secret, like a password."
-            />
-            <SoftButton label="Make another key" icon="refresh-cw" tone="grey" {...make} />
-          </>
-        ) : (
-          <MainButton label="Make a sales key" icon="key" {...make} />
-        )}
+        <KeyState />
       </Step>
       <Step title="2. The call" text="The shop posts JSON to this address, so it must be able to reach it.">
         <CopyLine label="Address" value={`${serverUrl}${path}/registrations`} />
@@ -66,7 +53,7 @@ export default function ShopScreen() {
       </Step>
       <Step
         title="Example"
-        text="externalId is the shop’s id of the ticket, and altCode its barcode. For a refund, send it again with the status “cancelled”."
+        text="externalId is the shop’s id of the ticket, and altCode its barcode. pricePaidMinor is what was paid, in cents or the like: without it a discounted sale counts at the type’s price. For a refund, send it again with the status “cancelled”."
       >
         <CopyLine label="Request body" value={exampleBody(event)} />
       </Step>
