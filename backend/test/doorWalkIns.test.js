@@ -159,3 +159,12 @@ test('an edit cannot blank what a walk-in’s form required', async () => {
   )
   assert.deepEqual(resultsOf(await send(owner, event, blanks(sold.code))), Array(4).fill('recorded'))
 })
+
+test('an undo of “Same person” by its badge, in the same batch, spares the holder’s own check-in', async () => {
+  const [event, holder] = await eventWith(1)
+  await scan(owner, event, holder.code, minute(1), 'north')
+  const made = walkIn(event, minute(2))
+  const undo = operation('undo', { code: made.tempCode, checkInIds: [made.id] })
+  const [, { ticket }] = await send(owner, event, [samePerson(made, holder), undo])
+  assert.equal(ticket.checkedInAt, minute(1).at)
+})

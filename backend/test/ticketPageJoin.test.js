@@ -160,3 +160,52 @@ test('a failure is logged without the link’s token', async (t) => {
   assert.equal(lines.filter((line) => line.includes('/t/:token')).length, 3)
   assert.ok(!lines.join().includes(path.slice('/t/'.length)))
 })
+
+test('past the end, a page without a meeting link stops asking people to wait', async () => {
+  const [, ticket] = await webinar(1, { meetingUrl: null })
+  clock.set(end + 1)
+  const page = await assertTurnedAway(ticket, /The scheduled time is over/)
+  assert.doesNotMatch(textOf(page), /Keep this page open|Add to calendar/)
+  assert.equal(refreshOf(page), undefined)
+})
+
+test('an open page is sent again when anything that it shows has changed, and only then', async () => {
+  const [event, ticket, other] = await webinar(2)
+  const versionOf = (reply) => /data-version="(.*?)"/.exec(reply.text)[1]
+  let seen = versionOf(await open(ticket))
+  const look = () => nobody.get(`${pathOf(ticket)}?seen=${seen}`)
+  const announce = (fields) =>
+    owner.ok.post(`${event.path}/announcements`, { body: 'Soon', topic: 'general', ...fields })
+  await assertJoins(other)
+  await announce({ title: 'Break', sendAt: toIso(start + MINUTE) })
+  assert.equal((await look()).status, 204)
+
+  const changes = [
+    [() => announce({ title: 'Welcome' }), /Welcome/],
+    [() => clock.advance(MINUTE), /Break/],
+    [() => owner.ok.patch(event.path, { name: 'New name' }), /New name/],
+    [() => owner.ok.patch(event.path, { ticketTypes: [{ ...event.ticketTypes[0], name: 'Early' }] }), /Early/],
+    [() => send(owner, event, [operation('edit', { code: ticket.code, lastName: 'Wed' })]), /Guest Wed/],
+    [() => join(ticket), /Join again/],
+    [() => clock.set(end + 1), /time is over/],
+    [() => owner.ok.patch(event.path, { format: 'in_person', venue: 'Dock Hall' }), /Dock Hall/],
+    [() => owner.ok.patch(event.path, { venue: 'Pier 4' }), /Pier 4/],
+    [() => owner.ok.post(`${event.path}/tickets/${ticket.id}/cancel`), /Ticket cancelled/],
+  ]
+  for (const [change, words] of changes) {
+    await change()
+    const page = await look()
+    assert.match(textOf(page), words)
+    seen = versionOf(page)
+    assert.equal((await look()).status, 204)
+  }
+})
+
+test('no state of an online page speaks of scanning, codes or the door', async () => {
+  const [, ticket] = await webinar()
+  for (const instant of [opens - 1, start, start, end + 1, end + DAY]) {
+    clock.set(instant)
+    assert.doesNotMatch(textOf(await open(ticket)), /scan|code|door|check/i)
+    await join(ticket)
+  }
+})

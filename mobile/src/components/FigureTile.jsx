@@ -1,7 +1,7 @@
 // A figure that counts up to its value, on a card with a coloured left edge.
 import { useEffect, useRef, useState } from 'react'
 import { StyleSheet } from 'react-native'
-import { TONE } from '../constants/tokens.js'
+import { SPACE, TONE } from '../constants/tokens.js'
 import Card from './Card.jsx'
 import Copy from './Copy.jsx'
 
@@ -52,8 +52,8 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minWidth: 80,
     gap: 0,
-    padding: 12,
-    paddingRight: 6,
+    padding: SPACE.snug,
+    paddingRight: SPACE.close,
     borderLeftWidth: 3,
   },
   figure: { fontVariant: ['tabular-nums'] },

@@ -1,6 +1,7 @@
 // Places the arrivals of each span of time as bars in a chart's box.
+import { minBy } from 'es-toolkit'
 import { MINUTE } from '@organizer/shared/times.js'
-import { countAxis, timeLabel } from './chartAxes.js'
+import { countAxis, timeAxis, timeLabel } from './chartAxes.js'
 
 // A longer pause, such as a night or the days after a trial scan, is cut short and marked.
 const LONGEST_PAUSE = 4
@@ -30,9 +31,8 @@ export function plotArrivals({ arrivals, arrivalMinutes }, timeZone, box, now) {
     height: box.bottom - yOf(count),
   }))
   const end = starts.at(-1) + (slotCount - slots.at(-1)) * span
-  const xTicks = [
-    { x: box.left, anchor: 'start', label: timeLabel(starts[0], timeZone, now) },
-    { x: box.right, anchor: 'end', label: timeLabel(end, timeZone, now) },
-  ]
+  const middle = slots.indexOf(minBy(slots, (slot) => Math.abs(slot - slotCount / 2)))
+  const tick = (slot, time) => ({ x: xOf(slot), label: timeLabel(time, timeZone, now) })
+  const xTicks = timeAxis(tick(0, starts[0]), tick(slots[middle], starts[middle]), tick(slotCount, end))
   return { bars, cuts: cutSlots.map(xOf), yTicks, xTicks }
 }

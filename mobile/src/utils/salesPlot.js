@@ -1,8 +1,6 @@
 // Places cumulative sales in a chart's box.
 import { DAY, formatTime, HOUR } from '@organizer/shared/times.js'
-import { countAxis, timeLabel } from './chartAxes.js'
-
-const WIDTH_FOR_THREE_LABELS = 260
+import { countAxis, timeAxis, timeLabel } from './chartAxes.js'
 
 /** `{ points, yTicks, xTicks }`. The line rises during each hour with sales, and is level between them. */
 export function plotSales(byHour, timeZone, box, now = Date.now()) {
@@ -17,12 +15,10 @@ export function plotSales(byHour, timeZone, box, now = Date.now()) {
     { x: xOf(Date.parse(hour) + HOUR), y: yOf(cumulative) },
   ])
 
-  const tick = (time, anchor) => ({
+  const tick = (time) => ({
     x: xOf(time),
-    anchor,
     label: span > 3 * DAY ? formatTime(time, timeZone, 'day') : timeLabel(time, timeZone, now),
   })
-  const hasMiddle = span >= 8 * HOUR && right - left >= WIDTH_FOR_THREE_LABELS
-  const middle = hasMiddle ? [tick(from + Math.round(span / HOUR / 2) * HOUR, 'middle')] : []
-  return { points, yTicks, xTicks: [tick(from, 'start'), ...middle, tick(from + span, 'end')] }
+  const middle = from + Math.round(span / HOUR / 2) * HOUR
+  return { points, yTicks, xTicks: timeAxis(tick(from), tick(middle), tick(from + span)) }
 }

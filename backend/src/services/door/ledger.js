@@ -64,10 +64,12 @@ export async function openLedger({ signingKey }, change, operations) {
   const unseen = earlier.map((entry) => entry.ticketId).filter((id) => !tickets.has(id))
   for (const ticket of await selectIn(() => trx('tickets'), 'id', unseen)) track(ticket)
 
+  // An undo may name its ticket by a temporary code that a check-in before it is about to add.
+  const undoable = [...ofType('undo'), ...ofType('check_in').filter((checkIn) => checkIn.tempCode)]
   const standing = await selectIn(
     () => trx('operations').where({ action: 'check_in', undoneBy: null }).orderBy('sequence'),
     'ticketId',
-    ofType('undo').flatMap((undo) => ticketOf(undo)?.id ?? []),
+    undoable.flatMap((operation) => ticketOf(operation)?.id ?? []),
   )
   for (const entry of standing) append(checkIns, entry.ticketId, entry)
 

@@ -4,7 +4,7 @@ import { hasEnded } from '../../../../shared/src/eventStatus.js'
 import { joinState } from '../../../../shared/src/formats.js'
 import { compiledRead } from '../../db/compiled.js'
 import { notFound } from '../../utils/apiError.js'
-import { announcementsOf } from '../community/announcements.js'
+import { announcementsOf, isPublished } from '../community/announcements.js'
 import { loadEvent } from '../events/events.js'
 import { ticketLink } from './tickets.js'
 
@@ -45,7 +45,6 @@ export async function openLink(parts, token) {
   const now = parts.now()
   const link = ticketLink(settings, ticket)
   const state = stateOf(event, ticket, now)
-  const published =
-    state === 'cancelled' ? [] : announcements.filter((row) => row.state !== 'draft' && row.sendAt <= now)
+  const published = state === 'cancelled' ? [] : announcements.filter((row) => isPublished(row, now))
   return { event, ticket, now, link, path: new URL(link).pathname, state, announcements: published }
 }

@@ -24,5 +24,5 @@ export default function Shortcuts({ shortcuts }) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, paddingHorizontal: SPACE.xs, paddingVertical: SPACE.sm },
-  shortcut: { flexGrow: 1, minWidth: 68, alignItems: 'center', gap: 6, paddingVertical: 6 },
+  shortcut: { flexGrow: 1, minWidth: 68, alignItems: 'center', gap: SPACE.close, paddingVertical: SPACE.close },
 })
