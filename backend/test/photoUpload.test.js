@@ -68,10 +68,16 @@ test('a photo that would take too much memory to decode is refused, with its lim
   const refusals = [
     [picture(4001, 4000).jpeg({ progressive: true }), /progressive JPEG .* 16 megapixels/],
     [picture(4001, 4000).toColourspace('rgb16').png({ compressionLevel: 1 }), /PNG .* 16 megapixels/],
+    [picture(10_001, 10).png(), /10,000 pixels wide/],
   ]
   for (const [image, limit] of refusals)
     assert.match(assertRefused(await upload(await image.toBuffer()), 422, 'invalid').fields.photo, limit)
-  assert.equal((await upload(await picture(900, 900).jpeg({ progressive: true }).toBuffer())).status, 201)
+})
+
+test('a large progressive JPEG within the limit is shrunk like any other, and refused if cut short', async () => {
+  const bytes = await picture(2400, 1800).jpeg({ progressive: true }).toBuffer()
+  assert.equal((await inspect((await upload(bytes)).body.url)).width, 2048)
+  assertRefused(await upload(bytes.subarray(0, bytes.length / 2)), 422, 'invalid')
 })
 
 test('a broken form is refused', async () => {

@@ -3,6 +3,7 @@ import { v7 as newId } from 'uuid'
 import { z } from 'zod'
 import { hidingSchema, photoSchema } from '../../../shared/src/schemas/gallery.js'
 import { assertQuota } from '../services/account/quotas.js'
+import { decodePhoto } from '../services/community/decodePhoto.js'
 import {
   assertAuthor,
   assertModerates,
@@ -12,7 +13,7 @@ import {
   presentPhotos,
   visibleTo,
 } from '../services/community/gallery.js'
-import { decodePhoto, removePhotoFiles, thumbnailKey, writePhotoFiles } from '../services/community/photoFiles.js'
+import { removePhotoFiles, thumbnailKey, writePhotoFiles } from '../services/community/photoFiles.js'
 import { notFound, validate } from '../utils/apiError.js'
 import { cursorField } from '../utils/cursor.js'
 

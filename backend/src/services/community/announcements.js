@@ -7,8 +7,3 @@ export function announcementsOf(db, eventId) {
 
 /** Whether attendees may read it: from its time on, whatever became of the push. */
 export const isPublished = (announcement, now) => announcement.sendAt <= now
-
-/** The rows of those that attendees may read, newest first. */
-export function sentAnnouncements(db, eventId) {
-  return announcementsOf(db, eventId).where({ state: 'sent' })
-}

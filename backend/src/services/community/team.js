@@ -1,9 +1,4 @@
 // The rules of an event's team: an Owner always remains, and what an Owner granted can lapse.
-import { changeAsMember as changeAs } from './members.js'
-
-/** `changeEvent` for the request's member. */
-export const changeAsMember = (req, action, work) =>
-  changeAs(req.app.locals, { eventId: req.event.id, userId: req.user.id }, action, work)
 
 /** Whether this membership is an active Owner's. */
 export const isOwner = (membership) => membership.role === 'owner' && membership.state === 'active'
