@@ -22,7 +22,7 @@ test('a shop sells with what the screen gives it, until its key is replaced or r
   await app.sees('No key yet')
   await app.shot('shop')
   await app.tap('Make a sales key')
-  await app.sees('No sale has come with it yet.')
+  await app.sees('No sale is on record for it yet.')
   await app.sees('Copy it now')
   await app.shot('shop-key')
   const key = await copied('sales key')

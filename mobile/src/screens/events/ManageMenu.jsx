@@ -35,8 +35,8 @@ export default function ManageMenu() {
         {!ended && (
           <MenuRow
             icon="mail"
-            label="E-mail everyone their link"
-            detail={`Each ticket has its own ${format.words.link}`}
+            label="Mails"
+            detail={`Everyone’s ${format.words.link}, reminders and follow-ups`}
             onPress={open('LinkMails')}
           />
         )}

@@ -125,12 +125,12 @@ export default function ImportPreview({ file, words, change, again }) {
       {report && <Report report={report} choices={choices} settings={list.settings} />}
       <StatusChoices statuses={choices.statuses} onChange={choices.setStatus} />
       <ColumnChoices
-        columns={columns}
+        columns={options.guests && columns.length === 1 ? [] : columns}
         showAll={refused || report?.warnings.some(({ kind }) => kind === 'names')}
         onChange={choices.setColumn}
       />
       <LineNotes title="Titles and headings" lines={report?.passedOver ?? []}>
-        <SoftButton label="This list has no headings" tone="grey" onPress={() => choices.answer(NO_HEADINGS, '0')} />
+        <SoftButton label="Read these lines as people" tone="grey" onPress={() => choices.answer(NO_HEADINGS, '0')} />
       </LineNotes>
     </Page>
   )

@@ -14,7 +14,7 @@ import CopyLine from './CopyLine.jsx'
 export default function KeyState() {
   const { zone } = useEvent()
   const { query, key, make, revoke } = useShopKey()
-  const lastSale = (at) => (at ? `Last sale: ${formatWhen(at, zone, Date.now())}` : 'No sale has come with it yet.')
+  const lastSale = (at) => (at ? `Last sale: ${formatWhen(at, zone, Date.now())}` : 'No sale is on record for it yet.')
   return (
     <Loaded query={query} what="the sales key">
       {({ exists, lastSaleAt }) =>
