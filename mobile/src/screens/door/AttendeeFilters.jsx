@@ -1,12 +1,16 @@
 // The chips that narrow Check-in's list by ticket type and by status.
 import { useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 import Choices from '../../components/Choices.jsx'
-import Picker from '../../components/Picker.jsx'
+import Copy from '../../components/Copy.jsx'
+import Icon from '../../components/Icon.jsx'
+import OptionList from '../../components/OptionList.jsx'
+import Tap from '../../components/Tap.jsx'
 import { COLOR, RADIUS, SIZE, SPACE } from '../../constants/tokens.js'
 import { useEvent } from '../../context/EventContext.jsx'
 
-const WIDEST_TYPE = 180
+const WIDEST_TYPE = 150
 
 function statusOptions({ valid, present, cancelled }, { words }, chosen) {
   return [
@@ -19,11 +23,46 @@ function statusOptions({ valid, present, cancelled }, { words }, chosen) {
     .map(({ value, name, count }) => ({ value, label: `${name} ${count.toLocaleString()}` }))
 }
 
+function TypeChip({ ticketTypeId = '' }) {
+  const navigation = useNavigation()
+  const [open, setOpen] = useState(false)
+  const types = useEvent().event.ticketTypes.map(({ id, name }) => ({ value: id, label: name }))
+  const options = [{ value: '', label: 'All types' }, ...types]
+  const { label } = options.find(({ value }) => value === ticketTypeId)
+  const color = ticketTypeId ? COLOR.onAccent : COLOR.ink
+  function choose(chosen) {
+    setOpen(false)
+    navigation.setParams({ ticketTypeId: chosen || undefined })
+  }
+  return (
+    <>
+      <Tap
+        label={`Ticket type: ${label}`}
+        onPress={() => setOpen(true)}
+        style={[styles.type, ticketTypeId && styles.chosenType]}
+      >
+        <Copy variant="label" color={color} numberOfLines={1}>
+          {label}
+        </Copy>
+        <Icon name="chevron-down" size={16} color={color} />
+      </Tap>
+      {open && (
+        <OptionList
+          title="Ticket type"
+          options={options}
+          value={ticketTypeId}
+          onChoose={choose}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  )
+}
+
 /** `counts` are those of the chosen type. Both choices are the screen's params. */
 export default function AttendeeFilters({ counts, filter, ticketTypeId }) {
   const navigation = useNavigation()
   const { event, format } = useEvent()
-  const types = event.ticketTypes.map(({ id, name }) => ({ value: id, label: name }))
   return (
     <ScrollView
       horizontal
@@ -32,15 +71,7 @@ export default function AttendeeFilters({ counts, filter, ticketTypeId }) {
       style={styles.line}
       contentContainerStyle={styles.chips}
     >
-      {types.length > 1 && (
-        <Picker
-          label="Ticket type"
-          options={[{ value: '', label: 'All types' }, ...types]}
-          value={ticketTypeId ?? ''}
-          onChange={(chosen) => navigation.setParams({ ticketTypeId: chosen || undefined })}
-          style={[styles.type, ticketTypeId && styles.chosenType]}
-        />
-      )}
+      {(event.ticketTypes.length > 1 || ticketTypeId) && <TypeChip ticketTypeId={ticketTypeId} />}
       <Choices
         label="Show"
         wrap={false}
@@ -55,6 +86,17 @@ export default function AttendeeFilters({ counts, filter, ticketTypeId }) {
 const styles = StyleSheet.create({
   line: { marginHorizontal: -SPACE.md },
   chips: { paddingHorizontal: SPACE.md, gap: SPACE.sm, alignItems: 'center' },
-  type: { minHeight: SIZE.target, maxWidth: WIDEST_TYPE, borderRadius: RADIUS.pill },
-  chosenType: { borderColor: COLOR.indigo, backgroundColor: COLOR.tint },
+  type: {
+    minHeight: SIZE.target,
+    maxWidth: WIDEST_TYPE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.snug,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: COLOR.outline,
+    backgroundColor: COLOR.card,
+  },
+  chosenType: { borderColor: COLOR.indigo, backgroundColor: COLOR.indigo },
 })

@@ -54,11 +54,10 @@ export default function DoorVerdict({ verdict, onDismiss, style }) {
     isTurnedAway && { label: 'Search', icon: 'search', onPress: search },
     !ended && isTurnedAway && { label: 'Walk-in', icon: 'user-plus', onPress: open('WalkIn') },
     ticket && { label: ticket.problem ? 'Fix it' : 'Details', onPress: openTicket('Attendee') },
-    onDismiss && { label: 'Close', onPress: onDismiss },
   ]
   const advice = otherEvent ? `This ticket is for ${otherEvent.name}.` : verdict.advice
   return (
-    <VerdictCard verdict={{ ...verdict, advice }} style={style}>
+    <VerdictCard verdict={{ ...verdict, advice }} onDismiss={onDismiss} style={style}>
       {isIn && <Party verdict={verdict} onDetails={openTicket('Attendee')} />}
       <ButtonRow buttons={buttons} tone={tone} ground="white" />
     </VerdictCard>

@@ -4,6 +4,7 @@ import { verdictColors } from '@organizer/shared/palette.js'
 import { fullName } from '@organizer/shared/text.js'
 import Copy from '../../components/Copy.jsx'
 import Icon from '../../components/Icon.jsx'
+import IconButton from '../../components/IconButton.jsx'
 import Row from '../../components/Row.jsx'
 import { COLOR, RADIUS, SPACE, TONE } from '../../constants/tokens.js'
 import { useEvent } from '../../context/EventContext.jsx'
@@ -31,7 +32,7 @@ function Holder({ ticket, color }) {
   const typeName = typeNameOf(useEvent().event, ticket)
   return (
     <>
-      <Copy variant={name.length > SHORT_NAME ? 'title' : 'hero'} color={color} numberOfLines={2}>
+      <Copy variant={name.length > SHORT_NAME ? 'title' : 'hero'} color={color} numberOfLines={3}>
         {name}
       </Copy>
       <Row>
@@ -40,7 +41,7 @@ function Holder({ ticket, color }) {
             {typeName}
           </Copy>
         )}
-        <Copy color={color} numberOfLines={1} style={styles.company}>
+        <Copy color={color} numberOfLines={1} style={styles.wide}>
           {ticket.company}
         </Copy>
       </Row>
@@ -58,17 +59,22 @@ function Holder({ ticket, color }) {
   )
 }
 
-/** `verdict` is `{ title, tone, icon, advice, ticket, fresh }`. Children stand below it. */
-export default function VerdictCard({ verdict, style, children }) {
+/** `verdict` is `{ title, tone, icon, advice, ticket, fresh }`. With `onDismiss` it can be closed. */
+export default function VerdictCard({ verdict, onDismiss, style, children }) {
   const { title, icon, advice, ticket } = verdict
   const { ground, text: color } = colorsOf(verdict)
   return (
     <View role="status" style={[styles.card, { backgroundColor: ground }, style]}>
       <Row>
         <Icon name={icon} size={28} color={color} />
-        <Copy variant={title.length > SHORT_TITLE ? 'section' : ticket ? 'title' : 'figure'} color={color}>
+        <Copy
+          variant={title.length > SHORT_TITLE ? 'section' : ticket ? 'title' : 'figure'}
+          color={color}
+          style={styles.wide}
+        >
           {title}
         </Copy>
+        {onDismiss && <IconButton icon="x" label="Close" color={color} onPress={onDismiss} style={styles.close} />}
       </Row>
       {ticket && <Holder ticket={ticket} color={color} />}
       {advice && <Copy color={color}>{advice}</Copy>}
@@ -86,6 +92,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.xs,
     backgroundColor: COLOR.card,
   },
-  company: { flex: 1 },
+  wide: { flex: 1 },
+  close: { margin: -SPACE.sm },
   note: { borderRadius: RADIUS.md, padding: SPACE.sm, backgroundColor: COLOR.card },
 })
