@@ -5,6 +5,7 @@ import { createLocalSender } from '../backend/src/services/community/pushSender.
 import { addAttendee, NOTICE } from '../backend/test/support/community.js'
 import { addMember, createEvent } from '../backend/test/support/fixtures.js'
 import { DAY, HOUR, toIso, toMillis, toWallTime } from '../shared/src/times.js'
+import { loseReply } from './support/lostReply.js'
 import { startWorld } from './support/world.js'
 
 const allSent = (tokens) => ({ sent: tokens.length, failed: 0, invalidTokens: [] })
@@ -47,7 +48,7 @@ test('acceptance check 9: an announcement reaches the registered token with its 
   const { owner, event } = await start({ tokens: ['phone-of-ana'] })
   const app = await openList(t, await addMember(server, owner, event, 'admin'), event)
   await app.sees('No announcements yet')
-  await app.sees('No phone gets a notification')
+  await app.sees('Attendees read announcements on the page that their ticket link opens.')
   await app.shot('announcements-empty')
   await compose(app, 'Keynote moved to Hall B', 'It starts at 14:30.')
   await app.choose('Session')
@@ -113,10 +114,14 @@ test('a failed announcement shows its counts and is re-sent, and an invalid toke
   await compose(app, 'Fire drill')
   await app.tap('Send now')
   await app.sees('Sent 0 · Failed 2')
+  await app.sees('Attendees can read it on their page.')
   await app.shot('announcements-failed')
 
   answer = () => ({ sent: 1, failed: 1, invalidTokens: ['stale'] })
   await app.tap('Re-send Fire drill')
+  await app.sees('Some may get it twice')
+  await app.shot('announcements-twice')
+  await app.answer('Re-send')
   await app.sees('Sent 1 · Failed 1')
   answer = allSent
   await compose(app, 'All clear')
@@ -125,29 +130,66 @@ test('a failed announcement shows its counts and is re-sent, and an invalid toke
   assert.deepEqual(sender.messages.at(-1).tokens, ['good'])
 })
 
-test('trying again after a lost reply sends the announcement once', async (t) => {
-  const { owner, event, stored } = await start({ tokens: ['once'] })
-  await owner.ok.post(`${event.path}/announcements`, NOTICE)
+test('a push that misses some phones shows as failed, and Re-send goes to those alone', async (t) => {
+  const { owner, event } = await start({ tokens: ['missed', 'reached'] })
+  answer = () => ({ sent: 1, failed: 1, failedTokens: ['missed'] })
   const app = await openList(t, owner, event)
-  await app.sees(NOTICE.title)
-  await compose(app, NOTICE.title, NOTICE.body)
-  const losePost = (arrives) => async (route) => {
-    if (route.request().method() !== 'POST') return route.fallback()
-    if (arrives) await route.fetch()
-    await route.abort()
-  }
-  for (const arrives of [false, true]) {
-    await app.context.route('**/announcements', losePost(arrives))
-    await Promise.all([
-      app.page.waitForEvent('requestfailed', (request) => request.method() === 'POST'),
-      app.tap('Send now'),
-    ])
+  await app.sees('No announcements yet')
+  await owner.ok.post(`${event.path}/announcements`, NOTICE)
+  await app.sees('Failed')
+  answer = allSent
+  await app.tap(`Re-send ${NOTICE.title}`)
+  await app.sees('Sent 2 · Failed 0')
+  assert.deepEqual(sender.messages.at(-1).tokens, ['missed'])
+})
+
+test('after a lost reply, another try makes no second announcement, also with a typo fixed', async (t) => {
+  const { owner, event, stored } = await start()
+  const app = await openList(t, owner, event)
+  async function tryTwice(button, title) {
+    await loseReply(app, '**/announcements', () => app.tap(button))
     await app.sees(/^No network/)
+    await app.fill('Title', title)
+    await app.tap(button)
   }
-  await app.tap('Send now')
-  await app.sees('Announcement sent.')
-  assert.equal((await stored()).length, 2)
-  assert.equal(sender.messages.filter(({ tokens }) => tokens.includes('once')).length, 2)
+  await compose(app, 'Same')
+  await tryTwice('Send now', 'Same')
+  await app.sees('Your first try went through, so it is announced once.')
+
+  await compose(app, 'Lnuch')
+  await app.choose('At a set time')
+  await tryTwice('Schedule', 'Lunch')
+  await app.button('Edit Lunch').waitFor()
+
+  await compose(app, 'Tpyo')
+  await tryTwice('Send now', 'Typo')
+  await app.sees(/^Your first try went through, so attendees have the earlier words/)
+  await app.shot('announcements-first-try')
+  assert.deepEqual(
+    (await stored()).map(({ title }) => title),
+    ['Lunch', 'Tpyo', 'Same'],
+  )
+})
+
+test('“At a set time” shows its time at once, and again above Schedule, in the format’s zone', async (t) => {
+  const zones = [
+    [{}, 'Berlin time'],
+    [{ format: 'online', venue: undefined }, 'Auckland time'],
+  ]
+  for (const [fields, zone] of zones) {
+    const { owner, event } = await start(fields)
+    const app = await openList(t, owner, event, { timezoneId: 'Pacific/Auckland' })
+    await compose(app, 'Lunch')
+    await app.choose('At a set time')
+    const [time, button] = [
+      await app.labelled('Send at time').boundingBox(),
+      await app.button('Schedule').boundingBox(),
+    ]
+    assert.ok(time.y > 0 && time.y + time.height < button.y)
+    const clock = await app.labelled('Send at time').inputValue()
+    await app.sees(new RegExp(`^Goes out at ${clock}( on .*)?, ${zone}$`))
+    await app.shot('announcements-set-time')
+  }
 })
 
 test('the list follows a slow send without being asked', async (t) => {
@@ -192,6 +234,8 @@ test('a scheduled announcement is edited or deleted, and goes out at its time', 
   await app.choose('At a set time')
   await app.tap('Schedule')
   await app.tap('Edit Lunch')
+  await app.page.waitForURL(/compose/)
+  await app.page.reload()
   const [{ sendAt }] = await stored()
   await app.fill('Title', 'Lunch is served')
   await app.back()

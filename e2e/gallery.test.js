@@ -1,12 +1,12 @@
-// The gallery: posting, failed uploads, likes, comments, hiding and deleting.
+// The gallery: posting, failed uploads and paging.
 import assert from 'node:assert/strict'
 import { after, test } from 'node:test'
 import sharp from 'sharp'
-import { addAttendee, photoForm, postPhoto } from '../backend/test/support/community.js'
+import { addAttendee, photoForm } from '../backend/test/support/community.js'
 import { eventually } from '../backend/test/support/eventually.js'
 import { addMember, createEvent } from '../backend/test/support/fixtures.js'
 import { LIMITS } from '../shared/src/limits.js'
-import { addPhoto, landscape, openGallery, pickFile, storedFiles } from './support/gallery.js'
+import { addPhoto, comment, landscape, openGallery, pickFile, storedFiles } from './support/gallery.js'
 import { startWorld } from './support/world.js'
 
 const { server, phone, stop } = await startWorld()
@@ -19,11 +19,6 @@ async function start(t, options) {
   const owner = await server.signIn(undefined, 'Olga')
   const event = await createEvent(owner)
   return { owner, event, app: await phone(t, owner, options) }
-}
-
-async function comment(app, text) {
-  await app.fill('Add a comment', text)
-  await app.tap('Post comment')
 }
 
 test('acceptance check 12: a photo is posted, liked and discussed, and once hidden is gone for attendees', async (t) => {
@@ -59,7 +54,7 @@ test('acceptance check 12: a photo is posted, liked and discussed, and once hidd
   assert.equal((await photosFor(attendee, event)).length, 1)
 })
 
-test('the phone uploads an upright JPEG of at most 2048 px, with no metadata, and never enlarges', async (t) => {
+test('the phone uploads an upright copy of at most 2048 px, with no metadata, and never enlarges', async (t) => {
   const { event, app } = await start(t)
   await openGallery(app, event)
   await app.page.evaluate(() => {
@@ -80,7 +75,7 @@ test('the phone uploads an upright JPEG of at most 2048 px, with no metadata, an
     await app.button(new RegExp(`^Photo by Olga, ${caption}`)).waitFor()
     const bytes = await app.page.evaluate(async () => new Uint8Array(await window.uploaded.arrayBuffer()))
     const { format, width, height, exif } = await sharp(bytes).metadata()
-    assert.deepEqual([format, width, height, exif], ['jpeg', ...size, undefined])
+    assert.deepEqual([format, width, height, exif], [type.slice('image/'.length), ...size, undefined])
   }
   assert.match(await tiles(app).first().getAttribute('aria-label'), /Small/)
 })
@@ -150,7 +145,6 @@ test('a failed upload outlives a restart, and Retry after a lost reply posts it 
   await app.context.setOffline(false)
 
   await app.page.reload()
-  await openGallery(app, event)
   await app.sees('It is kept on this phone.')
   assert.equal(await storedFiles(app), 1)
   await app.page.evaluate(() => {
@@ -177,8 +171,8 @@ test('an unsent photo is its user’s, and waits for them after their session ha
   const admin = await addMember(server, owner, event, 'admin')
   async function become({ token, user }) {
     const stored = { 'session.token': token, 'session/user': JSON.stringify(user) }
-    await app.page.evaluate((values) => Object.assign(localStorage, values) && null, stored)
-    await app.page.reload()
+    await app.stored(stored)
+    await app.page.goto(`${server.url}/app/`)
     await openGallery(app, event)
   }
   await openGallery(app, event)
@@ -199,45 +193,18 @@ test('an unsent photo is its user’s, and waits for them after their session ha
   await app.button(/^Photo by Olga, Mine/).waitFor()
 })
 
-test('staff cannot hide but delete their own, and an Owner hides a comment', async (t) => {
+test('a transparent PNG is white where it was clear', async (t) => {
   const { owner, event, app } = await start(t)
-  const staff = await addMember(server, owner, event, 'checkin_staff', 'Sam')
-  const names = { firstName: 'Maximiliane', lastName: 'Wolkenstein-Rodenegg' }
-  const attendee = await addAttendee(server, owner, event, names)
-  const theirs = await postPhoto(attendee, event, { caption: 'From the back row' })
-  const own = await postPhoto(staff, event)
-  await attendee.ok.post(`${own.path}/comments`, { text: 'Buy cheap tickets at example.com/' + 'x'.repeat(50) })
-
+  const clear = sharp({ create: { width: 3000, height: 20, channels: 4, background: '#0000' } })
   await openGallery(app, event)
-  await app.tap(/^Photo by Sam/)
-  await app.tap(/^Hide comment by Maximiliane/)
-  await app.button(/^Show comment by Maximiliane/).waitFor()
-  await app.page.setViewportSize({ width: 320, height: 720 })
-  await app.text('Hidden').scrollIntoViewIfNeeded()
-  await app.shot('gallery-comment-hidden')
-
-  const sam = await phone(t, staff)
-  await openGallery(sam, event)
-  await sam.tap(/^Photo by Sam/)
-  await sam.sees('None yet')
-  await comment(sam, 'x'.repeat(301))
-  await sam.sees('Use at most 300 characters')
-  await comment(sam, 'Oops')
-  await sam.button('Delete comment by Sam').waitFor()
-  assert.equal(await sam.button(/^(Hide|Show)/).count(), 0)
-  await sam.tap('Delete comment by Sam')
-  await sam.answer('Delete')
-  await sam.sees('None yet')
-  await sam.tap('Delete photo')
-  await sam.answer('Delete')
-  await sam.button('Add Photo').waitFor()
-  await sam.button(/^Photo by Sam/).waitFor({ state: 'detached' })
-
-  await owner.ok.patch(theirs.path, { hidden: true })
-  await sam.tap(/From the back row/)
-  await sam.sees('This photo is no longer here')
-  await sam.tap('Back to the gallery')
-  await sam.sees('No photos yet')
+  await addPhoto(app, 'Logo', await clear.png().toBuffer(), 'image/png')
+  await tiles(app).waitFor()
+  const [{ url }] = await photosFor(owner, event)
+  const { channels } = await sharp((await owner.get(url)).bytes).stats()
+  assert.deepEqual(
+    channels.map(({ min }) => min),
+    [255, 255, 255],
+  )
 })
 
 test('a large gallery is paged, newest first, from thumbnails alone', async (t) => {

@@ -66,8 +66,8 @@ test('what is not a whole JPEG or PNG of a sane size is refused', async () => {
 
 test('a photo that would take too much memory to decode is refused, with its limit', async () => {
   const refusals = [
-    [picture(4001, 4000).jpeg({ progressive: true }), /progressive JPEG .* 16 megapixels/],
-    [picture(4001, 4000).toColourspace('rgb16').png({ compressionLevel: 1 }), /PNG .* 16 megapixels/],
+    [picture(4000, 3251).jpeg({ progressive: true }), /progressive JPEG .* 13 megapixels/],
+    [picture(4000, 3251).toColourspace('rgb16').png({ compressionLevel: 1 }), /PNG .* 13 megapixels/],
     [picture(10_001, 10).png(), /10,000 pixels wide/],
   ]
   for (const [image, limit] of refusals)

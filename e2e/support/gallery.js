@@ -41,3 +41,9 @@ export function storedFiles(app) {
       }),
   )
 }
+
+/** On a photo's screen, posts a comment. */
+export async function comment(app, text) {
+  await app.fill('Add a comment', text)
+  await app.tap('Post comment')
+}

@@ -1,5 +1,6 @@
 // The user's events and invites. Every screen reads its event from this one list.
 import { useQuery, useQueryClient } from '@tanstack/react-query'
+import { identity, noop } from 'es-toolkit'
 import { useSession } from '../context/SessionContext.jsx'
 
 export const EVENTS = ['events']
@@ -41,13 +42,12 @@ export function useAcceptInvite() {
   const queryClient = useQueryClient()
   const { put } = useEventChanges()
   return async ({ id, eventId }) => {
-    await api.post(`/invites/${id}/accept`).catch((error) => {
-      // An earlier try went through, or the user's other phone accepted.
-      if (error.reason === 'already_member') return
+    const failure = await api.post(`/invites/${id}/accept`).then(noop, identity)
+    // Only the reply may have been lost, or the user's other phone has accepted. Then the event opens all the same.
+    const event = await api.get(`/events/${eventId}`).catch((error) => {
       queryClient.invalidateQueries({ queryKey: EVENTS })
-      throw error
+      throw failure ?? error
     })
-    const event = await api.get(`/events/${eventId}`)
     await put(event)
     return event
   }

@@ -9,7 +9,7 @@ import { launchImageLibraryAsync } from 'expo-image-picker'
 import { Blob } from 'node:buffer'
 import { readFileSync } from 'node:fs'
 import { Linking } from 'react-native'
-import { addMember, createEvent } from '../../../backend/test/support/fixtures.js'
+import { addMember, createEvent, sell } from '../../../backend/test/support/fixtures.js'
 import AnnouncementsScreen from '../../src/screens/community/AnnouncementsScreen.jsx'
 import { fill, sees, server, serverUrl, startApp, tap, tapLabel } from './support/app.jsx'
 
@@ -26,7 +26,7 @@ jest.mock('expo-keep-awake', () => ({ useKeepAwake() {} }))
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }))
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }))
 
 const PICTURE = new Uint8Array(readFileSync(require.resolve('../../assets/mark.png')))
@@ -75,9 +75,9 @@ async function open(tab) {
   return { owner, event }
 }
 
-async function postFromLibrary(caption) {
+async function postFromLibrary(caption, mimeType = 'image/heic') {
   launchImageLibraryAsync.mockResolvedValue({
-    assets: [{ uri: 'file:///a.heic', mimeType: 'image/heic', fileSize: 3e6 }],
+    assets: [{ uri: 'file:///picked', mimeType, fileSize: 3e6 }],
   })
   decodesAs({ width: 3024, height: 4032 })
   await tap('Add Photo')
@@ -121,6 +121,13 @@ test('a HEIC photo is shrunk to a JPEG, and its failed upload outlives a restart
   await sees('Hidden')
 })
 
+test('a PNG stays a PNG, since a JPEG would be black where it is clear', async () => {
+  await open('Gallery')
+  await postFromLibrary('Logo', 'image/png')
+  await screen.findByLabelText(/^Photo by Olga, Logo/)
+  expect(phone.saved).toEqual([{ width: 1536, height: 2048, format: 'png' }])
+})
+
 test('a denied camera offers the settings, and an allowed one takes a photo that is not enlarged', async () => {
   Camera.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false }).mockResolvedValue({ granted: true })
   decodesAs({ width: 1280, height: 960 })
@@ -162,13 +169,25 @@ test('sign-out removes unsent photos, working copies and the image cache', async
 test('the Owner invites, hears that this server sends no e-mail, and changes a role', async () => {
   const { owner, event } = await open('Team')
   await addMember(server, owner, event, 'checkin_staff', 'Sam')
-  await tap('Invite someone')
-  await fill('E-mail', 'new@example.com')
-  await tap('Send invite')
-  await sees(/^This server sends no e-mail\. Ask new@example.com/)
+  await tap('Invite people')
+  await fill('E-mail addresses', 'new@example.com two@example.com')
+  await tap('Send invites')
+  await sees(/^This server sends no e-mail\. Ask new@example.com, two@example.com/)
   await tap('Sam, Check-in staff, Active')
   await pressAndAnswer(await screen.findByLabelText('Admin'), 'Change role')
   expect(await screen.findByLabelText('Sam, Admin, Active')).toBeOnTheScreen()
+})
+
+test('invited staff give their name, accept, and are on Check-in with the roster', async () => {
+  const [owner, guest] = [await server.signIn(), await server.signIn()]
+  const event = await createEvent(owner)
+  await sell(owner, event, [{ firstName: 'Ana', lastName: 'López' }])
+  await owner.ok.post(`${event.path}/members`, { email: guest.user.email, role: 'checkin_staff' })
+  await startApp(guest)
+  await fill('Your name', 'Jo Kowalski')
+  await tap('Accept invite')
+  await sees('Ana López')
+  expect((await guest.ok.get('/me')).displayName).toBe('Jo Kowalski')
 })
 
 test('an announcement is scheduled, then edited and sent at once', async () => {
@@ -188,13 +207,15 @@ test('an announcement is scheduled, then edited and sent at once', async () => {
   expect(screen.queryByRole('button', { name: /^Edit Lunch/ })).toBeNull()
 })
 
-test('Compose starts from a draft, which can be sent as it is', async () => {
+test('a change of plan opens Compose with its words, and is announced once however often it is opened', async () => {
   const { owner, event } = await open('Announcements')
   await sees('No announcements yet')
-  const draft = { title: 'New venue', body: 'We have moved to Pier 4.', topic: 'general' }
   const { navigation } = screen.UNSAFE_getByType(AnnouncementsScreen).props
-  act(() => navigation.navigate('Compose', { eventId: event.id, draft }))
-  await tap('Send now')
-  await sees('Announcement sent.')
-  expect((await owner.ok.get(`${event.path}/announcements`)).announcements).toMatchObject([draft])
+  for (const notice of ['Announcement sent.', 'Your first try went through, so it is announced once.']) {
+    act(() => navigation.navigate('Compose', { eventId: event.id, news: 'venue', since: '1' }))
+    await tap('Send now')
+    await sees(notice)
+  }
+  const { announcements } = await owner.ok.get(`${event.path}/announcements`)
+  expect(announcements).toMatchObject([{ title: 'The venue has changed' }])
 })

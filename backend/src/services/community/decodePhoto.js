@@ -12,9 +12,7 @@ import { shrinkPhoto } from './shrinkPhoto.js'
 const JPEG_OR_PNG = /^(ffd8ff|89504e470d0a1a0a)/
 const MEGAPIXELS = 65
 // For an image that is held whole. Shrinking one also takes memory by its width.
-const HELD = { megabytes: 100, edge: 10_000 }
-// The largest that the app sends.
-const HELD_IN_SERVER_BYTES = PHOTO_EDGE ** 2 * 4
+const HELD = { megabytes: 80, edge: 10_000 }
 
 const inTurn = pLimit(1)
 
@@ -37,7 +35,9 @@ function heldBytesPerPixel({ format, isProgressive, channels, depth }) {
   return channels * (depth === 'ushort' ? 2 : 1)
 }
 
-function assertFits({ format, width, height }, bytesPerPixel) {
+function assertFits(header) {
+  const { format, width, height } = header
+  const bytesPerPixel = heldBytesPerPixel(header)
   const megapixels = Math.min(MEGAPIXELS, Math.floor(HELD.megabytes / bytesPerPixel))
   const kind = bytesPerPixel === 0 ? 'A photo' : `This kind of ${format === 'png' ? 'PNG' : 'progressive JPEG'}`
   if (width * height > megapixels * 1e6) refuse(`${kind} can have at most ${megapixels} megapixels`)
@@ -59,8 +59,8 @@ async function shrinkApart(file) {
 /** `{ full, thumbnail, width, height }` of the image in a file, as upright JPEGs. Throws 422 for any other file. */
 export async function decodePhoto(file) {
   const header = await readHeader(file)
-  const bytesPerPixel = heldBytesPerPixel(header)
-  assertFits(header, bytesPerPixel)
-  const isLarge = header.width * header.height * bytesPerPixel > HELD_IN_SERVER_BYTES
+  assertFits(header)
+  // The app sends none that is.
+  const isLarge = Math.max(header.width, header.height) > PHOTO_EDGE
   return (await inTurn(isLarge ? shrinkApart : shrinkPhoto, file)) ?? refuse()
 }
