@@ -20,7 +20,7 @@ export default function EventSummary({ event, onPress }) {
   return (
     <Tap onPress={onPress}>
       <Card style={styles.card}>
-        <Row gap={12}>
+        <Row gap={SPACE.snug}>
           <IconTile icon={format.icon} gradient={format.gradient} size={44} />
           <View style={styles.words}>
             <Copy variant="section">{event.name}</Copy>

@@ -51,8 +51,8 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
-    padding: 12,
+    gap: SPACE.snug,
+    padding: SPACE.snug,
     borderRadius: RADIUS.lg,
     borderWidth: 2,
     borderColor: COLOR.card,

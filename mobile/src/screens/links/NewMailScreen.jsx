@@ -14,7 +14,7 @@ import MainButton from '../../components/MainButton.jsx'
 import Page from '../../components/Page.jsx'
 import Row from '../../components/Row.jsx'
 import SendTimeField from '../../components/SendTimeField.jsx'
-import { SIZE } from '../../constants/tokens.js'
+import { SIZE, SPACE } from '../../constants/tokens.js'
 import { useEvent } from '../../context/EventContext.jsx'
 import { useMailForm } from '../../hooks/links/useMailForm.js'
 import { useNow } from '../../hooks/useNow.js'
@@ -30,7 +30,7 @@ function Preview({ kind, audience }) {
   return (
     <>
       <Card>
-        <Row>
+        <Row gap={SPACE.snug}>
           <IconTile icon="mail" gradient={format.gradient} size={SIZE.target} />
           <Copy variant="strong" role="heading">
             {subject}
