@@ -86,11 +86,11 @@ test('a used-up quota pauses the news of a switch, and switching back takes it b
   await app.shot('mail-change-of-plan')
   await app.tap('Send to 2 addresses')
   await app.sees('The mail server’s sending quota is used up.')
-  await app.button('Try now: New place').scrollIntoViewIfNeeded()
+  await app.button('Try now: Change of plan').scrollIntoViewIfNeeded()
   await app.shot('mails-paused')
   await app.back()
   await editEvent(app, () => app.choose('In person'), 'Switch format')
-  await app.sees(/Taken back, since it no longer fits: “New place”/)
+  await app.sees(/Taken back, since it no longer fits: “Change of plan”/)
   quotaUsedUp = false
   await app.answer('E-mail them')
   await app.tap('Send to 2 addresses')

@@ -15,7 +15,7 @@ const endOf = (event) => toMillis(event.endAt)
 // note says is unknown, so it may tell of the place, and of the start unless it was written for a later time.
 const ownNote = ({ note, later }) => (note ? [...PLACE, ...(later ? [] : ['startAt'])] : [])
 
-const news = (title, fields) => ({ title, tellsOf: () => fields })
+const news = (title, fields) => ({ title, isNews: true, tellsOf: () => fields })
 
 /**
  * `tellsOf({ note, later })` names the event's fields that the mailing relies
@@ -43,9 +43,9 @@ export const MAILING_KINDS = {
     tellsOf: () => [],
     timing: { fits: (event, at) => at >= startOf(event), rule: 'A follow-up goes after the start' },
   },
-  new_place: news('New place', PLACE),
+  new_place: news('Change of plan', PLACE),
   new_time: news('New date or time', TIMES),
-  new_plan: news('New time and place', [...PLACE, ...TIMES]),
+  new_plan: news('Change of plan', [...PLACE, ...TIMES]),
 }
 
 /** The event's place and times, as attendees are told them. */

@@ -9,17 +9,14 @@ const FIELD_NAMES = { venue: 'the venue', meetingUrl: 'the meeting link', joinOp
 
 /** Before a switch to the format of `fields`. Where it `needsLink`, `yes` goes back for the link and `other` switches. */
 export function switchQuestion(fields, needsLink) {
-  const effects = [
-    ...formatOf(fields).onSwitch,
-    'Tickets, check-ins and personal links all stay, and you can switch back.',
-  ]
+  const stays = 'Tickets, check-ins and personal links all stay, and you can switch back.'
   if (!needsLink) {
-    const title = `Make this event ${lowerLabel(fields)}?`
-    return { title, text: paragraphs(...effects), yes: 'Switch format', no: 'Keep editing' }
+    const text = paragraphs(...formatOf(fields).onSwitch, stays)
+    return { title: `Make this event ${lowerLabel(fields)}?`, text, yes: 'Switch format', no: 'Keep editing' }
   }
   return {
     title: 'What is the meeting link?',
-    text: paragraphs('Joining opens as soon as you switch, and nobody can join until there is a link.', ...effects),
+    text: paragraphs('Joining opens as soon as you switch, and nobody can join until there is a link.', stays),
     yes: 'Add the link',
     other: 'Switch without it',
     no: 'Keep editing',

@@ -41,7 +41,7 @@ async function createTables(db) {
     table.unique(['mailingId', 'email'])
     table.index(['mailingId', 'dueAt'])
     table.index(['mailingId', 'state'])
-    table.index(['eventId', 'email'])
+    table.index(['eventId', 'email', 'state'])
   })
 }
 

@@ -1,6 +1,6 @@
 // The form of a new mailing.
 import { useNavigation } from '@react-navigation/native'
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 import { AUDIENCES } from '@organizer/shared/mailings.js'
 import { mailingSchema } from '@organizer/shared/schemas/links.js'
 import { counted } from '@organizer/shared/text.js'
@@ -58,12 +58,16 @@ export function useMailForm(params, mailings) {
   const now = useNow()
   const [{ kind = 'links', to = 'all', note, at }] = useState(() => startingPoint(params, { event, mailings, now }))
 
+  // After a try, the twin may be that very try, which the create key takes care of.
+  const tried = useRef(false)
+
   const form = useSchemaForm({
     schema: withSendTime(mailingSchema(event, now), zone),
     defaultValues: { kind, to, note: note ?? '', later: Boolean(at), sendAt: toWallTime(at ?? now + HOUR, zone) },
     async onValid(fields) {
-      const twin = findTwin(mailings, fields)
+      const twin = !tried.current && findTwin(mailings, fields)
       if (twin && !(await confirm(againQuestion(twin)))) return
+      tried.current = true
       notify(outcome(await once((createKey) => create(fields, createKey)), zone))
       const { news, since } = params
       leave(() => navigation.popTo('LinkMails', { eventId: event.id, ...(news && { news, since }) }))

@@ -25,14 +25,15 @@ const STATES = {
   stopped: { label: 'Stopped', tone: 'grey', icon: 'slash' },
 }
 
-function tagOf({ state, sent, failed }) {
+function tagOf({ state, cause, sent, failed }) {
+  if (cause === 'changed') return { ...STATES.stopped, label: 'Taken back' }
   if (state !== 'done') return STATES[state]
   if (failed > 0) return { label: sent > 0 ? 'Partly sent' : 'Failed', tone: 'red', icon: 'alert-circle' }
   return sent > 0 ? { label: 'Sent', tone: 'green', icon: 'check' } : { label: 'Nobody to send to', tone: 'grey' }
 }
 
 const ADVICE = {
-  address: 'Correct a mistyped address under Check-in, then retry.',
+  address: 'Correct a mistyped address under Check-in first.',
   message: 'The mail server refused the message itself, not the address.',
   too_many: 'An address with over 1,000 tickets cannot be mailed. Its links are in the exported list.',
 }
@@ -69,12 +70,13 @@ function Counts({ sent, total, waiting, failed, stopped }) {
 function Actions({ mailing, title }) {
   const { stop, retry } = useMailingActions(mailing)
   const open = useOpener({ anew: mailing.id })
-  const { state, failed, outdated, cause } = mailing
+  const { kind, state, failed, outdated, cause } = mailing
   const waits = state !== 'done' && state !== 'stopped'
   const retryLabel = { paused: 'Try now', stopped: 'Resume', done: failed > 0 && 'Retry' }[state]
   const buttons = [
     retryLabel && !outdated && { label: retryLabel, ...retry },
-    cause === 'changed' && { label: 'Write anew', onPress: open('NewMail') },
+    // The change that took news back has offered its own.
+    cause === 'changed' && !MAILING_KINDS[kind].isNews && { label: 'Write anew', onPress: open('NewMail') },
     waits && { label: 'Stop', tone: 'red', ...stop },
   ].filter(Boolean)
   if (buttons.length === 0) return null
