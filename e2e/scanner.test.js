@@ -56,6 +56,17 @@ test('only the ticket now on screen is held: a cancelled one is red again straig
   }
 })
 
+test('a browser that hands over no frames, as Safari, scans from the picture on screen', async (t) => {
+  const { tickets, app } = await setUp(t, 2, { before: () => delete window.MediaStreamTrackProcessor })
+  for (const { code, lastName } of tickets) {
+    await showCode(app.page, code)
+    await seesVerdict(app, 'Checked in', `Guest ${lastName}`)
+    await showPicture(app.page, null)
+    await app.back()
+    await app.tap('Scan')
+  }
+})
+
 test('each colour has its own sound and vibration, and the mute switch lasts through a reload', async (t) => {
   const { tickets, app } = await setUp(t, 1, { before: recordSignals })
   const signals = () => app.page.evaluate(() => [new Set(window.sounds).size, new Set(window.vibrations).size])

@@ -32,18 +32,34 @@ const load = () => (decoder ??= start())
 // Loaded with the door's screens, so that the scanner also starts after the network has gone.
 load().catch(noop)
 
-/** Gives `onCodes` the `{ text, type }` codes of each frame until `signal` aborts. Frames that come meanwhile are skipped. */
-export async function watchVideo(video, onCodes, signal) {
-  const worker = await load()
-  const nextFrame = () => new Promise((resolve) => video.requestVideoFrameCallback(resolve))
-  let shown = nextFrame()
-  while (!signal.aborted) {
+// Each gives a function that waits for the newest frame. Chromium hands frames over before it has shown them.
+function framesOfTrack(video) {
+  const [track] = video.srcObject.getVideoTracks()
+  const reader = new MediaStreamTrackProcessor({ track, maxBufferSize: 1 }).readable.getReader()
+  return async () => (await reader.read()).value
+}
+
+function framesOnScreen(video) {
+  const next = () => new Promise((resolve) => video.requestVideoFrameCallback(resolve))
+  let shown = next()
+  return async () => {
     await shown
     // Asked for now, so that a frame that comes during the reading is taken straight after it.
-    shown = nextFrame()
+    shown = next()
     // A video has no picture for a moment when the phone is turned.
-    const frame = await createImageBitmap(video).catch(noop)
+    return createImageBitmap(video).catch(noop)
+  }
+}
+
+/** Gives `onCodes` the `{ text, type }` codes of each frame, while the camera runs and until `signal` aborts. */
+export async function watchVideo(video, onCodes, signal) {
+  const worker = await load()
+  if (signal.aborted) return
+  const nextFrame = window.MediaStreamTrackProcessor ? framesOfTrack(video) : framesOnScreen(video)
+  while (video.srcObject.active) {
+    const frame = await nextFrame()
     const codes = frame ? await ask(worker, { frame }, [frame]) : []
-    if (!signal.aborted) onCodes(codes)
+    // Nobody would see a verdict in a hidden tab.
+    if (!signal.aborted && !document.hidden) onCodes(codes)
   }
 }

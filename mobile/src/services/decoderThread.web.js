@@ -12,6 +12,8 @@ const PLAIN = {
 }
 // Bars held sideways, a mail in dark mode and a screen held close each cost another pass, so frames take them in turn.
 const EXTRAS = ['tryRotate', 'tryInvert', 'tryDownscale']
+// Only this square of the picture is read. The rest lies under the controls and the sheet.
+const MIDDLE = 720
 
 const canvas = new OffscreenCanvas(1, 1)
 const context = canvas.getContext('2d', { willReadFrequently: true })
@@ -22,9 +24,10 @@ async function load(wasmUrl) {
 }
 
 async function read(frame) {
-  const { width, height } = frame
+  const whole = [frame.displayWidth ?? frame.width, frame.displayHeight ?? frame.height]
+  const [width, height] = whole.map((side) => Math.min(side, MIDDLE))
   if (canvas.width !== width || canvas.height !== height) Object.assign(canvas, { width, height })
-  context.drawImage(frame, 0, 0)
+  context.drawImage(frame, (width - whole[0]) >> 1, (height - whole[1]) >> 1)
   frame.close()
   const options = { ...PLAIN, [EXTRAS[turn++ % EXTRAS.length]]: true }
   const found = await readBarcodes(context.getImageData(0, 0, width, height), options)
