@@ -94,7 +94,6 @@ export default function AddPhotoScreen({ navigation }) {
         <SoftButton
           label="Change"
           name="Change photo"
-          ground="white"
           onPress={() => setSource({})}
           style={styles.change}
         />
