@@ -42,17 +42,14 @@ export function buildApp(parts) {
   app.set('trust proxy', parts.settings.trustProxy)
   app.set('etag', false)
   app.locals = parts
+  app.use(helmet(HEADERS), ownHeaders)
+  // A ticket page is small, and compressing one for each of a crowd would cost more than drawing it.
+  addLinkRoutes(app)
   // Calls carry a bearer token and no cookie, so any origin may make them.
-  app.use(
-    helmet(HEADERS),
-    cors({ maxAge: 7200, exposedHeaders: ['Content-Disposition', SERVER_HEADER] }),
-    ownHeaders,
-    compression({ level: 1 }),
-  )
+  app.use(cors({ maxAge: 7200, exposedHeaders: ['Content-Disposition', SERVER_HEADER] }), compression({ level: 1 }))
   app.get('/health', health)
   // The busiest routes come first.
   addDoorRoutes(app)
-  addLinkRoutes(app)
   addEventRoutes(app)
   addAccountRoutes(app)
   addListRoutes(app)
