@@ -63,7 +63,7 @@
 }
 .qr {
   width: min(100%, 280px);
-  margin-block: -16px -8px;
+  margin-top: -8px;
   forced-color-adjust: none;
 }
 .qr svg {

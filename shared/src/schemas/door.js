@@ -4,8 +4,6 @@ import { isTempCode } from '../codes.js'
 import { OPERATIONS } from '../doorOperations.js'
 import { contactSchema, countryCode, email, instant, line, scannedText, ticketTypeId } from './fields.js'
 
-export { REFUSALS } from '../doorOperations.js'
-
 const editSchema = contactSchema.extend({ allowDuplicateEmail: z.boolean().nullish() })
 const walkInContactSchema = editSchema.extend({ lastName: line('Enter a last name'), email, countryCode })
 const operationId = z.guid('Give each operation a UUID').toLowerCase()

@@ -37,12 +37,11 @@ function Phone({ name, checkIns, heardAt, now }) {
 }
 
 export default function DoorFigures({ doors: { phones, usedTwice } }) {
-  const { format } = useEvent()
   const now = useNow()
   if (phones.length === 0) return null
   return (
     <Section title="Staff phones" note={counted(phones.length, 'phone')}>
-      <Card title={`${format.words.present} by phone`}>
+      <Card title="Each phone’s count">
         <ShortList items={orderBy(phones, ['checkIns'], ['desc'])} what="phones">
           {(phone) => <Phone key={phone.deviceId} {...phone} now={now} />}
         </ShortList>
