@@ -14,6 +14,7 @@ const BY_TAB = {
   Dashboard: [
     { name: 'EditEvent', path: 'edit', title: 'Edit event', needs: 'editEvent' },
     { name: 'Import', path: 'import', title: 'Import a list', needs: 'transferLists' },
+    { name: 'AddGuests', path: 'guests', title: 'Add guests', needs: 'transferLists' },
     { name: 'Shop', path: 'shop', title: 'Connect a shop', needs: 'connectShop' },
     { name: 'LinkMails', path: 'mails', title: 'Mails', needs: 'manageLinks' },
     { name: 'NewMail', path: 'mails/new', title: 'New mail', needs: 'manageLinks' },
