@@ -48,6 +48,18 @@ export default [
       'react-hooks/exhaustive-deps': 'error',
     },
   },
+  {
+    files: ['mobile/src/{navigation,screens,hooks,context,components}/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'CallExpression[callee.object.name=api][callee.property.name=/^(get|post|put|patch|delete)$/]',
+          message: 'Call the server from its resource’s module in `queries`.',
+        },
+      ],
+    },
+  },
   { files: ['mobile/test/screens/**'], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
   ...layers(
     'mobile/src',

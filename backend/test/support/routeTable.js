@@ -49,7 +49,9 @@ export const ROUTES = {
   'POST /events/:eventId/tickets/:ticketId/restore': { who: MANAGERS },
   'POST /events/:eventId/tickets/:ticketId/link': { who: MANAGERS },
   'POST /events/:eventId/registrations': { who: [...OWNER, 'salesKey'], body: (world) => ({ registrations: [sale(world)] }) },
+  'GET /events/:eventId/sales-key': { who: OWNER },
   'POST /events/:eventId/sales-key': { who: OWNER, gives: 201, consumes: true },
+  'DELETE /events/:eventId/sales-key': { who: OWNER, gives: 204, ended: 204, consumes: true },
   'POST /events/:eventId/imports': { who: MANAGERS, body: LIST },
   'GET /events/:eventId/export': { who: MANAGERS },
   'GET /events/:eventId/link-mails': { who: MANAGERS },
@@ -72,6 +74,7 @@ export const ROUTES = {
   'POST /events/:eventId/members': { who: OWNER, body: { email: 'new@example.com', role: 'admin' }, gives: 201 },
   'PATCH /events/:eventId/members/:memberId': { who: OWNER, body: { role: 'owner' } },
   'DELETE /events/:eventId/members/:memberId': { who: OWNER, gives: 204, consumes: true },
+  'DELETE /events/:eventId/invites/:memberId': { who: OWNER, gives: 204, consumes: true },
   'POST /invites/:memberId/accept': { who: ['invited'], consumes: true },
 
   'GET /events/:eventId/announcements': { who: MANAGERS },
