@@ -6,7 +6,7 @@ import Field from './Field.jsx'
 export default function ChoiceField({ control, name, label, hint, options }) {
   const { field, fieldState } = useController({ control, name })
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message}>
+    <Field ref={field.ref} label={label} hint={hint} error={fieldState.error?.message}>
       <Choices label={label} options={options} value={field.value} onChange={field.onChange} />
     </Field>
   )

@@ -6,7 +6,7 @@ import Picker from './Picker.jsx'
 export default function PickerField({ control, name, label, accessibleName = label, hint, style, ...props }) {
   const { field, fieldState } = useController({ control, name })
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message} style={style}>
+    <Field ref={field.ref} label={label} hint={hint} error={fieldState.error?.message} style={style}>
       <Picker
         label={accessibleName}
         value={field.value}
