@@ -3,7 +3,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { MINUTE } from '@organizer/shared/times.js'
 import { fullRoster, GENERAL, scan, sell, send, walkIn } from '../../../backend/test/support/fixtures.js'
-import { describeHistoryRow } from '../../src/utils/doorWords.js'
+import { describeHistoryRow } from '../../src/utils/door/doorWords.js'
 import { detail, kindOf, owner, person, phoneAt, problems, setUp } from './desk.js'
 import { NETWORKS } from './phone.js'
 

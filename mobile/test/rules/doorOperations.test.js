@@ -6,7 +6,7 @@ import { ticketFrom } from '@organizer/shared/ticketFields.js'
 import { historyRow } from '../../src/services/door/history.js'
 import { CHANGES } from '../../src/services/door/pendingView.js'
 import { createRoster } from '../../src/services/door/roster.js'
-import { describeHistoryRow, describeSync, DONE, operationName, VERDICTS } from '../../src/utils/doorWords.js'
+import { describeHistoryRow, describeSync, DONE, operationName, VERDICTS } from '../../src/utils/door/doorWords.js'
 
 const AT = '2027-06-12T07:00:00.000Z'
 const ticket = ticketFrom({ id: 'ticket', revision: 1, code: 'ABCD2345EFGH', firstName: 'Ana' })

@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import fc from 'fast-check'
-import { createHandScanner } from '../../src/utils/handScanner.js'
+import { createHandScanner } from '../../src/utils/door/handScanner.js'
 
 const holds = (...parts) => fc.assert(fc.property(...parts), { seed: 20270106 })
 const KNOWN = ['ABCD2345EFGH', '123456', 'pk=a b']

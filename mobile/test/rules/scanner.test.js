@@ -3,8 +3,8 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import fc from 'fast-check'
 import { BADGE_SIZES } from '../../src/constants/badgeSizes.js'
-import { layOutBadge } from '../../src/utils/badgeLayout.js'
-import { badgePages } from '../../src/utils/badgePage.js'
+import { layOutBadge } from '../../src/utils/door/badgeLayout.js'
+import { badgePages } from '../../src/utils/door/badgePage.js'
 import { createSightings } from '../../src/utils/sightings.js'
 
 const holds = (...parts) => fc.assert(fc.property(...parts), { seed: 20270106 })

@@ -1,7 +1,7 @@
 // The Check-in screen's search, filters and results.
 import { useCallback, useDeferredValue, useMemo, useState } from 'react'
 import { useEvent } from '../../context/EventContext.jsx'
-import { createHandScanner } from '../../utils/handScanner.js'
+import { createHandScanner } from '../../utils/door/handScanner.js'
 import { useDoorState } from './useDoor.js'
 
 const FIRST_FILTER = { scan: 'all', search: 'absent' }

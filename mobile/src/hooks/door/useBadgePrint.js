@@ -5,9 +5,9 @@ import { BADGE_SIZES } from '../../constants/badgeSizes.js'
 import { useEvent } from '../../context/EventContext.jsx'
 import { useNotice } from '../../context/NoticeContext.jsx'
 import { printPage } from '../../services/printer'
-import { layOutBadge } from '../../utils/badgeLayout.js'
-import { badgePages } from '../../utils/badgePage.js'
-import { typeNameOf } from '../../utils/doorWords.js'
+import { layOutBadge } from '../../utils/door/badgeLayout.js'
+import { badgePages } from '../../utils/door/badgePage.js'
+import { typeNameOf } from '../../utils/door/doorWords.js'
 import { useDoorPreferences } from './useDoorPreferences.js'
 
 // The system takes one print at a time.

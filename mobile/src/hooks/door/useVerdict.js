@@ -4,7 +4,7 @@ import { useCallback, useEffect, useRef, useState } from 'react'
 import { AccessibilityInfo } from 'react-native'
 import { useEvent } from '../../context/EventContext.jsx'
 import { useSession } from '../../context/SessionContext.jsx'
-import { describeVerdict } from '../../utils/doorWords.js'
+import { describeVerdict } from '../../utils/door/doorWords.js'
 import { useSignal } from './useSignal.js'
 import { useWelcome } from './useWelcome.js'
 

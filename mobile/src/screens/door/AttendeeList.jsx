@@ -14,7 +14,7 @@ import { useAttendeeSearch } from '../../hooks/door/useAttendeeSearch.js'
 import { useOpener } from '../../hooks/useOpener.js'
 import AttendeeFilters from './AttendeeFilters.jsx'
 import AttendeeRow from './AttendeeRow.jsx'
-import ListNotes from './ListNotes.jsx'
+import RosterNotes from './RosterNotes.jsx'
 
 function NoTickets() {
   const { ended, may } = useEvent()
@@ -84,7 +84,7 @@ export default memo(function AttendeeList({ query, filter, ticketTypeId, onCheck
         <View style={styles.head}>
           <AttendeeFilters counts={search.counts} filter={search.filter} ticketTypeId={ticketTypeId} />
           {ended && <Callout tone="grey" icon="lock" text="This event has ended, so the list is read-only." />}
-          <ListNotes state={search.state} />
+          <RosterNotes state={search.state} />
           {search.near && search.tickets.length > 0 && (
             <Callout tone="amber" icon="search" title="No exact match" text="These names are spelled nearly like it." />
           )}

@@ -9,7 +9,7 @@ import Tag from '../../components/Tag.jsx'
 import Tap from '../../components/Tap.jsx'
 import { COLOR, RADIUS, SPACE } from '../../constants/tokens.js'
 import { useEvent } from '../../context/EventContext.jsx'
-import { isExpected, statusTag, typeNameOf } from '../../utils/doorWords.js'
+import { isExpected, statusTag, typeNameOf } from '../../utils/door/doorWords.js'
 
 export default memo(function AttendeeRow({ ticket, onOpen, onCheckIn }) {
   const { event, format, ended } = useEvent()

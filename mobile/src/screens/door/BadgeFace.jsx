@@ -3,7 +3,7 @@ import { useState } from 'react'
 import { Platform, StyleSheet, Text, useWindowDimensions, View } from 'react-native'
 import QRCode from 'react-native-qrcode-svg'
 import { COLOR, RADIUS, RAISED } from '../../constants/tokens.js'
-import { LINE_HEIGHT } from '../../utils/badgeLayout.js'
+import { LINE_HEIGHT } from '../../utils/door/badgeLayout.js'
 
 const SHARE_OF_SCREEN = 0.45
 

@@ -5,7 +5,7 @@ import { counted } from '@organizer/shared/text.js'
 import { formatWhen } from '@organizer/shared/times.js'
 import BlankSlate from '../../components/BlankSlate.jsx'
 import Card from '../../components/Card.jsx'
-import Detail from '../../components/Detail.jsx'
+import Detail from './Detail.jsx'
 import Frame from '../../components/Frame.jsx'
 import Section from '../../components/Section.jsx'
 import SoftButton from '../../components/SoftButton.jsx'
@@ -17,10 +17,10 @@ import { useQueueCounts } from '../../hooks/door/useQueueCounts.js'
 import { useStore } from '../../hooks/useStore.js'
 import { useListedEvent } from '../../queries/events.js'
 import { historyRow } from '../../services/door/history.js'
-import { describeHistoryRow, describeSync } from '../../utils/doorWords.js'
+import { describeHistoryRow, describeSync } from '../../utils/door/doorWords.js'
 import { PHONE_ZONE } from '../../utils/phoneZone.js'
 import HistoryRow from './HistoryRow.jsx'
-import ListNotes from './ListNotes.jsx'
+import RosterNotes from './RosterNotes.jsx'
 import ProblemCard from './ProblemCard.jsx'
 
 function Summary({ eventId, door, state, when }) {
@@ -39,7 +39,7 @@ function Summary({ eventId, door, state, when }) {
         <Detail label="Unsent" value={unsent > 0 ? counted(unsent, 'action') : 'Nothing'} />
         <SoftButton label="Sync now" icon="upload-cloud" {...sync} />
       </Card>
-      <ListNotes state={state} />
+      <RosterNotes state={state} />
     </View>
   )
 }

@@ -8,7 +8,7 @@ import { useConfirm } from '../../context/ConfirmContext.jsx'
 import { useSession } from '../../context/SessionContext.jsx'
 import { useAction } from '../../hooks/useAction.js'
 import { countryName } from '../../utils/countries.js'
-import { operationName } from '../../utils/doorWords.js'
+import { operationName } from '../../utils/door/doorWords.js'
 import ButtonRow from './ButtonRow.jsx'
 
 /** `open(screen, params)` goes to another screen. Without it, the event can no longer be opened. */

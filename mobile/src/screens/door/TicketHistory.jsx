@@ -7,7 +7,7 @@ import Shimmer from '../../components/Shimmer.jsx'
 import { COLOR } from '../../constants/tokens.js'
 import { useEvent } from '../../context/EventContext.jsx'
 import { useSession } from '../../context/SessionContext.jsx'
-import { byText, DONE } from '../../utils/doorWords.js'
+import { byText, DONE } from '../../utils/door/doorWords.js'
 
 const METHODS = { scan: 'scanned', manual: 'by hand', walk_in: 'walk-in' }
 const SURVIVED = 'it reached the server after the undo, so it still counts'

@@ -8,7 +8,7 @@ import IconButton from '../../components/IconButton.jsx'
 import Row from '../../components/Row.jsx'
 import { COLOR, RADIUS, SPACE, TONE } from '../../constants/tokens.js'
 import { useEvent } from '../../context/EventContext.jsx'
-import { typeNameOf } from '../../utils/doorWords.js'
+import { typeNameOf } from '../../utils/door/doorWords.js'
 
 const SHORT_TITLE = 24
 const SHORT_NAME = 26

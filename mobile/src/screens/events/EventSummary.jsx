@@ -1,4 +1,4 @@
-// One event in the list: its format, times, place, status and the user's role.
+// One event in the list: its format, times, place, status, the user's role and its figures.
 import { LinearGradient } from 'expo-linear-gradient'
 import { StyleSheet, View } from 'react-native'
 import { eventTimes, formatOf } from '@organizer/shared/formats.js'
@@ -13,6 +13,7 @@ import Tap from '../../components/Tap.jsx'
 import { EVENT_STATUS } from '../../constants/messages.js'
 import { SPACE } from '../../constants/tokens.js'
 import { PHONE_ZONE } from '../../utils/phoneZone.js'
+import EventFigures from './EventFigures.jsx'
 
 export default function EventSummary({ event, onPress }) {
   const format = formatOf(event)
@@ -36,6 +37,7 @@ export default function EventSummary({ event, onPress }) {
           <Tag {...EVENT_STATUS[event.status]} />
           <Tag label={ROLE_LABELS[event.role]} tone="indigo" />
         </Row>
+        <EventFigures event={event} />
         <LinearGradient colors={format.gradient} start={{ x: 0, y: 0 }} end={{ x: 1, y: 0 }} style={styles.edge} />
       </Card>
     </Tap>

@@ -1,8 +1,8 @@
 // A label and its value on one line of a card. Without a value it draws nothing.
 import { StyleSheet } from 'react-native'
-import { SPACE } from '../constants/tokens.js'
-import Copy from './Copy.jsx'
-import Row from './Row.jsx'
+import { SPACE } from '../../constants/tokens.js'
+import Copy from '../../components/Copy.jsx'
+import Row from '../../components/Row.jsx'
 
 export default function Detail({ label, value }) {
   if (!value) return null

@@ -5,7 +5,7 @@ import { useSession } from '../../context/SessionContext.jsx'
 import { useStore } from '../../hooks/useStore.js'
 
 /** `state` is the door's. */
-export default function ListNotes({ state }) {
+export default function RosterNotes({ state }) {
   const { online } = useStore(useSession().api.connection)
   const { loaded, complete, stored, removed, remembered, counts } = state
   const soFar = `This phone has ${counted(counts.valid + counts.cancelled, 'ticket')} so far.`
