@@ -76,7 +76,10 @@ export async function startPhone(serverUrl, client, eventId, { storage = createM
       api: phone.api,
       door: phone.door,
       eventId,
-      onFigures: (figures) => (phone.figures = figures),
+      onFigures(figures) {
+        phone.figures = figures
+        phone.onMessage?.()
+      },
       onStale: (topic) => phone.stale.push(topic),
     })
   }

@@ -1,5 +1,5 @@
 // One event's door on this phone: its roster, its queue, and the jobs that keep both in step with the server.
-import { difference } from 'es-toolkit'
+import { difference, throttle } from 'es-toolkit'
 import { createStore } from '../../utils/store.js'
 import { createJob, createTurns } from '../../utils/turns.js'
 import { createActions } from './actions.js'
@@ -7,6 +7,9 @@ import { createHistory } from './history.js'
 import { countEntries, createQueue } from './queue.js'
 import { createRosterSync } from './rosterSync.js'
 import { createSender } from './sender.js'
+
+// Verdicts follow other doors at once. Screens are drawn for them only this often, which leaves time for typing.
+const NEWS_MS = 1000
 
 /** Opens the door from its stored queue `entries` and cached roster. `state` changes whenever anything shown does. */
 export function createDoor({ eventId, entries, queueStore, sentStore, doorCache, getUser, retryMs, ...given }) {
@@ -31,24 +34,40 @@ export function createDoor({ eventId, entries, queueStore, sentStore, doorCache,
   const parts = { ...given, eventId, cache, queue, sent, history, inTurn: createTurns(), onChange }
   const sync = createRosterSync({ ...parts, onBehind: () => pulling.run() })
 
-  function onChange() {
-    const roster = sync.roster()
+  function applyQueue() {
     const sendable = queue.sendable()
-    roster.overlay(
+    sync.roster().overlay(
       sendable.map((entry) => entry.operation),
       getUser(),
       difference(queue.all(), sendable),
     )
+  }
+
+  function publish() {
     const { complete, syncedAt } = sync.progress()
     state.set({
       loaded: true,
       complete,
       remembered: sync.rememberedCount(),
       syncedAt,
-      counts: roster.counts(),
+      counts: sync.roster().counts(),
       entries: queue.all(),
       history: history.all(),
     })
+  }
+
+  const publishNews = throttle(publish, NEWS_MS)
+
+  function onChange() {
+    applyQueue()
+    publish()
+  }
+
+  function onNews() {
+    applyQueue()
+    publishNews()
+    // The ticket that an operation waited for may have come.
+    if (queue.all().some((entry) => entry.problem)) sending.run()
   }
 
   async function pullRoster() {
@@ -94,22 +113,13 @@ export function createDoor({ eventId, entries, queueStore, sentStore, doorCache,
     },
 
     /** Where a stream starts, and what takes its messages. Call it once the door is ready. */
-    openFeed() {
-      const feed = sync.openFeed()
-      return {
-        ...feed,
-        take(message) {
-          feed.take(message)
-          // The ticket that an operation waited for may have come.
-          if (message.tickets.length > 0 && queue.all().some((entry) => entry.problem)) sending.run()
-        },
-      }
-    },
+    openFeed: () => sync.openFeed(onNews),
 
     stop() {
       sending.stop()
       pulling.stop()
       history.stop()
+      publishNews.cancel()
     },
   }
 }

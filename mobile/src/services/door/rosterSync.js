@@ -44,11 +44,11 @@ export function createRosterSync({ eventId, deviceId, api, clock, cache, queue, 
 
   const keepingCheckIns = (ticket) => withLostCheckIns(ticket, roster.listed(ticket.id))
 
-  function take(tickets, reached) {
+  function take(tickets, reached, onTaken = onChange) {
     const newer = merge(tickets.map((ticket) => (remembered.has(ticket.id) ? keepingCheckIns(ticket) : ticket)))
     unsaved &&= unsaved.concat(newer)
     progress = { ...progress, ...reached }
-    onChange()
+    onTaken()
     return cache.saveRoster(takeUnsaved)
   }
 
@@ -68,7 +68,7 @@ export function createRosterSync({ eventId, deviceId, api, clock, cache, queue, 
   }
 
   // One request, or one stream. The server checks what the phone had seen, so its checkpoint then stands for those.
-  function contact() {
+  function contact(onTaken) {
     const started = roster
     let { seen } = progress
     const params = { seen: seen.join() }
@@ -92,7 +92,8 @@ export function createRosterSync({ eventId, deviceId, api, clock, cache, queue, 
         if (roster !== started) throw new Error('The roster was replaced since this was asked for')
         const replaced = reply.checkpoint ? seen : []
         seen = reply.checkpoint ? [reply.checkpoint] : []
-        return take(reply.tickets, { ...reachedBy(reply), seen: union(difference(progress.seen, replaced), seen) })
+        const reached = { ...reachedBy(reply), seen: union(difference(progress.seen, replaced), seen) }
+        return take(reply.tickets, reached, onTaken)
       },
     }
   }
@@ -149,9 +150,12 @@ export function createRosterSync({ eventId, deviceId, api, clock, cache, queue, 
     /** Pulls what changed after the cursor: at first, everything. Calls must not overlap. */
     pull: () => (progress.outdated ? renew() : pullChanges()),
 
-    /** What a stream needs: its `params`, `take(message)`, which throws if it has to be opened anew, and `alive()`. */
-    openFeed() {
-      const feed = contact()
+    /**
+     * What a stream needs: its `params`, `take(message)`, which throws if it has to be opened anew, and `alive()`.
+     * Its changes call `onNews` in place of `onChange`.
+     */
+    openFeed(onNews) {
+      const feed = contact(onNews)
       let { cursor } = progress
       return {
         params: { ...feed.params, cursor },
@@ -163,7 +167,7 @@ export function createRosterSync({ eventId, deviceId, api, clock, cache, queue, 
         alive() {
           if (!progress.complete || isBefore(progress.cursor, cursor)) return
           progress = { ...progress, syncedAt: toIso(clock.now()) }
-          onChange()
+          onNews()
         },
       }
     },
