@@ -4,6 +4,7 @@ import { after, test } from 'node:test'
 import { addMember, createEvent, GENERAL, operation, scan, sell, send } from '../backend/test/support/fixtures.js'
 import { ONLINE } from '../backend/test/support/ticketPage.js'
 import { DAY, MINUTE, toIso } from '../shared/src/times.js'
+import { SEARCH } from './support/desk.js'
 import { startWorld } from './support/world.js'
 
 const { server, phone, stop } = await startWorld()
@@ -59,6 +60,10 @@ test('an Owner sees types, arrivals and phones live, and a type’s bar opens wh
   await app.page.setViewportSize(tall(320).viewport)
   await app.shot('dashboard-figures-320')
 
+  await app.tap('Search')
+  await app.fill(SEARCH, 'an earlier search')
+  await app.sees('Nobody matches')
+  await app.tab('Dashboard')
   await app.tap(`${SPEAKERS}: 1 of 2 checked in`)
   await app.sees('Bo Lind')
   assert.equal(await app.text(/^(Ana Lind|Guest No\d+)$/).count(), 0)

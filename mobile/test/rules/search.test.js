@@ -70,7 +70,15 @@ test('near spellings are offered apart from matches', () => {
   for (const query of ['Weise', 'weise anne', 'Viese', 'Wieße']) {
     assert.deepEqual([roster.search(query), namesOf(roster.near(query))], [[], ['Anne-Marie Wiese']], query)
   }
+  assert.deepEqual(namesOf(roster.near('Hnas Mueller')), ['Hans Mueller'])
   for (const query of ['weise hans', 'qqqqq', 'wei', '']) assert.deepEqual(roster.near(query), [], query)
+})
+
+test('a code that is typed in another spacing or letter case names its ticket, unless it could name two', () => {
+  const shop = rosterOf(['Tix-9fA3c', 'abcde', 'ABCDE'].map((altCode) => ({ firstName: 'Tix', altCode })))
+  for (const typed of ['tix 9FA3C', 'code aaaa-aaaa']) assert.equal(shop.codeTypedAs(typed), codeOf(0))
+  for (const typed of ['abcde', 'Abcde', 'Tix-9fA', 'Tix']) assert.equal(shop.codeTypedAs(typed), typed)
+  assert.equal(rosterOf([{ firstName: 'Anne-Marie' }]).codeTypedAs('-'), '-')
 })
 
 test('after any changes the roster lists, finds and nearly finds as a new one with the same tickets does', () => {

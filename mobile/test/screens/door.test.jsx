@@ -19,7 +19,7 @@ test('a row checks its person in, and their party follows with two taps', async 
   await tap('Check in: Guest No1')
   await sees('Nut allergy')
   await tap('Check in: 2 more')
-  await tap('Check in: all 2')
+  await tap('Check in: both')
   await sees('Checked in 3')
   await waitFor(async () => expect((await fullRoster(owner, event)).filter((one) => one.checkedInAt)).toHaveLength(3))
 })

@@ -167,3 +167,13 @@ test('with “Print after check-in”, nobody is checked in behind the dialog, a
   await show(codes[1])
   await waitFor(() => expect(printAsync).toHaveBeenCalledTimes(2))
 })
+
+test('a double tap on a row is one green and one badge', async () => {
+  await storage.setItem('device/badge', JSON.stringify({ printAfterCheckIn: true }))
+  const { detail } = await openCheckIn(1)
+  const button = await screen.findByRole('button', { name: 'Check in: Guest No1' })
+  fireEvent.press(button)
+  fireEvent.press(button)
+  await waitFor(async () => expect((await detail(0)).prints).toHaveLength(1))
+  expect([played.mock.calls.flat(), printAsync.mock.calls.length]).toEqual([['green'], 1])
+})

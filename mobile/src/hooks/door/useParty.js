@@ -46,9 +46,9 @@ export function useParty(ticket, onChoose) {
   const admitAll = useAction(async () => {
     const lineOf = (other) => [fullName(other), typeNameOf(event, other), other.note].filter(Boolean).join(' · ')
     const answer = await confirm({
-      title: `${counted(expected.length, 'more person', 'more people')} with ${fullName(ticket)}`,
-      text: expected.map(lineOf).join('\n'),
-      yes: `${format.words.checkIn}${expected.length > 1 ? `: all ${expected.length}` : ''}`,
+      title: `${counted(expected.length, 'more person', 'more people')} with ${ticket.firstName}`,
+      text: expected.map((other) => `• ${lineOf(other)}`).join('\n'),
+      yes: format.words.checkIn + ({ 1: '', 2: ': both' }[expected.length] ?? `: all ${expected.length}`),
       other: expected.length > 1 && onChoose ? 'Only some' : undefined,
     })
     if (answer === 'other') onChoose()

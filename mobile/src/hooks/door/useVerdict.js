@@ -22,13 +22,17 @@ export function useVerdict() {
   const [verdict, setVerdict] = useState(null)
   // The check whose verdict is, or is about to be, on the screen.
   const current = useRef(null)
+  // Taps that come before a green share it, and must not print its badge twice.
+  const welcomedId = useRef(null)
 
   const show = useCallback(
     (turn, result) => {
       const words = describeVerdict(result, zone, doors.now())
       const isNews = words.title !== turn.title
-      if (result.operationId) welcome([result.ticket])
-      else if (turn === current.current && isNews) signal(words.tone)
+      if (result.operationId) {
+        if (result.operationId !== welcomedId.current) welcome([result.ticket])
+        welcomedId.current = result.operationId
+      } else if (turn === current.current && isNews) signal(words.tone)
       if (turn !== current.current) return
       turn.title = words.title
       setVerdict({ ...result, ...words, text: turn.text, fresh: true })

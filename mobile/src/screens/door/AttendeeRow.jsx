@@ -18,13 +18,13 @@ export default memo(function AttendeeRow({ ticket, onOpen, onCheckIn }) {
   return (
     <Row gap={0} style={styles.row}>
       <Tap label={`${name}, ${status.label}`} onPress={() => onOpen(ticket)} style={styles.words}>
-        <Copy variant="strong" numberOfLines={2}>
+        <Copy variant="strong" numberOfLines={4}>
           {name}
         </Copy>
         <Copy variant="small" quiet numberOfLines={1}>
           {[ticket.company, ticket.email ?? ticket.code].filter(Boolean).join(' · ')}
         </Copy>
-        <Row style={styles.status}>
+        <Row wrap style={styles.status}>
           <Tag {...status} />
           <Copy variant="tag" quiet numberOfLines={1} style={styles.type}>
             {typeNameOf(event, ticket)}
@@ -46,7 +46,7 @@ export default memo(function AttendeeRow({ ticket, onOpen, onCheckIn }) {
 const styles = StyleSheet.create({
   row: { borderRadius: RADIUS.lg, borderWidth: 1, borderColor: COLOR.border, backgroundColor: COLOR.card },
   words: { flex: 1, paddingVertical: SPACE.sm, paddingLeft: SPACE.md, paddingRight: SPACE.sm },
-  status: { marginTop: SPACE.xs },
-  type: { flex: 1 },
-  button: { maxWidth: '36%', marginRight: SPACE.sm },
+  status: { marginTop: SPACE.xs, rowGap: 0 },
+  type: { flexGrow: 1, flexBasis: '30%' },
+  button: { maxWidth: '36%', marginRight: SPACE.sm, paddingHorizontal: SPACE.snug },
 })

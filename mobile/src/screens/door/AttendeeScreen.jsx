@@ -24,6 +24,7 @@ import LinkCard from '../links/LinkCard.jsx'
 import PartyList from './PartyList.jsx'
 import ProblemCard from './ProblemCard.jsx'
 import TicketHistory from './TicketHistory.jsx'
+import { variantFor } from './VerdictCard.jsx'
 import WithTicket from './WithTicket.jsx'
 
 function Heading({ ticket }) {
@@ -31,7 +32,7 @@ function Heading({ ticket }) {
   const now = useSession().doors.now()
   return (
     <Card>
-      <Copy variant="figure" role="heading">
+      <Copy variant={variantFor(fullName(ticket), 'figure')} role="heading">
         {fullName(ticket)}
       </Copy>
       <Row wrap>

@@ -31,9 +31,9 @@ function DoorButtons() {
   )
 }
 
-/** Its params are the list's `filter` and `ticketTypeId`, and `typing`, which readies the box for a new search. */
+/** Its params are the list's `filter` and `ticketTypeId`, and `start`, which empties the box for a `list` or a `search`. */
 export default function CheckInScreen({ route, navigation }) {
-  const { filter, ticketTypeId, typing } = route.params ?? {}
+  const { filter, ticketTypeId, start } = route.params ?? {}
   const { event, ended } = useEvent()
   const { verdict, check, clear } = useVerdict()
   const { query, type, submit } = useSearchBox(check)
@@ -57,11 +57,11 @@ export default function CheckInScreen({ route, navigation }) {
   )
   useFocusEffect(
     useCallback(() => {
-      if (!typing) return
+      if (!start) return
       search('')
-      box.current.focus()
-      navigation.setParams({ typing: undefined })
-    }, [typing, search, navigation]),
+      if (start === 'search') box.current.focus()
+      navigation.setParams({ start: undefined })
+    }, [start, search, navigation]),
   )
 
   return (

@@ -1,4 +1,4 @@
-// A label and its value on one line of a card. Without a value it draws nothing.
+// A label and its value on a card. A long value goes under its label. Without a value it draws nothing.
 import { StyleSheet } from 'react-native'
 import { SPACE } from '../../constants/tokens.js'
 import Copy from '../../components/Copy.jsx'
@@ -7,10 +7,8 @@ import Row from '../../components/Row.jsx'
 export default function Detail({ label, value }) {
   if (!value) return null
   return (
-    <Row spread gap={SPACE.md} style={styles.row}>
-      <Copy quiet style={styles.label}>
-        {label}
-      </Copy>
+    <Row wrap spread gap={0} style={styles.row}>
+      <Copy quiet>{label}</Copy>
       <Copy selectable style={styles.value}>
         {value}
       </Copy>
@@ -19,7 +17,6 @@ export default function Detail({ label, value }) {
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start' },
-  label: { flexShrink: 0, maxWidth: '45%' },
-  value: { flex: 1, minWidth: 0, textAlign: 'right' },
+  row: { alignItems: 'flex-start', columnGap: SPACE.md },
+  value: { maxWidth: '100%' },
 })

@@ -48,7 +48,7 @@ export default function DoorVerdict({ verdict, onDismiss, style }) {
   const otherEvent = useOtherEvent(!ticket && text)
   const isIn = ticket?.checkedInAt && ticket.status === 'valid'
   const isTurnedAway = !ticket || ticket.status === 'cancelled'
-  const search = () => navigation.popTo('Event', { eventId: event.id, screen: 'CheckIn', params: { typing: 'yes' } })
+  const search = () => navigation.popTo('Event', { eventId: event.id, screen: 'CheckIn', params: { start: 'search' } })
   const buttons = [
     !ended && isIn && { label: 'Print badge', icon: 'printer', onPress: openTicket('Badge') },
     isTurnedAway && { label: 'Search', icon: 'search', onPress: search },

@@ -26,7 +26,7 @@ export default function HistoryRow({ row, words, time, onPress }) {
     <Box onPress={onPress} style={[styles.row, { backgroundColor: pale }]}>
       <Icon name={icon} size={22} color={text} />
       <View style={styles.words}>
-        <Copy variant="strong" numberOfLines={2}>
+        <Copy variant="strong" numberOfLines={4}>
           {row.name ?? row.code}
         </Copy>
         <Copy variant="small" color={text}>

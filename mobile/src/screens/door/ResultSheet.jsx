@@ -22,7 +22,7 @@ function Waiting({ prompt }) {
         <Copy quiet>{prompt}</Copy>
       </View>
       <Bar label={format.words.present} part={counts.present} whole={counts.valid} color={COLOR.green} />
-      {!complete && <Fact icon="download-cloud">The list is still downloading.</Fact>}
+      {!complete && <Fact icon="download-cloud">This phone’s list is incomplete.</Fact>}
     </View>
   )
 }

@@ -27,13 +27,14 @@ const DOUBT_MS = 1000
 const ABOVE_SHEET = 128
 
 function CodeEntry({ onCode }) {
+  const { door } = useEvent()
   const [text, setText] = useState('')
   function submit(typed) {
     if (!typed.trim()) return
     setText('')
     // The keyboard would cover the verdict.
     Keyboard.dismiss()
-    onCode(typed, 'manual')
+    onCode(door.roster().codeTypedAs(typed), 'manual')
   }
   return (
     <Row>

@@ -13,6 +13,9 @@ import { typeNameOf } from '../../utils/door/doorWords.js'
 const SHORT_TITLE = 24
 const SHORT_NAME = 26
 
+/** The type style in which a name is as large as its length allows. */
+export const variantFor = (name, largest) => (name.length > SHORT_NAME ? 'title' : largest)
+
 /** The colours of a verdict's card. */
 export const colorsOf = ({ tone, fresh }) =>
   fresh ? verdictColors(tone) : { ground: TONE[tone].pale, text: TONE[tone].text }
@@ -32,18 +35,20 @@ function Holder({ ticket, color }) {
   const typeName = typeNameOf(useEvent().event, ticket)
   return (
     <>
-      <Copy variant={name.length > SHORT_NAME ? 'title' : 'hero'} color={color} numberOfLines={3}>
+      <Copy variant={variantFor(name, 'hero')} color={color} numberOfLines={3}>
         {name}
       </Copy>
-      <Row>
+      <Row wrap>
         {typeName && (
-          <Copy variant="section" numberOfLines={1} style={styles.chip}>
+          <Copy variant="section" numberOfLines={2} style={styles.chip}>
             {typeName}
           </Copy>
         )}
-        <Copy color={color} numberOfLines={1} style={styles.wide}>
-          {ticket.company}
-        </Copy>
+        {ticket.company && (
+          <Copy color={color} numberOfLines={1} style={styles.company}>
+            {ticket.company}
+          </Copy>
+        )}
       </Row>
       {ticket.note && (
         <VerdictLine icon="info" color={COLOR.ink} style={styles.note}>
@@ -93,6 +98,7 @@ const styles = StyleSheet.create({
     backgroundColor: COLOR.card,
   },
   wide: { flex: 1 },
+  company: { flexGrow: 1, flexBasis: '35%' },
   close: { margin: -SPACE.sm },
   note: { borderRadius: RADIUS.md, padding: SPACE.sm, backgroundColor: COLOR.card },
 })

@@ -13,6 +13,7 @@ import { useLinkSharing } from '../../hooks/links/useTicketLink.js'
 import { useOpener } from '../../hooks/useOpener.js'
 import { VERDICTS } from '../../utils/door/doorWords.js'
 import { LINK_REPLACED } from '../links/LinkCard.jsx'
+import ButtonRow from './ButtonRow.jsx'
 import ProblemCard from './ProblemCard.jsx'
 import VerdictCard from './VerdictCard.jsx'
 
@@ -66,10 +67,12 @@ export default function WalkInDoneScreen({ route, navigation }) {
   const ticket = door.find(code)
   const link = history.find((row) => row.id === operationId)?.link
   const footer = (
-    <>
-      <SoftButton label="Next walk-in" icon="user-plus" onPress={() => navigation.replace('WalkIn', { eventId })} />
-      <SoftButton label="Done" ground="none" onPress={navigation.goBack} />
-    </>
+    <ButtonRow
+      buttons={[
+        { label: 'Done', tone: 'grey', onPress: navigation.goBack },
+        { label: 'Next walk-in', icon: 'user-plus', onPress: () => navigation.replace('WalkIn', { eventId }) },
+      ]}
+    />
   )
   return (
     <View style={styles.screen}>

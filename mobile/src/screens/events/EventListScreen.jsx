@@ -32,8 +32,8 @@ function UnsentWork({ events, navigation }) {
     const name = events.find((event) => event.id === eventId)?.name ?? 'an event that you have left'
     const title =
       attention > 0
-        ? `${counted(attention, 'operation needs', 'operations need')} attention`
-        : `${counted(unsent, 'operation')} not sent yet`
+        ? `${counted(attention, 'action needs', 'actions need')} attention`
+        : `${counted(unsent, 'action')} not sent yet`
     const action = { label: 'Review', onPress: () => navigation.navigate('DoorHistory', { eventId }) }
     return (
       entries.length > 0 && (

@@ -25,7 +25,7 @@ export default function TypeAttendance({ byType }) {
             key={ticketTypeId}
             label={`${name}: ${checkedIn} of ${valid} ${present.toLowerCase()}`}
             accessibilityHint={`Opens the list ${absent}`}
-            onPress={() => navigation.navigate('CheckIn', { filter: 'absent', ticketTypeId })}
+            onPress={() => navigation.navigate('CheckIn', { start: 'list', filter: 'absent', ticketTypeId })}
             style={styles.row}
           >
             <View style={styles.bar}>

@@ -1,7 +1,7 @@
 // The phone's copy of an event's tickets, in memory: the server's, with this phone's queue applied on top.
 import { codesInLink, createCodeIndex } from '@organizer/shared/codes.js'
 import { provisionalTicket, withOperation } from './pendingView.js'
-import { createSearch } from './search.js'
+import { createSearch, withWholeCode } from './search.js'
 import { readsDifferently } from './searchTexts.js'
 
 const NOBODY = { valid: 0, present: 0, cancelled: 0 }
@@ -89,6 +89,12 @@ export function createRoster() {
 
     /** The ticket that a scanned or typed text names: by a code, or as a link that holds one ticket's. */
     find: (text) => (rowWithCode(text) ?? rowInLink(text))?.shown,
+
+    /** The code that a person means by a text, whatever its spacing and letter case. If in doubt, it is the text. */
+    codeTypedAs(text) {
+      const meant = rowWithCode(text) ? [] : withWholeCode(search.find(text, walkIns), text)
+      return meant.length === 1 ? meant[0].shown.code : text
+    },
 
     /** The ticket with this id, as shown and as the server has it. */
     shown: (id) => byId.get(id)?.shown,

@@ -30,6 +30,14 @@ function withWords(rows, words) {
   return named.concat(others)
 }
 
+const asCode = (query) => squeeze(query).toLowerCase()
+
+/** Those of the rows that have the query as a whole code, in any spacing and letter case. */
+export function withWholeCode(rows, query) {
+  const code = asCode(query)
+  return code ? rows.filter((row) => row.codes.includes(`\n${code}\n`)) : []
+}
+
 function withCodeStart(rows, start) {
   const found = []
   for (let i = 0; i < rows.length; i++) if (rows[i].codes.includes(start)) found.push(rows[i])
@@ -40,10 +48,10 @@ function matching(rows, query) {
   const [words, spelledOut] = readingsOf(query)
   if (words.length === 0) return rows
   const byWords = spelledOut ? union(withWords(rows, words), withWords(rows, spelledOut)) : withWords(rows, words)
-  const code = squeeze(query).toLowerCase()
+  const code = asCode(query)
   if (code.length < CODE_PREFIX_LENGTH) return byWords
   const byCode = withCodeStart(rows, `\n${code}`)
-  const whole = byCode.filter((row) => row.codes.includes(`\n${code}\n`))
+  const whole = withWholeCode(byCode, query)
   return whole.length > 0 ? union(whole, byWords) : byWords.length > 0 ? byWords : byCode
 }
 

@@ -5,6 +5,9 @@ const SHORTEST_WORD = 4
 // Two slips would turn a shorter word into too many other names.
 const TWO_SLIPS_FROM = 5
 
+const swapsOf = (word) =>
+  Array.from({ length: word.length - 1 }, (_, at) => word.slice(0, at) + word[at + 1] + word[at] + word.slice(at + 2))
+
 /** Keeps, for each word, the rows whose name has it. */
 export function createSpellings() {
   const byLength = []
@@ -26,7 +29,7 @@ export function createSpellings() {
       }
     },
 
-    /** The rows that have a word near this one, each with how many letters differ. */
+    /** The rows that have a word near this one, each with its slips. Two letters in the wrong order are one. */
     near(typed) {
       const found = new Map()
       if (typed.length < SHORTEST_WORD) return found
@@ -39,6 +42,7 @@ export function createSpellings() {
         if (slips <= allowed) for (const row of rows) found.set(row, Math.min(slips, found.get(row) ?? slips))
       }
       for (const words of byLength.slice(typed.length - 1, typed.length + 2)) words?.forEach(compare)
+      for (const word of swapsOf(typed)) for (const row of byLength[word.length]?.get(word) ?? []) found.set(row, 1)
       return found
     },
   }
