@@ -58,13 +58,13 @@ test('an in-person event goes online while a phone has queued scans, and comes b
     'Switch format',
     'Not now',
   )
-  await app.figures('Checked in: 1', 'Marked by staff: 1', 'Tickets sold: 4')
+  await app.figures('Joined: 1', 'Marked by staff: 1', 'Tickets sold: 4')
   await visit(attendee, cy.link)
   await attendee.tap('Join')
   await attendee.sees('Meeting hall')
 
   await door.context.setOffline(false)
-  await app.figures('Checked in: 3', 'Marked by staff: 2', 'Joined by link: 1', 'Yet to arrive: 1')
+  await app.figures('Joined: 3', 'Marked by staff: 2', 'Joined by link: 1', 'Not joined: 1')
   await door.page.getByRole('radio', { name: 'Not joined 1', checked: true }).waitFor()
 
   await editEvent(app, () => app.choose('In person'), 'Switch format', 'Not now')
@@ -134,10 +134,10 @@ test('an online event, from the import to its end', async (t) => {
   await ana.page.reload()
   await ana.button('Join').waitFor()
   await ana.shot('ticket-join')
-  await second.figures('Checked in: 0')
+  await second.figures('Joined: 0')
   await ana.tap('Join')
   await ana.sees('Meeting first')
-  await second.figures('Checked in: 1', 'Joined by link: 1', 'Yet to arrive: 2')
+  await second.figures('Joined: 1', 'Joined by link: 1', 'Not joined: 2')
   await second.sees('Joining is open')
   await second.shot('dashboard-online')
 
@@ -146,7 +146,7 @@ test('an online event, from the import to its end', async (t) => {
   await visit(ana, linkOf('ana'))
   await ana.tap('Join again')
   await ana.sees('Meeting second')
-  await second.figures('Checked in: 1', 'Joined by link: 1')
+  await second.figures('Joined: 1', 'Joined by link: 1')
   assert.deepEqual(meetings.referrers, [])
 
   await second.tap('Not joined')
@@ -164,7 +164,7 @@ test('an online event, from the import to its end', async (t) => {
   await visit(ana, await second.text(/\/t\//).innerText())
   await ana.button('Join').waitFor()
   await second.tap('Mark as joined')
-  await app.figures('Checked in: 2', 'Marked by staff: 1')
+  await app.figures('Joined: 2', 'Marked by staff: 1')
 
   await second.back()
   await second.tap('Cy Okoro, Not joined')

@@ -76,6 +76,20 @@ test('times that are kept stay, but no follow-up goes before the event; dropping
   assert.deepEqual(await planned(), {})
 })
 
+test('neither what was taken back nor a stopped follow-up can be resumed into an event that has moved', async (t) => {
+  const { owner, event, start, list } = await startPlanned(t)
+  const stopped = await start({ to: 'present', kind: 'follow_up', sendAt: shifted(event.endAt, HOUR) })
+  await owner.ok.post(`${stopped.path}/stop`)
+  const [takenBack] = (await owner.ok.patch(event.path, movedBy(event, DAY))).takenBack
+  const retry = ({ id }) => owner.post(`${event.path}/mailings/${id}/retry`)
+  for (const mailing of [stopped, takenBack]) assertRefused(await retry(mailing), 409, 'outdated')
+  assert.equal((await list()).mailings.filter(({ outdated }) => outdated).length, 2)
+
+  await owner.ok.patch(event.path, movedBy(event, 0))
+  assertRefused(await retry(takenBack), 409, 'outdated')
+  assertHas((await retry(stopped)).body, { state: 'scheduled', sendAt: stopped.sendAt })
+})
+
 test('ending an event stops its mailings, and drops its announcements when that is asked for', async (t) => {
   const { owner, event, planned } = await startPlanned(t)
   assert.deepEqual(kindsOf(await owner.ok.post(`${event.path}/end`)), ['reminder', 'follow_up'])
@@ -107,13 +121,27 @@ test('a mail carries the calendar file, and each later one replaces that entry',
   await owner.ok.patch(event.path, ONLINE)
   await scan(owner, event, tickets[0].code)
   const third = await mailedEntry('absent')
-  assertHas(third, { uid: first.uid, location: tickets[0].link })
+  assertHas(third, { uid: first.uid, location: tickets[1].link })
   // Version 0.1 counted minutes since 1970.
   const sequences = [Date.now() / MINUTE, first.sequence, second.sequence, third.sequence, 2 ** 31]
   assert.ok(
     sequences.slice(1).every((sequence, index) => sequence > sequences[index]),
     String(sequences),
   )
+})
+
+test('an address keeps one calendar entry, whichever of its tickets is mailed or cancelled', async (t) => {
+  const { owner, event, tickets, mailed, mails } = await startMailing(t, people('ana', 'ana'))
+  await mailed('all')
+  await owner.ok.post(`${event.path}/tickets/${tickets[1].id}/link-mail`)
+  await owner.ok.post(`${event.path}/tickets/${tickets[0].id}/cancel`)
+  await mailed('all', 'Later')
+  const entries = mails().map(({ attachments }) => calendarEntry(attachments[0].content))
+  assert.deepEqual(
+    entries.map(({ uid }) => uid),
+    Array(3).fill(tickets[0].id),
+  )
+  assert.ok(entries[2].description.includes(tickets[1].link))
 })
 
 test('“we have started” leads to the event, and a follow-up does not', async (t) => {

@@ -59,6 +59,7 @@ test('a refusal of one mail fails it alone, and blames the address only when the
   const single = [
     ['RCPT TO', '550 5.1.1 <%>: Recipient address rejected: User unknown', 'address'],
     ['RCPT TO', '552 5.2.2 The account that you tried to reach is over quota', 'address'],
+    ['RCPT TO', '550 Mailbox quota exceeded', 'address'],
     ['DATA', '552 5.3.4 Message too big', 'message'],
   ]
   for (const [command, reply, cause] of single) {

@@ -160,3 +160,36 @@ test('a small mailing passes a large one', async (t) => {
     4,
   )
 })
+
+test('a retry passes over whom the mailing reached, though a later one failed for them', async (t) => {
+  const refused = new Set(at('bo'))
+  const smtpOptions = { refuses: (address) => refused.has(address) }
+  const { owner, start, reaches, mails } = await startMailing(t, people('ana', 'bo'), { smtpOptions })
+  const first = await start({ to: 'all', note: 'Room 1' })
+  await reaches(first, { state: 'done', sent: 1 })
+  refused.add(...at('ana'))
+  await reaches(await start({ to: 'all', note: 'Room 2' }), { state: 'done', failed: 2 })
+  refused.clear()
+  for (let tries = 0; tries < 2; tries++) {
+    await owner.ok.post(`${first.path}/retry`)
+    await reaches(first, { state: 'done', sent: 2 })
+  }
+  assert.deepEqual(recipients(mails()), at('ana', 'bo'))
+})
+
+test('a mail that waits follows its ticket to a corrected address', async (t) => {
+  let quota = true
+  const smtpOptions = { objects: (command, address) => quota && /guests/.test(address) && '550 5.4.5 Daily limit' }
+  const { owner, event, tickets, start, reaches, wait, mails } = await startMailing(t, people('ana', 'typo', 'twin'), {
+    smtpOptions,
+  })
+  const mailing = await start({ to: 'all', note: 'New room' })
+  await reaches(mailing, { state: 'paused' })
+  const moveTo = (name, { code }) => operation('edit', { code, email: at(name)[0], allowDuplicateEmail: true })
+  await send(owner, event, [moveTo('bo', tickets[1]), moveTo('ana', tickets[2])])
+  quota = false
+  wait(MINUTE)
+  await reaches(mailing, { state: 'done', total: 2, sent: 2 })
+  assert.deepEqual(recipients(mails()), at('ana', 'bo'))
+  assert.ok(mails().every(({ text }) => text.includes('New room')))
+})

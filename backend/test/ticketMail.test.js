@@ -3,8 +3,8 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { DAY, toIso } from '../../shared/src/times.js'
 import { assertRefused } from './support/client.js'
-import { addMember } from './support/fixtures.js'
-import { assertHas, at, people, startMailing } from './support/mailing.js'
+import { addMember, operation, send } from './support/fixtures.js'
+import { assertHas, at, people, recipients, startMailing } from './support/mailing.js'
 
 async function startDesk(t, list, options) {
   const eventFields = { endAt: toIso(Date.now() + 3 * DAY) }
@@ -27,7 +27,8 @@ test('staff mail one ticket’s link without seeing it, three times a day', asyn
   )
   assert.equal(mails()[0].attachments[0].filename, 'event.ics')
 
-  await Promise.all([mailLink(lost), mailLink(lost)])
+  await mailLink(lost)
+  await mailLink(lost)
   assertRefused(await mailLink(lost), 429, 'too_often')
   assert.equal((await mailLink(other)).body.state, 'sent')
   wait(DAY)
@@ -36,7 +37,16 @@ test('staff mail one ticket’s link without seeing it, three times a day', asyn
   assertHas(await list(), { mailings: [], audiences: { all: 2, unsent: 1, absent: 2, present: 0 } })
 })
 
-test('the reply says why a link did not go', async (t) => {
+test('after a lost reply and a corrected address, the same key mails the new address', async (t) => {
+  const { owner, event, tickets, mailLink, mails } = await startDesk(t, people('typo'))
+  const key = { 'Idempotency-Key': 'a' }
+  await mailLink(tickets[0], key)
+  await send(owner, event, [operation('edit', { code: tickets[0].code, email: at('ana')[0] })])
+  assert.equal((await mailLink(tickets[0], key)).body.message, 'Link sent to ana@guests.example.')
+  assert.deepEqual(recipients(mails()), at('ana', 'typo'))
+})
+
+test('the reply says why a link did not go, and asking again while it waits adds no second mail', async (t) => {
   let quota = false
   const objects = (command) => quota && command === 'DATA' && '550 5.4.5 Daily limit'
   const smtpOptions = { refuses: (address) => address.startsWith('typo'), objects }
@@ -46,7 +56,7 @@ test('the reply says why a link did not go', async (t) => {
   assertRefused(await mailLink(tickets[1]), 409, 'ticket_cancelled')
   assert.match((await mailLink(tickets[2])).body.message, /was not sent.*refused the address/)
   quota = true
-  assert.match((await mailLink(tickets[3])).body.message, /is waiting.*quota/)
+  for (let taps = 0; taps < 4; taps++) assert.match((await mailLink(tickets[3])).body.message, /is waiting.*quota/)
 
   quota = false
   const [paused] = (await mailing.list()).mailings

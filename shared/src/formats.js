@@ -93,14 +93,14 @@ export function joinOpensAt(event) {
 
 /**
  * Whether people can join now: `none` (not this format), `ended`, `too_early`, `no_url`, `open`,
- * or `overrun`, in which Join still leads to the meeting but no longer counts.
+ * and past the end `overrun`, in which Join still leads to the meeting but no longer counts, or `over` with no meeting.
  */
 export function joinState(event, now) {
   if (!formatOf(event).joinsByLink) return 'none'
   if (hasEnded(event, now)) return 'ended'
   if (now < joinOpensAt(event)) return 'too_early'
-  if (!event.meetingUrl) return 'no_url'
-  return now > toMillis(event.endAt) ? 'overrun' : 'open'
+  if (now > toMillis(event.endAt)) return event.meetingUrl ? 'overrun' : 'over'
+  return event.meetingUrl ? 'open' : 'no_url'
 }
 
 /** The zone in which a viewer reads this event's times. */

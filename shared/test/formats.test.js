@@ -38,7 +38,7 @@ test('joining at the edges of its window', () => {
   const edges = [opens - 1, opens, END, END + 1, END + DAY - 1, END + DAY]
   const states = (event) => edges.map((now) => joinState(event, now)).join(' ')
   assert.equal(states(online), 'too_early open open overrun overrun ended')
-  assert.equal(states({ ...online, meetingUrl: null }), 'too_early no_url no_url no_url no_url ended')
+  assert.equal(states({ ...online, meetingUrl: null }), 'too_early no_url no_url over over ended')
   assert.equal(states({ ...online, closesAt: opens - 1 }), 'ended ended ended ended ended ended')
   assert.equal(states(inPerson), 'none none none none none none')
   assert.equal(joinOpensAt({ ...online, joinOpensMinutes: 0 }), START)

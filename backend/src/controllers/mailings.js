@@ -88,7 +88,7 @@ export async function stop(req, res) {
 /** Sends one, with its note, to those whom it has not reached. */
 export async function retry(req, res) {
   const parts = req.app.locals
-  const [eventId, id] = [req.event.id, req.params.mailingId]
+  const { id, eventId } = await loadMailing(parts.db, req.event.id, req.params.mailingId)
   await assertMayMail(parts, eventId)
   await changeEvent(parts, eventId, async (change) => retryMailing(change, await loadMailing(change.trx, eventId, id)))
   await queueMails(parts, { id, eventId })

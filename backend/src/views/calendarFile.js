@@ -8,12 +8,12 @@ const EPOCH = Date.UTC(2020, 0)
 const sequenceOf = ({ revision, edits }) => Math.floor((revision - EPOCH) / 1000) + edits
 
 /** The file's text. Times are in UTC, which every calendar shows in its owner's zone. */
-export function calendarFile({ event, ticket, link, now }) {
+export function calendarFile({ event, ticket, link, now }, entryId = ticket.id) {
   const { joinsByLink, mail } = formatOf(event)
   const calendar = ical({ prodId: { company: 'Event Organizer Check', product: 'Ticket' } })
   calendar.createEvent({
     // With the same id and a higher sequence, adding the file again updates the entry.
-    id: ticket.id,
+    id: entryId,
     sequence: sequenceOf(event),
     stamp: new Date(now),
     start: new Date(event.startAt),

@@ -63,12 +63,12 @@ function asHtml({ name, lead, when, zone, where, note, action, caution }, ticket
     </html>`.toString()
 }
 
-function calendarAttachment(event, ticket, now) {
-  return { filename: 'event.ics', content: calendarFile({ event, ticket, link: ticket.link, now }) }
+function calendarAttachment({ event, tickets: [ticket], entryId, now }) {
+  return { filename: 'event.ics', content: calendarFile({ event, ticket, link: ticket.link, now }, entryId) }
 }
 
 /** `{ subject, text, html, attachments }` for tickets that each have a `typeName` and a `link`. */
-export function linkMail({ event, mailing, tickets, calendarTicket, now }) {
+export function linkMail({ event, mailing, tickets, entryId, now }) {
   const wording = {
     ...mailWords(mailing, event, now, tickets.length),
     name: event.name,
@@ -81,6 +81,6 @@ export function linkMail({ event, mailing, tickets, calendarTicket, now }) {
     subject: wording.subject,
     text: asText(wording, tickets),
     html: asHtml(wording, tickets, formatOf(event)),
-    attachments: wording.leads ? [calendarAttachment(event, calendarTicket, now)] : [],
+    attachments: wording.leads ? [calendarAttachment({ event, tickets, entryId, now })] : [],
   }
 }

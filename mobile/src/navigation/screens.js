@@ -16,8 +16,8 @@ const BY_TAB = {
     { name: 'Import', path: 'import', title: 'Import a list', needs: 'transferLists' },
     { name: 'AddGuests', path: 'guests', title: 'Add guests', needs: 'transferLists' },
     { name: 'Shop', path: 'shop', title: 'Connect a shop', needs: 'connectShop' },
-    { name: 'LinkMails', path: 'mails', title: 'Mails', needs: 'manageLinks' },
-    { name: 'NewMail', path: 'mails/new', title: 'New mail', needs: 'manageLinks' },
+    { name: 'Mailings', path: 'mails', title: 'Mails', needs: 'manageLinks' },
+    { name: 'NewMailing', path: 'mails/new', title: 'New mail', needs: 'manageLinks' },
   ],
   CheckIn: [
     { name: 'Scanner', path: 'scan', title: 'Scan tickets' },
@@ -27,9 +27,7 @@ const BY_TAB = {
     { name: 'EditContact', path: 'attendees/:code/edit', title: 'Edit contact' },
     { name: 'Badge', path: 'attendees/:code/badge', title: 'Badge' },
   ],
-  Announcements: [
-    { name: 'Compose', path: 'compose', title: 'Announcement', needs: 'announce' },
-  ],
+  Announcements: [{ name: 'Compose', path: 'compose', title: 'Announcement', needs: 'announce' }],
   Gallery: [
     { name: 'AddPhoto', path: 'add-photo', title: 'Add photo' },
     { name: 'Photo', path: 'photos/:photoId', title: 'Photo' },

@@ -44,7 +44,7 @@ export function useMailingChanges() {
 }
 
 /** Gives `mailLink(ticketId, createKey)`. Its reply has a `message` that says what became of the mail. */
-export function useLinkMail() {
+export function useTicketMailCall() {
   const { api } = useSession()
   const { path } = useEvent()
   return (ticketId, createKey) => api.post(`${path}/tickets/${ticketId}/link-mail`, undefined, { createKey })

@@ -1,5 +1,5 @@
 // What becomes of an event's scheduled announcements and waiting mailings when its plan changes or it is ended.
-import { timingFault } from '../../../../shared/src/mailings.js'
+import { hasEnded } from '../../../../shared/src/eventStatus.js'
 import { saveMailing, scheduledFor, stopMailing, waitingMailings, whyOutdated } from '../links/mailings.js'
 
 const scheduledAnnouncements = (db, eventId, now) =>
@@ -39,16 +39,12 @@ async function settleAnnouncements(change, before, choice) {
 // Moves the mailing if that was chosen, and gives the cause for which it has to stop, if there is one.
 async function settleMailing(change, before, choice, mailing) {
   const { event, now } = change
-  const outdated = whyOutdated(mailing, event, now)
-  if (outdated) return outdated
-  if (isScheduled(mailing, now) && choice === 'drop') return 'asked'
-  if (event.startAt === before.startAt && event.endAt === before.endAt) return null
-  if (isScheduled(mailing, now) && choice === 'move') {
+  if (isScheduled(mailing, now) && choice === 'move' && !hasEnded(event, now)) {
     const sendAt = movedTime(change, before, mailing.sendAt)
     if (!sendAt) return 'changed'
     await saveMailing(change, mailing, { sendAt, ...scheduledFor(sendAt) })
   }
-  return timingFault(mailing.kind, event, Math.max(mailing.sendAt, now)) && 'changed'
+  return whyOutdated(mailing, event, now) ?? (isScheduled(mailing, now) && choice === 'drop' ? 'asked' : null)
 }
 
 /**

@@ -1,7 +1,7 @@
-// Works out a due mailing's audience, and queues one mail for each of its addresses.
+// Works out a due mailing's audience, and keeps one mail queued for each of its addresses.
 import { setImmediate as nextTurn } from 'node:timers/promises'
-import { uniq } from 'es-toolkit'
-import { insertAll } from '../../db/bulk.js'
+import { chunk, groupBy, uniq } from 'es-toolkit'
+import { insertAll, selectIn } from '../../db/bulk.js'
 import { changeEvent } from '../events/events.js'
 import { finishIfEmpty, loadMailing, saveMailing, SENDING } from './mailings.js'
 import { IN_AUDIENCE, recipientsAfter, START } from './recipients.js'
@@ -20,7 +20,7 @@ export const newMail = ({ id, eventId }, email) => ({
 async function queueTickets(trx, mailing, tickets) {
   const addressesOf = (some) => uniq(some.map((ticket) => ticket.address))
   const mailsTo = (some) => trx('mails').where({ mailingId: mailing.id }).whereIn('email', addressesOf(some))
-  await mailsTo(tickets.filter((ticket) => ticket.unsent))
+  await mailsTo(tickets.filter((ticket) => ticket.unsent && !ticket.hasLink))
     .where({ state: 'sent' })
     .delete()
   const queued = new Set(await mailsTo(tickets).pluck('email'))
@@ -46,4 +46,15 @@ export async function queueMails(parts, { id, eventId }) {
   for (let after = START; after; await nextTurn()) {
     after = await changeEvent(parts, eventId, (change) => queuePage(change, id, after))
   }
+}
+
+/** Has the mails that wait for each `from` address go to its `to` address as well, since a ticket has moved there. */
+export async function forwardMails({ trx, event }, moves) {
+  const eventId = event.id
+  const byFrom = groupBy(moves, ({ from }) => from)
+  const waiting = () => trx('mails').select('mailingId', 'email').where({ eventId }).whereNotNull('dueAt')
+  const rows = (await selectIn(waiting, 'email', Object.keys(byFrom))).flatMap(({ mailingId, email }) =>
+    byFrom[email].flatMap(({ to }) => (to ? newMail({ id: mailingId, eventId }, to) : [])),
+  )
+  for (const part of chunk(rows, 500)) await trx('mails').insert(part).onConflict(['mailingId', 'email']).ignore()
 }

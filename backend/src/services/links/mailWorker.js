@@ -7,7 +7,7 @@ import { createMailer } from '../mailer.js'
 import { queueMails } from './audience.js'
 import { deliver } from './mailDelivery.js'
 import { isWaiting, loadMailing, stopMailing, whyOutdated } from './mailings.js'
-import { claimMails, LEASE, settleMails } from './queue.js'
+import { claimMails, LEASE, settleMails } from './mailQueue.js'
 import { missingSetting } from './setup.js'
 import { createSurvey } from './survey.js'
 
@@ -36,14 +36,19 @@ async function sendRound(parts, { stopping, ...round }, mails) {
   if (fault) throw fault.reason
 }
 
+async function whyToStop({ db, settings, now }, mailing, event) {
+  return whyOutdated(mailing, event, now()) ?? ((await missingSetting({ db, settings }, event.id)) && 'not_set_up')
+}
+
 // Moves one mailing a step on, and says whether there was a step to take.
 async function takeTurn(parts, sender, mailing) {
   const event = await loadEvent(parts.db, mailing.eventId)
-  const cause = whyOutdated(mailing, event, parts.now()) ?? ((await missingSetting(parts, event.id)) && 'not_set_up')
-  if (cause) {
+  if (await whyToStop(parts, mailing, event)) {
+    // The mailing may have moved with the event since it was read.
     await changeEvent(parts, event.id, async (change) => {
       const latest = await loadMailing(change.trx, event.id, mailing.id)
-      if (isWaiting(latest)) await stopMailing(change, latest, cause)
+      const cause = isWaiting(latest) && (await whyToStop({ ...parts, db: change.trx }, latest, change.event))
+      if (cause) await stopMailing(change, latest, cause)
     })
   } else if (mailing.state === 'scheduled') {
     await queueMails(parts, mailing)

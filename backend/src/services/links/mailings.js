@@ -1,7 +1,7 @@
 // A mailing's life: asked for, stopped, tried again and finished. All of it happens inside `changeEvent`.
 import { isMatch } from 'es-toolkit/compat'
 import { hasEnded } from '../../../../shared/src/eventStatus.js'
-import { MAILING_KINDS, planOf, premisesOf } from '../../../../shared/src/mailings.js'
+import { MAILING_KINDS, planOf, premisesOf, timingFault } from '../../../../shared/src/mailings.js'
 import { MINUTE } from '../../../../shared/src/times.js'
 import { conflict, notFound } from '../../utils/apiError.js'
 
@@ -21,10 +21,12 @@ export async function loadMailing(db, eventId, id) {
 }
 
 /** Why the mailing would no longer be true: `ended`, `changed` or `too_late`. Null while it is. */
-export function whyOutdated(mailing, event, now) {
+export function whyOutdated({ kind, premises, sendAt, cause }, event, now) {
   if (hasEnded(event, now)) return 'ended'
-  if (!isMatch(planOf(event), JSON.parse(mailing.premises))) return 'changed'
-  return MAILING_KINDS[mailing.kind].lapses && now >= event.endAt ? 'too_late' : null
+  // One that was taken back stays so when the plan changes back, since newer mail may have gone in its place.
+  const fits = cause !== 'changed' && isMatch(planOf(event), JSON.parse(premises)) && !timingFault(kind, event, sendAt)
+  if (!fits) return 'changed'
+  return MAILING_KINDS[kind].lapses && now >= event.endAt ? 'too_late' : null
 }
 
 /** Writes a change that open phones should see. */

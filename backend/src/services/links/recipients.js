@@ -42,6 +42,7 @@ export async function recipientsAfter(db, eventId, after) {
     checkedInAt,
     address: status === 'valid' ? email : null,
     lacksAddress: status === 'valid' && !email,
+    hasLink: Boolean(mailed),
     unsent: latest === 'failed' || (!mailed && latest !== 'waiting' && latest !== 'delayed'),
   }))
 }
@@ -49,4 +50,10 @@ export async function recipientsAfter(db, eventId, after) {
 /** A query for the valid tickets of one address. Written so that the index on the address is the only one that fits. */
 export function ticketsOfAddress(db, eventId, email) {
   return db('tickets').where({ 'tickets.eventId': eventId, 'tickets.email': email }).whereNot({ status: 'cancelled' })
+}
+
+/** The id of the first ticket that the address got, cancelled or not. */
+export async function firstTicketId(db, eventId, email) {
+  // Sorting by a sum keeps the database to the index on the address.
+  return (await db('tickets').where({ eventId, email }).orderByRaw('position + 0').first('id'))?.id
 }

@@ -2,7 +2,7 @@
 
 const SHUTTING_DOWN = 421
 // Servers give these as replies to a recipient or a message too, with the codes of a bad address. Only words tell.
-const FULL_MAILBOX = /\b[45]\.2\.[12]\b|mailbox (is )?(full|over)|(user|recipient) (is )?over quota/i
+const FULL_MAILBOX = /\b[45]\.2\.[12]\b|mailbox (is )?(full|over|quota)|(user|recipient) (is )?over quota/i
 const QUOTA = /\b5\.4\.5\b|quota|throttl|(sending|daily|hourly|rate|relay) limit|too many (messages|e?-?mails)/i
 const SENDER = /\b5\.1\.[78]\b|sender|from address|not verified|unverified|send ?as|not allowed to send/i
 const LOGIN = /authentication (is )?required|not authenticated|relay(ing)? (access )?(denied|not)/i

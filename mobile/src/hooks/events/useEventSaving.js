@@ -94,7 +94,7 @@ export function useEventUpdate(stored) {
     if (!news) return effects && notify(effects)
     const answer = await confirm(tellQuestion(effects))
     if (answer)
-      navigation.navigate(answer === 'other' ? 'Compose' : 'NewMail', { eventId, news, since: `${after.revision}` })
+      navigation.navigate(answer === 'other' ? 'Compose' : 'NewMailing', { eventId, news, since: `${after.revision}` })
   }
 
   // Kept through a failed try, which may have been saved all the same.

@@ -3,7 +3,7 @@ import { LOCAL_LINKS } from '../../constants/messages.js'
 import { useConfirm } from '../../context/ConfirmContext.jsx'
 import { useEvent } from '../../context/EventContext.jsx'
 import { useNotice } from '../../context/NoticeContext.jsx'
-import { useLinkMail } from '../../queries/mailings.js'
+import { useTicketMailCall } from '../../queries/mailings.js'
 import { shareLink } from '../../services/sharing'
 import { useAction } from '../useAction.js'
 import { useCreateKey } from '../useCreateKey.js'
@@ -27,10 +27,10 @@ export function useLinkSharing(link) {
 }
 
 /** Gives the action that mails the ticket's link to its holder. */
-export function useLinkMailing(ticket) {
+export function useTicketMail(ticket) {
   const { door } = useEvent()
   const notify = useNotice()
-  const mailLink = useLinkMail()
+  const mailLink = useTicketMailCall()
   const once = useCreateKey()
   return useAction(async () => {
     // The server writes to the address that it has, so a correction goes first.

@@ -67,7 +67,7 @@ function DoorShortcuts({ navigation }) {
     lead[format.doorLeadsWith],
     { label: 'Walk-in', icon: 'user-plus', tone: 'green', onPress: open('WalkIn') },
     lists
-      ? { label: 'Mails', icon: 'mail', tone: 'cyan', onPress: open('LinkMails') }
+      ? { label: 'Mails', icon: 'mail', tone: 'cyan', onPress: open('Mailings') }
       : {
           label: 'Search',
           icon: 'search',

@@ -37,7 +37,7 @@ export default function ManageMenu() {
             icon="mail"
             label="Mails"
             detail={`Everyone’s ${format.words.link}, reminders and follow-ups`}
-            onPress={open('LinkMails')}
+            onPress={open('Mailings')}
           />
         )}
         <MenuRow

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native'
 import { setStringAsync } from 'expo-clipboard'
 import { Linking, StyleSheet } from 'react-native'
 import { joinOpensAt, joinState } from '@organizer/shared/formats.js'
-import { formatDateTime, formatTime } from '@organizer/shared/times.js'
+import { formatDateTime, formatWhen } from '@organizer/shared/times.js'
 import Callout from '../../components/Callout.jsx'
 import Card from '../../components/Card.jsx'
 import Copy from '../../components/Copy.jsx'
@@ -33,7 +33,7 @@ const STATES = {
     label: 'Joining is open',
     tone: 'green',
     icon: 'radio',
-    text: (event, zone) => `Pressing Join checks people in until ${formatTime(event.endAt, zone)}.`,
+    text: (event, zone, now) => `Pressing Join checks people in until ${formatWhen(event.endAt, zone, now)}.`,
   },
   overrun: {
     label: 'Past the end',
@@ -41,6 +41,7 @@ const STATES = {
     icon: 'clock',
     text: () => 'Join still leads to the meeting, but no longer checks people in.',
   },
+  over: { label: 'Past the end', tone: 'grey', icon: 'clock', text: () => 'Personal links say that the time is over.' },
   ended: { label: 'Closed', tone: 'grey', icon: 'lock', text: () => 'Personal links say that the event has ended.' },
 }
 
@@ -66,7 +67,8 @@ export default function MeetingCard() {
   const navigation = useNavigation()
   const { event, zone, ended, may } = useEvent()
   const now = useNow()
-  const { text, ...tag } = STATES[ended ? 'ended' : joinState(event, now)]
+  const state = ended ? 'ended' : joinState(event, now)
+  const { text, ...tag } = STATES[state]
   const add = may('editEvent') && {
     label: 'Add meeting link',
     onPress: () => navigation.navigate('EditEvent', { eventId: event.id }),
@@ -80,10 +82,10 @@ export default function MeetingCard() {
         <Tag {...tag} />
       </Row>
       <Copy variant="small" quiet>
-        {text(event, zone)}
+        {text(event, zone, now)}
       </Copy>
       {event.meetingUrl && <MeetingLink url={event.meetingUrl} />}
-      {!event.meetingUrl && !ended && (
+      {!event.meetingUrl && ['too_early', 'no_url'].includes(state) && (
         <Callout
           tone="amber"
           title="No meeting link yet"

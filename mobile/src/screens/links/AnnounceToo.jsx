@@ -4,6 +4,7 @@ import Callout from '../../components/Callout.jsx'
 import Card from '../../components/Card.jsx'
 import MenuRow from '../../components/MenuRow.jsx'
 import { useEvent } from '../../context/EventContext.jsx'
+import { useSession } from '../../context/SessionContext.jsx'
 import { useOpener } from '../../hooks/useOpener.js'
 import { useAnnouncements } from '../../queries/announcements.js'
 import { changeOfPlan } from '../../utils/changeOfPlan.js'
@@ -17,8 +18,12 @@ const DONE = {
 export default function AnnounceToo({ news, since }) {
   const { draft } = changeOfPlan(news, useEvent().event)
   const open = useOpener({ news, since })
+  const { user } = useSession()
+  // The draft may have been reworded, so whatever this user has announced since the change counts too.
+  const tellsOfIt = ({ title, body, state, createdBy }) =>
+    title === draft.title || body === draft.body || (createdBy === user.id && state !== 'scheduled')
   const made = useAnnouncements().data?.announcements.find(
-    ({ title, body, sendAt }) => toMillis(sendAt) >= Number(since) && (title === draft.title || body === draft.body),
+    (announcement) => toMillis(announcement.sendAt) >= Number(since) && tellsOfIt(announcement),
   )
   if (made) return <Callout {...DONE[made.state]} text={made.title} />
   return (

@@ -3,18 +3,18 @@ import Card from '../../components/Card.jsx'
 import Copy from '../../components/Copy.jsx'
 import Fact from '../../components/Fact.jsx'
 import { useEvent } from '../../context/EventContext.jsx'
-import { useLinkMailing, useLinkReplacing, useLinkSharing } from '../../hooks/links/useTicketLink.js'
+import { useTicketMail, useLinkReplacing, useLinkSharing } from '../../hooks/links/useTicketLink.js'
 import ButtonRow from '../door/ButtonRow.jsx'
 
-export const LINK_REPLACED = 'Their link was replaced, so the one that this phone had no longer works.'
+export const LINK_REPLACED = 'Their link was replaced, so the earlier one no longer works.'
 
 export default function LinkCard({ ticket, link, replaceLink }) {
   const { format, ended, may } = useEvent()
   const share = useLinkSharing(link)
-  const mail = useLinkMailing(ticket)
+  const mail = useTicketMail(ticket)
   const replace = useLinkReplacing(ticket, replaceLink)
   const manages = may('manageLinks')
-  const wasReplaced = !manages && ticket.source === 'walk_in' && ticket.linkReplacedAt
+  const wasReplaced = Boolean(ticket.linkReplacedAt)
   const buttons = [
     (manages || link) && { label: 'Share link', icon: 'share-2', ...share },
     !ended && ticket.email && !ticket.provisional && { label: 'E-mail this link', icon: 'mail', ...mail },

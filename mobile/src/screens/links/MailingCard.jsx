@@ -15,7 +15,7 @@ import { COLOR, SPACE } from '../../constants/tokens.js'
 import { useEvent } from '../../context/EventContext.jsx'
 import { useMailingActions } from '../../hooks/links/useMailingActions.js'
 import { useOpener } from '../../hooks/useOpener.js'
-import { audienceLabels } from '../../utils/mailOffers.js'
+import { audienceLabels } from '../../utils/links/mailOffers.js'
 import { PHONE_ZONE } from '../../utils/phoneZone.js'
 
 const STATES = {
@@ -76,7 +76,7 @@ function Actions({ mailing, title }) {
   const buttons = [
     retryLabel && !outdated && { label: retryLabel, ...retry },
     // The change that took news back has offered its own.
-    cause === 'changed' && !MAILING_KINDS[kind].isNews && { label: 'Write anew', onPress: open('NewMail') },
+    cause === 'changed' && !MAILING_KINDS[kind].isNews && { label: 'Write anew', onPress: open('NewMailing') },
     waits && { label: 'Stop', tone: 'red', ...stop },
   ].filter(Boolean)
   if (buttons.length === 0) return null

@@ -37,7 +37,7 @@ export default function ImportResult({ report, guests, words, again }) {
           icon="mail"
           label="E-mail links"
           detail={`Send everyone their ${format.words.link}`}
-          onPress={() => navigation.replace('LinkMails', params)}
+          onPress={() => navigation.replace('Mailings', params)}
         />
         <MenuRow icon={words.icon} label={words.again} {...again} />
       </Card>

@@ -14,7 +14,7 @@ import SoftButton from '../../components/SoftButton.jsx'
 import { useEvent } from '../../context/EventContext.jsx'
 import { useNow } from '../../hooks/useNow.js'
 import { useMailings } from '../../queries/mailings.js'
-import { audienceLabels, mailOffers } from '../../utils/mailOffers.js'
+import { audienceLabels, mailOffers } from '../../utils/links/mailOffers.js'
 import AnnounceToo from './AnnounceToo.jsx'
 import MailBlocked from './MailBlocked.jsx'
 import MailingCard from './MailingCard.jsx'
@@ -46,13 +46,13 @@ function mainAction({ all, unsent }) {
   return { label: `E-mail ${unsent.toLocaleString('en')} not yet sent`, to: 'unsent' }
 }
 
-export default function LinkMailsScreen({ navigation, route }) {
+export default function MailingsScreen({ navigation, route }) {
   const { eventId, news, since } = route.params
   const { format, ended } = useEvent()
   const query = useMailings()
   const { audiences, blocked } = query.data ?? {}
   const mayWrite = audiences && !blocked && !ended
-  const write = (params) => navigation.navigate('NewMail', { eventId, ...params })
+  const write = (params) => navigation.navigate('NewMailing', { eventId, ...params })
   const main = mayWrite && audiences.all > 0 && mainAction(audiences)
 
   const draw = ({ mailings, withoutEmail }) =>

@@ -115,13 +115,15 @@ test('a scheduled mailing is stopped, and resumed', async (t) => {
   await app.sees('Scheduled')
 })
 
-test('a new venue is offered as a mail with a ready note, and then once as an announcement', async (t) => {
+test('a new venue is offered as a mail with a ready note, and then once as an announcement, however that is worded', async (t) => {
   const { event, app } = await open(t, { people: 1, fields: { name: 'Moving Feast' } })
   await editEvent(app, () => app.fill('Venue', 'Pier 4'), 'E-mail them')
   await app.tap('Send to 1 address')
   await eventually(() => assert.match(mailsOf(event)[0].text, /The venue has changed\..*\nVenue: Pier 4/))
   await app.tap('Announce it too')
   assert.equal(await app.labelled('Title').inputValue(), 'The venue has changed')
+  await app.fill('Title', 'We have moved')
+  await app.fill('Message', 'Come to Pier 4.')
   await app.tap('Send now')
   await app.sees('Announced')
   await app.page.reload()

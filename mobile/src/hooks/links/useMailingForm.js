@@ -10,7 +10,7 @@ import { useEvent } from '../../context/EventContext.jsx'
 import { useNotice } from '../../context/NoticeContext.jsx'
 import { useMailingChanges } from '../../queries/mailings.js'
 import { changeOfPlan } from '../../utils/changeOfPlan.js'
-import { mailOffers } from '../../utils/mailOffers.js'
+import { mailOffers } from '../../utils/links/mailOffers.js'
 import { withSendTime } from '../../utils/sendTime.js'
 import { useCreateKey } from '../useCreateKey.js'
 import { useLeaveGuard } from '../useLeaveGuard.js'
@@ -48,7 +48,7 @@ function outcome({ repeated, mailing }, zone) {
 }
 
 /** Gives the form, for the screen's `params` and the event's `mailings`. */
-export function useMailForm(params, mailings) {
+export function useMailingForm(params, mailings) {
   const { event, zone } = useEvent()
   const { create } = useMailingChanges()
   const once = useCreateKey()
@@ -70,7 +70,7 @@ export function useMailForm(params, mailings) {
       tried.current = true
       notify(outcome(await once((createKey) => create(fields, createKey)), zone))
       const { news, since } = params
-      leave(() => navigation.popTo('LinkMails', { eventId: event.id, ...(news && { news, since }) }))
+      leave(() => navigation.popTo('Mailings', { eventId: event.id, ...(news && { news, since }) }))
     },
   })
   const leave = useLeaveGuard(Boolean(form.formState.dirtyFields.note))

@@ -1,4 +1,4 @@
-// Who is mailed their link, and what the mail says.
+// Whom a mailing reaches, who may ask for one, and what the mail says.
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { MINUTE } from '../../shared/src/times.js'

@@ -16,10 +16,10 @@ import Row from '../../components/Row.jsx'
 import SendTimeField from '../../components/SendTimeField.jsx'
 import { SIZE, SPACE } from '../../constants/tokens.js'
 import { useEvent } from '../../context/EventContext.jsx'
-import { useMailForm } from '../../hooks/links/useMailForm.js'
+import { useMailingForm } from '../../hooks/links/useMailingForm.js'
 import { useNow } from '../../hooks/useNow.js'
 import { useMailings } from '../../queries/mailings.js'
-import { audienceLabels } from '../../utils/mailOffers.js'
+import { audienceLabels } from '../../utils/links/mailOffers.js'
 import AnnounceToo from './AnnounceToo.jsx'
 import MailBlocked from './MailBlocked.jsx'
 
@@ -47,9 +47,9 @@ function Preview({ kind, audience }) {
   )
 }
 
-function MailForm({ params, mailings, audiences }) {
+function MailingForm({ params, mailings, audiences }) {
   const { format, zone } = useEvent()
-  const form = useMailForm(params, mailings)
+  const form = useMailingForm(params, mailings)
   const { control } = form
   const [kind, to, later] = form.watch(['kind', 'to', 'later'])
   const options = AUDIENCES.map((value) => ({ value, label: audienceLabels(format)[value] }))
@@ -91,9 +91,9 @@ function MailForm({ params, mailings, audiences }) {
   )
 }
 
-export default function NewMailScreen({ route: { params } }) {
+export default function NewMailingScreen({ route: { params } }) {
   const query = useMailings()
-  if (query.data && !query.data.blocked) return <MailForm params={params} {...query.data} />
+  if (query.data && !query.data.blocked) return <MailingForm params={params} {...query.data} />
   return (
     <Page>
       <Loaded query={query} what="the mails">

@@ -1,11 +1,11 @@
-// The queue of link mails under restarts, outages, a second sender and changes while it waits.
+// The queue of mails under restarts, outages, a second sender and changes while it waits.
 import assert from 'node:assert/strict'
 import { once } from 'node:events'
 import net from 'node:net'
 import { test } from 'node:test'
 import { HOUR, MINUTE } from '../../shared/src/times.js'
 import { startLinkMails } from '../src/services/links/mailWorker.js'
-import { claimMails } from '../src/services/links/queue.js'
+import { claimMails } from '../src/services/links/mailQueue.js'
 import { eventually } from './support/eventually.js'
 import { createHold, recipients, startMailing } from './support/mailing.js'
 import { ONLINE } from './support/ticketPage.js'
@@ -44,6 +44,18 @@ test('mailing carries on after a restart, and sign-in codes pass it meanwhile', 
   assert.equal((await finished()).sent, 20)
   assert.deepEqual(recipients(mails()), addressesOf(tickets))
   assert.ok(mails().every((mail) => mail.text.includes('Bring a coat')))
+})
+
+test('a mail that goes again, since its answer never came, has the same Message-ID', async (t) => {
+  const hold = createHold()
+  const { server, ask, wait, mails, finished } = await startMailing(t, 4, { smtpOptions: hold, onDisk: true })
+  await ask('all')
+  await hold.untilFull()
+  await server.restart(hold.release)
+  wait(MINUTE)
+  assert.equal((await finished()).sent, 4)
+  const ids = mails().map(({ to, headers }) => `${to} ${headers.get('message-id')}`)
+  assert.deepEqual([ids.length, new Set(ids).size], [8, 4])
 })
 
 test('two senders on one database never send the same mail', async (t) => {
