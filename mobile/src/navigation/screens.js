@@ -20,7 +20,7 @@ const BY_TAB = {
     { name: 'NewMailing', path: 'mails/new', title: 'New mail', needs: 'manageLinks' },
   ],
   CheckIn: [
-    { name: 'Scanner', path: 'scan', title: 'Scan tickets' },
+    { name: 'Scanner', path: 'scan', title: 'Scanner' },
     { name: 'WalkIn', path: 'walk-in', title: 'Walk-in' },
     { name: 'WalkInDone', path: 'walk-in/:code', title: 'Walk-in' },
     { name: 'Attendee', path: 'attendees/:code', title: 'Attendee' },
