@@ -59,7 +59,7 @@ function DoorShortcuts({ navigation }) {
     search: {
       label: format.words.absent,
       icon: 'user-x',
-      onPress: () => navigation.navigate('CheckIn', { filter: 'absent' }),
+      onPress: () => navigation.navigate('CheckIn', { start: 'list', filter: 'absent' }),
     },
   }
   const lists = may('manageLinks') && format.joinsByLink
@@ -72,7 +72,7 @@ function DoorShortcuts({ navigation }) {
           label: 'Search',
           icon: 'search',
           tone: 'cyan',
-          onPress: () => navigation.navigate('CheckIn', { filter: 'all' }),
+          onPress: () => navigation.navigate('CheckIn', { start: 'search', filter: 'all' }),
         },
     may('editEvent') && { label: 'Edit', icon: 'edit-2', tone: 'pink', onPress: open('EditEvent') },
   ]
