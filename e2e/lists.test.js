@@ -217,7 +217,7 @@ test('the preview says who changes, offers room for walk-ins, and brings a refun
   )
   await app.sees('First name: Jon → John')
   await app.sees('Changes from 100')
-  await app.sees(/^1 new ticket has the name or e-mail.*Di Wu/)
+  await app.sees(/^1 new ticket has the name, e-mail or order.*Di Wu/)
   await shotWhole(app, 'import-changes')
   await app.choose('The same tickets')
   await app.sees('Barcode: B3 → B9')

@@ -70,7 +70,7 @@ for (const [name, { figures, scans = {}, has }] of Object.entries(EXAMPLES)) {
   })
 }
 
-test(' seven rows with one e-mail are seven tickets, also when two imports race', async () => {
+test('seven rows with one e-mail are seven tickets, also when two imports race', async () => {
   const event = await listEvent(owner)
   const list = ['Name,Email,Ticket type', ...Array(7).fill('Ana López,ana@example.com,VIP')]
   const long = [...list, ...Array.from({ length: 1200 }, (_, i) => `Guest ${i % 50},,VIP`)]
@@ -183,6 +183,16 @@ test('a list that would pass the event’s limit saves nothing', async () => {
   assertRefused(await event.post(['Name,Quantity', ...Array(500).fill('Ben,1000')]), 409, 'too_many_tickets')
   assert.deepEqual(await event.figures(), before)
   assert.deepEqual(counts(await event.load(list(600))), [600, 0, 1])
+})
+
+test('two imports at once do not pass the account’s quota together', async (t) => {
+  const small = await startTestServer({ env: { QUOTA_TICKETS: '10' } })
+  t.after(small.stop)
+  const user = await small.signIn()
+  const event = await listEvent(user)
+  const replies = await Promise.all(['Ana', 'Ben'].map((name) => event.post(`Name,Quantity\n${name},6`)))
+  assert.deepEqual(replies.map(({ status }) => status).sort(), [200, 409])
+  assert.equal((await event.figures()).sales.sold, 6)
 })
 
 test('a file past 50 MB is refused before it is sent, and an ended event takes none', async () => {

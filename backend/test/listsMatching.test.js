@@ -28,6 +28,17 @@ test('a chosen column is remembered for the event, also when columns move or are
   assert.deepEqual(await other.values('altCode'), ['CODE-Ana'])
 })
 
+test('choices outlast a column that the shop drops, and hold for headings that were asked about', async () => {
+  const event = await listEvent(owner)
+  const list = (...rows) => rows.map((cells) => cells.join())
+  await event.load(list(['Kto', 'Kod', 'Dieta'], ['Ana', 'Q1', 'wege']), {
+    hasHeader: 1,
+    columns: { 0: 'fullName', 1: 'barcode', 2: 'note' },
+  })
+  assert.deepEqual(counts(await event.load(list(['Kto', 'Kod'], ['Ana', 'Q1'], ['Ben', 'Q2']))), [1, 0, 1])
+  assert.deepEqual(await event.values('altCode'), ['Q1', 'Q2'])
+})
+
 test('an answer is remembered, unless the newer list shows another', async () => {
   const event = await listEvent(owner)
   const list = (...dates) => ['Name,Order date', ...dates.map((date, nth) => `Guest ${nth},${date} 12:00`)]
@@ -49,6 +60,30 @@ test('the right barcode column after the wrong one changes the same tickets, wit
     assert.deepEqual([counts(reply), warned(reply), reply.missing], [[0, 2, 0], ['barcodes'], []])
     assert.deepEqual(reply.changes[0].fields, [{ field: 'altCode', from: 'CODE-Ana', to: 'QR-Ana' }])
     assert.equal((await scan(owner, event, 'QR-Ana')).result, 'duplicate')
+  }
+})
+
+test('a corrected column keeps each check-in with its own row, also when the old code was the ticket id', async () => {
+  const event = await listEvent(owner)
+  const head = 'Name,Ticket ID,QR content'
+  await event.load([head, 'Ana,T-1,Q1', 'Ana,T-2,Q2'], { columns: { 1: 'barcode' } })
+  await scan(owner, event, 'T-2')
+  const reply = await event.load([head, 'Ana,T-2,Q2', 'Ana,T-1,Q1'], { columns: { 1: 'ticketId', 2: 'barcode' } })
+  assert.deepEqual(counts(reply), [0, 2, 0])
+  assert.equal((await scan(owner, event, 'Q2')).result, 'duplicate')
+})
+
+test('a list that would double most of its people is previewed with a warning, and imported only with an answer', async () => {
+  const list = (prefix) => ['Name,Barcode', `Ana,${prefix}1`, `Ben,${prefix}2`]
+  for (const [samePeople, codes] of [
+    [1, ['B1', 'B2']],
+    [0, ['A1', 'A2', 'B1', 'B2']],
+  ]) {
+    const { event } = await afterLists(list('A'))
+    assert.deepEqual(warned(await event.load(list('B'), { preview: true })), ['lookalikes'])
+    assert.equal(assertRefused(await event.post(list('B')), 422, 'invalid').question.option, 'samePeople')
+    await event.load(list('B'), { samePeople })
+    assert.deepEqual(await event.values('altCode'), codes)
   }
 })
 
@@ -74,6 +109,7 @@ test('the order with the name or the address finds a ticket, and another order d
   await event.load(list('1001,John One,b@example.com'))
   assert.deepEqual(await event.values('email'), ['b@example.com'])
   assert.equal((await afterLists(jon, list('1002,Jon One,a@example.com'))).valid.length, 2)
+  assert.deepEqual(warned((await afterLists(list('1001,Jon One,'), list('1001,John One,'))).reply), ['lookalikes'])
   const family = (...names) => list(...names.map((name) => `1001,${name} One,a@example.com`))
   assert.deepEqual((await afterLists(family('Jon', 'Mia'), family('Mia', 'John'))).valid, ['John One', 'Mia One'])
 })
@@ -90,6 +126,12 @@ test('a ticket that passes to another person gets a new code and link', async ()
     assert.equal((await scan(owner, event, ana.code, later)).result, 'not_found')
     assert.deepEqual(counts(await event.load('Name,Email\nAna One,a@example.com')), [1, 0, 0])
   }
+})
+
+test('under the buyer’s address, a wholly other name passes the ticket on, and a corrected one does not', async () => {
+  const list = (name) => `Ticket ID,Name,Email\nT-1001,${name},a@example.com`
+  const passesOn = async (name) => (await afterLists(list('Ana One'), list(name))).reply.changes[0].passesOn
+  assert.deepEqual([await passesOn('Zed Two'), await passesOn('Anna One')], [true, false])
 })
 
 test('one person’s tickets keep their types when their rows change places', async () => {

@@ -24,6 +24,20 @@ test('rows that read like headings are people', async () => {
   assert.deepEqual(await event.validNames(), names.slice(0, 4).reverse())
 })
 
+test('a word that could be a heading, on a later line, loses nobody above or below it', async () => {
+  const lists = [
+    ['Guest,Source', 'Ana López,Phone', 'Cy Okoro,Email'],
+    ['Name,Role,Notes', 'Ana López,Speaker,', '', 'Cy Okoro,Guest'],
+    ['Event:,Summit', 'Name,Role', 'Ana López,First', 'Cy Okoro,Secret'],
+  ]
+  for (const list of lists) assert.deepEqual((await afterLists(list)).valid, ['Ana López', 'Cy Okoro'], list[0])
+  const event = await listEvent(owner)
+  for (const list of ['Ana López,Phone\nCy Okoro,Email\nDi Wu,Post', 'Ana López\nNom\nDi Wu']) {
+    assert.equal(assertRefused(await event.post(list), 422, 'invalid').question.option, 'hasHeader')
+    assert.equal((await event.load(list, { preview: true, guests: true })).added, 3)
+  }
+})
+
 test('a first line without an address is asked about, and not taken for a heading', async () => {
   for (const comma of [false, true]) {
     const event = await listEvent(owner)
@@ -67,10 +81,16 @@ test('an address or a barcode is enough, and a later list names that ticket', as
   assert.deepEqual(await event.validNames(), ['Lio Ray', 'Kim', 'Mo Day'])
 })
 
+test('a dash is no name, and a mistyped address still names somebody', async () => {
+  const { valid } = await afterLists('Name,Email\n-,lio@example.com\nN/A,mo@example.com\n,ida@example')
+  assert.deepEqual(valid, ['lio@example.com', 'mo@example.com', 'ida@example'])
+})
+
 test('an order’s further items go to its buyer', async () => {
   const { event, valid } = await afterLists('Order,Billing Name,Item\n7,Ida Falk,General\n7,,General\n8,,General')
   assert.deepEqual(valid, ['Ida Falk', 'Ida Falk'])
   assert.deepEqual([await event.values('orderId'), await event.values('buyerName')], [['7', '7'], valid])
+  assert.deepEqual((await afterLists('Order,Billing Name\n7,\n7,Ida Falk')).valid, valid)
 })
 
 test('two people under one barcode or id both get a ticket', async () => {

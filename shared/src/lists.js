@@ -67,6 +67,11 @@ export const LIST_QUESTIONS = {
     doubt: 'is the quantity of a row with one barcode. Say whether the row is one ticket or that many.',
     choices: { row: 'A row is that many tickets', order: 'Each row is one ticket' },
   },
+  samePeople: {
+    title: 'Are these the same tickets as before?',
+    doubt: 'and most of this list look like people who have a ticket already. Say whether these are the same tickets.',
+    choices: { 1: 'The same tickets', 0: 'Other tickets' },
+  },
 }
 
 const flag = (name) => z.stringbool(`Give ${name} as 1 or 0`).optional()

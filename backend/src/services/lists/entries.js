@@ -1,8 +1,9 @@
 // Reads a list's rows into entries, and accounts for each row that does not become one.
+import { pick } from 'es-toolkit'
 import { LIMITS } from '../../../../shared/src/limits.js'
 import { fullName } from '../../../../shared/src/text.js'
 import { conflict, invalid } from '../../utils/apiError.js'
-import { eachInTurns } from '../../utils/pacing.js'
+import { eachInTurns, groupInTurns } from '../../utils/pacing.js'
 import { TOO_MANY_TICKETS } from '../door/ticketWriter.js'
 import { keyword, readCell } from './cells.js'
 import { eachRow } from './csv.js'
@@ -13,8 +14,10 @@ import { quoted } from './questions.js'
 const COUNT = '(?: (?:\\d+|of|guests?|attendees?|people|participants?|tickets?|rows?|records?|sold|paid|count))'
 const FOOTER = new RegExp(
   `^(?:(?:grand |sub ?)?(?:totals?|summe|gesamt|totaal|totale)${COUNT}*|(?:sum|count|page|\\d+)${COUNT}+|` +
-    '(?:report )?(?:exported|generated|printed|downloaded|created|last updated) .*|end of (?:report|list)|[\\d ]*)$',
+    '(?:report )?(?:exported|generated|printed|downloaded|created|last updated) (?:.*\\d|(?:on|at|by|from|with) ).*|end of (?:report|list)|[\\d ]*)$',
 )
+const PERSON = ['firstName', 'lastName', 'email', 'buyerName', 'buyerEmail']
+const NOBODY = 'This line has no name, e-mail or barcode'
 const CODES = { altCode: 'barcode', externalId: 'ticket id' }
 // A spreadsheet keeps 15 digits of a number, and writes the rest as zeros or as an exponent.
 const EXPONENT = /^(?:\d(?:[.,]\d+)?e\+\d+|\d[.,]\d+e\d+)$/i
@@ -46,19 +49,19 @@ function checkRounding(entries, field, note) {
   }
 }
 
-// Some shops name the buyer on an order's first row alone. A row with no name at all goes by its address or barcode.
-function createNamer() {
-  const orders = new Map()
-  return (entry) => {
-    const first = orders.get(entry.orderId)
-    if (entry.firstName && entry.orderId && !first) orders.set(entry.orderId, entry)
-    if (!entry.firstName && first && (!entry.email || entry.email === first.email)) {
-      for (const field of ['firstName', 'lastName', 'email', 'buyerName', 'buyerEmail']) entry[field] = first[field]
-    }
-    if (entry.firstName) return
-    entry.firstName = (entry.email ?? entry.altCode)?.slice(0, LIMITS.nameLength)
-    entry.unnamed = true
-  }
+// Some shops name the buyer on one row of an order alone. A row with no name at all goes by its address or barcode.
+function nameByOthers(entry, named) {
+  const isTheirs = named && !entry.isRefund && (!entry.email || entry.email === named.email)
+  if (isTheirs) return Object.assign(entry, pick(named, PERSON))
+  entry.firstName = (entry.email ?? entry.altCode ?? entry.badAddress)?.slice(0, LIMITS.nameLength)
+  entry.unnamed = true
+}
+
+// After a corrected choice of columns, the code that a ticket was imported under stands in another cell of its row.
+function createFormerCodeFinder({ columns, tickets }) {
+  const known = new Set(tickets.flatMap(({ altCode, externalId }) => [altCode, externalId]))
+  const holders = columns.filter(({ field }) => !field || /Id$|^barcode$/.test(field))
+  return (cells) => holders.map(({ index }) => cells[index]?.trim()).find((cell) => cell && known.has(cell))
 }
 
 // A ticket that is listed twice is taken once, and a refund on either line counts. Two people cannot share a code.
@@ -110,7 +113,8 @@ export async function readEntries(bytes, layout, list) {
   if (!columns.some(({ field }) => /Name$|mail$|^barcode$|^ticketId$/.test(field))) {
     throw invalid('No column of names was found. Choose the column that holds them, or head it “Name”.')
   }
-  const [sort, readFields, name] = [createRowSorter(layout), createFieldReader(columns, note), createNamer()]
+  const [sort, readFields] = [createRowSorter(layout), createFieldReader(columns, note)]
+  const formerCodeIn = createFormerCodeFinder(list)
   const entries = []
   let rows = 0
   await eachRow(bytes, layout, (row) => {
@@ -123,17 +127,26 @@ export async function readEntries(bytes, layout, list) {
     if (problem) return skip(line, problem)
     if (spills) note(line, 'This line has more cells than the headings, so its values may be in the wrong columns')
     const entry = readFields(row)
-    name(entry)
-    if (!entry.firstName && !entry.externalId) return skip(line, 'This line has no name, e-mail or barcode')
-    const isBare = !entry.altCode && !entry.externalId && !entry.email
-    if (isBare && FOOTER.test(keyword(fullName(entry)))) return skip(line, `${quoted(fullName(entry))} is not a person`)
+    const isBare = !entry.altCode && !entry.externalId && !entry.email && !entry.badAddress
+    if (isBare && !entry.firstName && !entry.orderId) return skip(line, NOBODY)
+    if (isBare && entry.firstName && FOOTER.test(keyword(fullName(entry)))) {
+      return skip(line, `${quoted(fullName(entry))} is not a person`)
+    }
+    entry.formerCode = formerCodeIn(cells)
     statuses.read(entry, cells, note)
     entries.push(entry)
   })
   if (rows <= 1 && layout.line > 0) throw invalid('The list has headings, but nobody below them')
   for (const field in CODES) checkRounding(entries, field, note)
   await statuses.decide(entries)
+  const orders = await groupInTurns(entries, (entry) => entry.firstName && entry.orderId)
   const [isRepeat, distinct] = [createRepeatCheck(list), []]
-  await eachInTurns(entries, (entry) => (entry.isRefund || !isRepeat(entry)) && distinct.push(entry))
+  await eachInTurns(entries, (entry) => {
+    if (!entry.firstName) nameByOthers(entry, orders.get(entry.orderId)?.[0])
+    // A ticket id finds a known ticket, and so does the order of a refund.
+    const isFindable = entry.externalId || (entry.orderId && entry.status === 'cancelled')
+    if (!entry.firstName && !isFindable) skip(entry.line, NOBODY)
+    else if (entry.isRefund || !isRepeat(entry)) distinct.push(entry)
+  })
   return distinct
 }

@@ -25,8 +25,8 @@ const moment = ({ soldAt, soldTime }) =>
   plain(soldAt) && (soldTime && !soldAt.includes(':') ? `${soldAt} ${soldTime}` : soldAt)
 
 function quantity(text) {
-  const count = /^-?\d+(?:[.,]0{1,2})?$/.test(text) ? Math.abs(parseInt(text, 10)) : NaN
-  return count <= MOST_PER_ROW ? count : undefined
+  const count = /^-?\d+(?:[.,]0{1,2})?$/.test(text) ? parseInt(text, 10) : NaN
+  return Math.abs(count) <= MOST_PER_ROW ? count : undefined
 }
 
 // `read` gives text, which is empty for a blank cell and undefined without a column. `check` gives the value to store
@@ -51,8 +51,9 @@ const FIELDS = {
 }
 const DESCRIPTIONS = Object.entries(FIELDS)
 // All entries have one shape, which keeps a long list small and quick.
-const LATER = 'line words refundAmount status isRefund unnamed type minor prices pricePaidMinor soldAt ticket outcome'
-const BLANK = Object.fromEntries([...Object.keys(FIELDS), ...LATER.split(' ')].map((name) => [name, undefined]))
+const LATER = `line badAddress formerCode words refundAmount status isRefund refundsAll unnamed imported type minor
+  pricePaidMinor soldAt ticket outcome`
+const BLANK = Object.fromEntries([...Object.keys(FIELDS), ...LATER.split(/\s+/)].map((name) => [name, undefined]))
 
 // A column headed `Note` speaks for itself. Any other is named, as in `Diet: nut allergy`.
 function noteOf(columns, cells) {
@@ -87,6 +88,7 @@ export function createFieldReader(columns, note) {
       if (text && value === undefined) note(line, `The ${label} ${quoted(text)} cannot be used, and is left out`)
       else if (value !== text && value?.endsWith?.('…')) note(line, `The ${label} is too long, and is cut short`)
     }
+    if (!entry.email && row.email?.includes('@')) entry.badAddress = row.email
     return entry
   }
 }

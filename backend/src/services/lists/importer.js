@@ -10,8 +10,8 @@ import { rehearse } from '../sales/rehearsal.js'
 import { chooseColumns } from './columns.js'
 import { readEntries } from './entries.js'
 import { findLayout } from './layout.js'
-import { codeHeadings, headingKeys, recallChoices, rememberChoices } from './memory.js'
-import { createAnswers } from './questions.js'
+import { headingKeys, loadChoices, rememberChoices } from './memory.js'
+import { createAnswers, question } from './questions.js'
 import { describeChoices, describeImport } from './report.js'
 import { makeSales } from './sales.js'
 import { createStatuses } from './statuses.js'
@@ -27,14 +27,13 @@ async function asCsv(file, { sheet }) {
 }
 
 // What the steps of one import share: its choices, and what they have to say about its lines.
-async function openList({ db, now }, eventId, layout, options) {
-  const keys = headingKeys(layout.headings)
-  const remembered = layout.line > 0 ? await recallChoices(db, eventId, keys) : {}
-  const columns = chooseColumns(layout, keys, options.columns, remembered.columns)
+async function openList({ db, now }, eventId, layout, options, recall) {
+  const remembered = (layout.line > 0 && recall(layout.headings)) || {}
+  const columns = chooseColumns(layout, headingKeys(layout.headings), options.columns, remembered.columns)
   const [notes, skipped] = [[], []]
   return {
     ...{ options, remembered, columns, notes, skipped, passedOver: [], now: now() },
-    recoded: options.guests ? false : remembered.codes && remembered.codes !== codeHeadings(columns),
+    ...(await loadForMatching(db, eventId)),
     statuses: createStatuses(columns, options.statuses, remembered.statuses),
     answer: createAnswers(options, remembered),
     // The cells of rows that could not be read for sure. Whoever they may be about is not missing.
@@ -44,10 +43,9 @@ async function openList({ db, now }, eventId, layout, options) {
   }
 }
 
-async function plan(parts, eventId, entries, list) {
-  Object.assign(list, await loadForMatching(parts.db, eventId))
+async function plan(parts, entries, list) {
   const { sales, blankPrices } = await makeSales(parts.db, entries, list)
-  const rehearsed = await rehearse(sales, list)
+  const rehearsed = await rehearse(parts.settings, sales, list)
   const adding = sales.filter(({ outcome }) => outcome === 'added').length
   if (list.event.tally.tickets + adding > LIMITS.ticketsPerEvent) throw conflict('too_many_tickets', TOO_MANY_TICKETS)
   await assertQuota(parts, list.event, 'tickets', adding)
@@ -57,11 +55,16 @@ async function plan(parts, eventId, entries, list) {
 /** Imports a CSV file or a workbook. `options` are those of `importOptionsSchema`, and `mayEditTypes`. */
 export async function importList(parts, eventId, file, options) {
   const bytes = await asCsv(file, options)
-  const layout = findLayout(bytes, options)
-  const list = await openList(parts, eventId, layout, options)
+  const recall = await loadChoices(parts.db, eventId)
+  const layout = findLayout(bytes, options, recall)
+  const list = await openList(parts, eventId, layout, options, recall)
   try {
-    const planned = await plan(parts, eventId, await readEntries(bytes, layout, list), list)
+    const planned = await plan(parts, await readEntries(bytes, layout, list), list)
     if (options.preview) return describeImport(planned, list)
+    if (planned.mayDouble && options.samePeople === undefined) {
+      const [{ line, name }] = planned.people.lookalikes
+      throw question('samePeople', { line, value: name })
+    }
     await changeEvent(parts, eventId, async (change) => {
       assertOpen(change.event, change.now)
       await saveTypes(change, list.types)

@@ -19,22 +19,32 @@ const meaningsIn = (row) => (hasAddress(row) ? [] : filled(row).flatMap((cell) =
 // A row of headings is known by a plain heading for a name, an address or a barcode. `Guest` could be anybody's role.
 const plainHeadings = (row) => meaningsIn(row).filter(({ field, vague }) => !vague && NAMES_SOMEBODY.test(field)).length
 
+const firstField = ({ cells }) => meaningsOf(readCell(cells[0]))[0]?.field
+const followsGap = (row, before) => row.line > before.line + before.breaks + 1
+
 // A report may hold several tables, each after a gap or a title. A person's row has its own table's width.
 function startsTable(row, before, width) {
-  if (row.line === before.line + before.breaks + 1 && filled(before).length > 1) return false
-  const looksOther = row.cells.length !== width && filled(row).length > 1 && meaningsOf(readCell(row.cells[0]))[0]
+  if (!followsGap(row, before) && filled(before).length > 1) return false
+  const looksOther = row.cells.length !== width && filled(row).length > 2 && firstField(row)
   return meaningsIn(row).length * 2 > filled(row).length && (plainHeadings(row) > 2 || looksOther)
 }
 
-function headingRow(rows) {
-  const first = rows.slice(0, ROWS_SEARCHED).findIndex(plainHeadings)
-  if (first < 0) return meaningsOf(readCell(rows[0].cells[0]))[0]?.field === 'fullName' ? rows[0] : undefined
-  const starts = (row, nth) =>
-    nth === first || (nth > first && startsTable(row, rows[nth - 1], rows[first].cells.length))
-  return maxBy(rows.slice(0, ROWS_SEARCHED).filter(starts), plainHeadings)
+// One word such as `Email` among other rows makes no heading, since the rows above it would be lost.
+function standsOut(row, nth, rows) {
+  if (nth === 0 || followsGap(row, rows[nth - 1]) || plainHeadings(row) > 1) return true
+  const width = filled(row).length
+  return width > 1 && (firstField(row) || rows.slice(0, nth).every((above) => filled(above).length < width))
 }
 
-function findTable(bytes, hasHeader) {
+function headingRow(rows, isRemembered) {
+  const first = rows.findIndex((row, nth) => (plainHeadings(row) || isRemembered(row)) && standsOut(row, nth, rows))
+  if (first < 0) return firstField(rows[0]) === 'fullName' ? rows[0] : undefined
+  const starts = (row, nth) =>
+    nth === first || (nth > first && startsTable(row, rows[nth - 1], rows[first].cells.length))
+  return maxBy(rows.filter(starts), plainHeadings)
+}
+
+function findTable(bytes, hasHeader, isRemembered) {
   const tables = SEPARATORS.map((delimiter) => ({ delimiter, rows: firstRows(bytes, delimiter) })).filter(
     ({ rows }) => rows.length > 0,
   )
@@ -42,7 +52,9 @@ function findTable(bytes, hasHeader) {
   if (tables.some(({ rows }) => rows.some(({ cells }) => cells.length > MOST_COLUMNS))) {
     throw invalid(`A list can have at most ${MOST_COLUMNS} columns`)
   }
-  const headed = tables.map((table) => ({ ...table, top: headingRow(table.rows) })).filter(({ top }) => top)
+  const headed = tables
+    .map((table) => ({ ...table, top: headingRow(table.rows.slice(0, ROWS_SEARCHED), isRemembered) }))
+    .filter(({ top }) => top)
   if (headed.length > 0 && hasHeader !== false) {
     return maxBy(headed, ({ top }) => plainHeadings(top) * MOST_COLUMNS + filled(top).length)
   }
@@ -52,9 +64,12 @@ function findTable(bytes, hasHeader) {
   return maxBy(fitting, ({ rows }) => sumBy(rows, (row) => filled(row).length)) ?? tables[0]
 }
 
-/** Gives `{ delimiter, headings, line, sample }`. In a list without headings they are blank, and `line` is 0. */
-export function findLayout(bytes, { hasHeader, guests }) {
-  const { rows, delimiter, top: known } = findTable(bytes, hasHeader)
+/**
+ * Gives `{ delimiter, headings, line, sample }`. In a list without headings they are blank, and `line` is 0.
+ * `recall(headings)` gives something for headings that an earlier list had.
+ */
+export function findLayout(bytes, { hasHeader, guests }, recall) {
+  const { rows, delimiter, top: known } = findTable(bytes, hasHeader, ({ cells }) => recall(cells.map(readCell)))
   const [first, second = first] = rows
   if (!known && hasHeader === undefined && !guests && !hasAddress(first)) {
     throw question('hasHeader', { line: first.line, value: filled(first).map(readCell).join(', ') })

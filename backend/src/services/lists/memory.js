@@ -1,4 +1,4 @@
-// What the user chose for earlier lists of an event. Choices go by heading, so columns may move and be added.
+// What the user chose for earlier lists of an event. Choices go by heading, so columns may move, come and go.
 import { maxBy, pick, pickBy } from 'es-toolkit'
 import { keyword } from './cells.js'
 
@@ -16,16 +16,15 @@ export function headingKeys(headings) {
   })
 }
 
-/** The choices for the widest earlier list whose headings are all among these `keys`. */
-export async function recallChoices(db, eventId, keys) {
-  const present = new Set(keys)
-  const fitting = (await load(db, eventId)).filter((list) => list.keys.every((key) => present.has(key)))
-  return maxBy(fitting, (list) => list.keys.length) ?? {}
+/** Gives `recall(headings)`: the choices for the closest earlier list whose used columns are all there, if any. */
+export async function loadChoices(db, eventId) {
+  const lists = await load(db, eventId)
+  return (headings) => {
+    const present = new Set(headingKeys(headings))
+    const fitting = lists.filter(({ used }) => used.every((key) => present.has(key)))
+    return maxBy(fitting, ({ keys }) => keys.filter((key) => present.has(key)).length)
+  }
 }
-
-/** The headings that give a list's tickets their ids and barcodes, as one text. */
-export const codeHeadings = (columns) =>
-  ['ticketId', 'barcode'].map((field) => columns.find((column) => column.field === field)?.key).join()
 
 /** Keeps an import's choices, inside `changeEvent`. */
 export async function rememberChoices({ trx, event }, { columns, statuses, options, remembered }) {
@@ -35,7 +34,7 @@ export async function rememberChoices({ trx, event }, { columns, statuses, optio
     ...remembered,
     ...pickBy(pick(options, ANSWERS), Boolean),
     keys,
-    codes: codeHeadings(columns),
+    used: columns.filter(({ field }) => field && field !== 'note').map(({ key }) => key),
     columns: chosen(columns, 'field'),
     statuses: { ...remembered.statuses, ...chosen(statuses.words(), 'status') },
   }

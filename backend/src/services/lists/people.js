@@ -6,8 +6,8 @@ import { keyword } from './cells.js'
 const SUFFIX = /^(?:[js]r|ii|iii|iv|ph\.? ?d|m\.?d|mba|msc|esq|cpa|inc|ltd|llc)\.?$/i
 const PARTICLE = /^(?:van|von|der|den|de|del|della|di|da|do|dos|du|la|le|ten|ter|zu|bin|al|el)$/i
 const ADDRESS = /(?:mailto:)?([^\s"<>(),;:@]{1,64}@[^\s"<>(),;:@]+\.[^\s"<>(),;:@]+)/
-// What Eventbrite writes while a buyer has not named the attendee.
-const UNNAMED = /^info requested$/i
+// Eventbrite writes `Info Requested` while a buyer has not named the attendee.
+const UNNAMED = /^(?:[-–—?]+|#?n\/a|info requested)$/i
 const COUNTRY_LANGUAGES = ['en', 'de', 'fr', 'es', 'pt', 'nl', 'it']
 // prettier-ignore
 const COUNTRY_NICKNAMES = {
@@ -27,7 +27,7 @@ function splitName(name) {
 
 /** `{ firstName, lastName }` from whichever of these cells are filled, or null. */
 export function readName(full, first, last) {
-  if (UNNAMED.test(first || full)) return null
+  if (UNNAMED.test(first || full) && (!last || UNNAMED.test(last))) return null
   if (first && (last || !full)) return { firstName: first, lastName: last }
   if (full) return splitName(full)
   return last ? { firstName: last, lastName: '' } : null

@@ -18,7 +18,7 @@ function warningsFor({ barcodesChanged, lookalikes: { length: alike } }, ticketT
   return [
     ['names', !columns.some(({ field }) => /Name$/.test(field)), 'No column of names was found.'],
     ['barcodes', barcodesChanged, `The barcode changes on ${changed}. The old ones will no longer scan.`],
-    ['lookalikes', alike, `${doubled} the name or e-mail of a ticket that this list lacks.`],
+    ['lookalikes', alike, `${doubled} the name, e-mail or order of a ticket that this list lacks.`],
     ['full', full.length, `No place is left for walk-ins in ${full.join(', ')}.`],
   ].flatMap(([kind, applies, message]) => (applies ? { kind, message } : []))
 }

@@ -43,12 +43,12 @@ export async function makeSales(db, all, list) {
   await readDates(entries, list)
   for (const entry of entries) {
     entry.refundsAll = entry.quantity === 0 && entry.status === 'cancelled'
-    entry.quantity ||= 1
+    entry.quantity = Math.abs(entry.quantity) || 1
     entry.imported = !list.options.guests
   }
   const [refunds, bought] = partition(entries, (entry) => entry.isRefund)
   const sales = await priceTickets(bought, list)
   await priceTypes(sales, list)
   const blankPrices = settleBlankPrices(sales, list)
-  return { sales: sales.concat(await applyRefunds(sales, refunds, minorOf, list.note)), blankPrices }
+  return { sales: sales.concat(await applyRefunds(sales, refunds, minorOf, list)), blankPrices }
 }

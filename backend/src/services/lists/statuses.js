@@ -16,6 +16,9 @@ const CALLED_OFF = /^(?:refunded|cancell?ed)$/i
 const keyOf = (text) => keyword(text) || text
 const isDate = (text) => /\d/.test(text) && !looksLikeAmount(text) && looksLikeDate(text)
 const isOff = ({ status }) => status === 'cancelled'
+// `Refunded` is said of a ticket, and `Refund` of a line among an order's transactions.
+const isRefundLine = ({ words, orderId }) =>
+  words.some(({ column, word }) => column.field === 'ticketType' || (orderId && /^refund$/i.test(word)))
 
 /** `given` and `remembered` map a word, or a heading and a word, to `valid` or `cancelled`. */
 export function createStatuses(columns, given = {}, remembered = {}) {
@@ -73,8 +76,12 @@ export function createStatuses(columns, given = {}, remembered = {}) {
       const isRefundType = entry.typeName && REFUND_AS_TYPE.test(keyword(entry.typeName))
       if (isRefundType) mark('ticketType', entry.typeName, 'cancelled')
       if (entry.amount?.negative && !entry.words.some(isOff)) mark('price', 'a negative amount')
+      if (entry.quantity < 0 && !entry.amount?.negative && !entry.words.some(isOff))
+        mark('quantity', 'a negative quantity')
       if (entry.quantity === 0 && !entry.words.some(isOff)) mark('quantity', 'a quantity of 0')
-      entry.isRefund = (isRefundType || entry.amount?.negative) && entry.words.some(isOff)
+      // Such a line is no ticket of its own: it takes back a sale on another line, or in an earlier list.
+      const takesBack = entry.amount?.negative || entry.quantity < 0 || isRefundLine(entry)
+      entry.isRefund = takesBack && entry.words.some(isOff)
       if (isRefundType && entry.isRefund) entry.typeName = undefined
       const stray = !entry.words.some(isOff) && unused.find(({ index }) => CALLED_OFF.test(cells[index]))
       if (stray)

@@ -1,5 +1,5 @@
 // Finds the ticket that each sale was sent as before: by its id, its barcode, its order, then its name and address.
-import { groupBy, memoize } from 'es-toolkit'
+import { groupBy, memoize, sortBy } from 'es-toolkit'
 import { asOwnCode } from '../../../../shared/src/codes.js'
 import { fullName, searchWords } from '../../../../shared/src/text.js'
 import { eachInTurns } from '../../utils/pacing.js'
@@ -29,10 +29,9 @@ function pairInOrder(sales, tickets) {
   const valid = free((ticket) => !wasOff(ticket))
   const unused = valid.filter((ticket) => ticket.checkedInAt === null)
   pair(open(isOff), unused.slice(0, Math.max(0, valid.length - needing.length)))
-  pair(
-    needing,
-    free((ticket) => !wasOff(ticket)),
-  )
+  // Where a ticket is left over, it is an unused one.
+  const left = free((ticket) => !wasOff(ticket))
+  pair(needing, left.length > needing.length ? sortBy(left, [(ticket) => Number(ticket.checkedInAt === null)]) : left)
   pair(open(Boolean), free(Boolean))
 }
 
@@ -66,15 +65,14 @@ function waysToMatch(fromList) {
     (person, { orderId }) =>
       orderId && key(person) && `${orderId}\n${key(person)}`
   const addressOf = ({ email }) => email
+  const orderOf = (_person, { orderId }) => orderId
   const isUnnamed = ({ firstName, email }) => firstName === email
   const where = (test, key) => (person) => test(person) && key(person)
   const strictly = ID | BARCODE | ORDER
   const isValid = (ticket) => !isOff(ticket)
-  const person = (apart) => ({
-    ofSale: keyOf,
-    ofTicket: (ticket) => (ticket.sent ? [ticket.personKey, keyOf(ticket.sent)] : []),
-    apart,
-  })
+  const keysOf = (ticket) => (ticket.sent ? [ticket.personKey, keyOf(ticket.sent)] : [])
+  const person = (apart) => ({ ofSale: keyOf, ofTicket: keysOf, apart })
+  const codesOf = ({ altCode, externalId }) => [altCode, externalId?.replace(/#\d+$/, '')]
   return {
     codes: [
       { ofSale: (sale) => sale.externalId, ofTicket: (t) => [t.externalId, fromList && t.sent?.listId] },
@@ -84,6 +82,10 @@ function waysToMatch(fromList) {
       {
         ofSale: (sale) => sale.altCode && `${keyOf(sale)} ${sale.altCode}`,
         ofTicket: (t) => [!fromList && t.altCode && `${t.personKey} ${t.altCode}`],
+      },
+      {
+        ofSale: (sale) => sale.formerCode && `${keyOf(sale)} ${sale.formerCode}`,
+        ofTicket: (t) => keysOf(t).flatMap((key) => codesOf(t).map((code) => code && `${key} ${code}`)),
       },
     ],
     people: [
@@ -102,14 +104,13 @@ function waysToMatch(fromList) {
       alike(addressOf, strictly, ({ sent }) => isUnnamed(sent)),
       { ...alike(addressOf, strictly), ofSale: where(isUnnamed, addressOf) },
     ],
-    recoded: person(0),
-    lookalikes: [person(0), alike(nameOf, 0, isValid), alike(addressOf, 0, isValid)],
+    lookalikes: [person(0), alike(nameOf, 0, isValid), alike(addressOf, 0, isValid), alike(orderOf, 0, isValid)],
   }
 }
 
 async function groupsFor({ ofSale, ofTicket }, sales, tickets) {
   const groups = new Map()
-  if (sales.every((sale) => sale.ticket)) return []
+  if (tickets.length === 0 || sales.every((sale) => sale.ticket || !ofSale(sale))) return []
   await eachInTurns(tickets, (ticket) => {
     if (ticket.sale) return
     for (const key of new Set(ofTicket(ticket))) {
@@ -127,29 +128,16 @@ async function pairBy(ways, sales, tickets) {
   }
 }
 
-// A list of mostly the same people, with none of their codes, has its codes in another column.
-async function isRecoded(way, sales, tickets) {
-  if (sales.some((sale) => sale.ticket)) return false
-  const common = (await groupsFor(way, sales, tickets)).flatMap((group) => group.sales)
-  return common.length * 2 > sales.length
-}
-
 /**
  * Sets each sale's `ticket` and that ticket's `sale`. `tickets` come from `asCandidate`, oldest first. A list gives
- * `list`: `recoded` says whether its ids or barcodes are in other columns than last time, if that is known, and
- * `samePeople` is the user's word on whether a name or an address is enough.
+ * `list`, whose `samePeople` is the user's word that a name, an address or an order is enough.
  */
 export async function matchSales(sales, tickets, list) {
-  const ways = waysToMatch(Boolean(list))
-  await pairBy(ways.codes, sales, tickets)
-  const recoded = list && (list.samePeople ?? list.recoded ?? (await isRecoded(ways.recoded, sales, tickets)))
-  await pairBy(ways.people, sales, tickets)
-  if (recoded) await pairBy([ways.recoded], sales, tickets)
-  if (list) await pairBy(ways.halves, sales, tickets)
-  if (list?.samePeople) await pairBy(ways.lookalikes, sales, tickets)
+  const { codes, people, halves, lookalikes } = waysToMatch(Boolean(list))
+  await pairBy([...codes, ...people, ...(list ? halves : []), ...(list?.samePeople ? lookalikes : [])], sales, tickets)
 }
 
-/** The new, valid sales that share a name or an address with a valid ticket that no sale has, each with one such. */
+/** The new, valid sales that share a name, an address or an order with a valid ticket that no sale has, each with one such. */
 export async function findLookalikes(sales, tickets) {
   const found = new Map()
   const [valid, held] = [sales, tickets].map((items) => items.filter((item) => !isOff(item)))

@@ -19,7 +19,7 @@ const oldestFirst = (tickets) => tickets.sort((a, b) => a.position - b.position)
  * Matches `sales`, each with its `type`, to the `tickets` that were read after `event`. A list's sales have a `line`,
  * and it gives `list` as `matchSales` takes it. The slow work happens here, outside any transaction.
  */
-export async function openSending(event, sales, tickets, list) {
+export async function openSending(settings, event, sales, tickets, list) {
   const codes = createCodeIndex()
   const seen = { revision: event.revision, ids: new Set() }
   await eachInTurns(tickets, (ticket) => seen.ids.add(ticket.id) && codes.add(ticket, ticket.id))
@@ -34,7 +34,7 @@ export async function openSending(event, sales, tickets, list) {
     const made = oldestFirst(changed.filter((row) => !seen.ids.has(row.id))).map(asCandidate)
     for (const row of made) seen.ids.add(row.id)
     const waiting = made.length > 0 ? distinct.filter((sale) => !sale.ticket && !sale.recorded) : []
-    await matchSales(waiting, made, list && { recoded: false })
+    await matchSales(waiting, made, list && {})
   }
 
   const hasTakenBarcode = ({ altCode, ticket }) =>
@@ -76,6 +76,8 @@ export async function openSending(event, sales, tickets, list) {
         sale.recorded = true
         return { row, outcome }
       })
+      const adding = written.filter(({ outcome }) => outcome === 'added').length
+      await assertQuota({ db: change.trx, settings }, event, 'tickets', adding)
       await writer.save()
       seen.revision = change.event.revision
       return written
@@ -110,7 +112,7 @@ export async function registerSales(parts, eventId, sales, { byKey }) {
   const { db, settings } = parts
   const event = await loadEvent(db, eventId)
   assignTypes(sales, await loadTicketTypes(db, eventId))
-  const sending = await openSending(event, sales, await loadCandidates(db, eventId, sales))
+  const sending = await openSending(settings, event, sales, await loadCandidates(db, eventId, sales))
   return changeEvent(parts, eventId, async (change) => {
     const { trx } = change
     const types = await loadTicketTypes(trx, eventId)
@@ -118,7 +120,6 @@ export async function registerSales(parts, eventId, sales, { byKey }) {
     const written = await sending.record(change, types, sales, (sale) => {
       throw conflict('code_in_use', BARCODE_TAKEN, { [`registrations.${sales.indexOf(sale)}.altCode`]: BARCODE_TAKEN })
     })
-    await assertQuota({ db: trx, settings }, event, 'tickets', written.filter((w) => w.outcome === 'added').length)
     // Not through `touch`, since a sale that changes nothing is no news to phones.
     if (byKey && sales.length > 0) await trx('events').where({ id: eventId }).update({ lastSaleAt: change.now })
     return written.map(({ row }) => row)

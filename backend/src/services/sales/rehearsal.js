@@ -1,5 +1,5 @@
 // Works out what a list's sales would do to an event's tickets: who is new, who changes and how, and who is missing.
-import { isEmptyObject, pick, sortBy } from 'es-toolkit'
+import { isEmptyObject, pick, sortBy, sumBy } from 'es-toolkit'
 import { fullName } from '../../../../shared/src/text.js'
 import { toIso } from '../../../../shared/src/times.js'
 import { eachInTurns, groupInTurns } from '../../utils/pacing.js'
@@ -18,14 +18,28 @@ export function dropBarcode(sale, { note }) {
   sale.altCode = undefined
 }
 
-// A row whose quantity fell to 0 refunds the other tickets that it once made.
+// Whether a refund is about these `others` too: the rest of a row whose quantity fell to 0, or of an order paid back whole.
+function coversAll({ refundsAll, refundMinor, ticket, firstName }, others) {
+  const paidFor = (tickets) => sumBy(tickets, (it) => it.sent.pricePaidMinor ?? it.pricePaidMinor)
+  if (!ticket) return !firstName && (others.length === 1 || !(refundMinor < paidFor(others)))
+  return refundsAll || (paidFor(others) > 0 && refundMinor >= ticket.pricePaidMinor + paidFor(others))
+}
+
 async function furtherRefunds(sales, tickets) {
-  const emptied = sales.filter((sale) => sale.refundsAll && sale.ticket)
-  if (emptied.length === 0) return []
+  const isWide = (sale) => (sale.ticket ? sale.refundsAll || sale.refundMinor : !sale.firstName && !sale.externalId)
+  const wide = sales.filter(isWide)
+  if (wide.length === 0) return []
   const rowOf = ({ personKey, externalId, orderId }) => `${personKey} ${externalId?.replace(/#\d+$/, '')} ${orderId}`
-  const left = await groupInTurns(tickets, (ticket) => !ticket.sale && ticket.imported && rowOf(ticket))
-  const refund = (sale) => (ticket) => (ticket.sale = { ...sale, altCode: null, externalId: null, ticket })
-  return emptied.flatMap((sale) => left.get(rowOf(sale.ticket))?.splice(0).map(refund(sale)) ?? [])
+  const left = tickets.filter((ticket) => !ticket.sale && ticket.sent)
+  const [rows, orders] = [await groupInTurns(left, rowOf), await groupInTurns(left, ({ orderId }) => orderId)]
+  return wide.flatMap((sale) => {
+    const group =
+      sale.orderId && !(sale.refundsAll && sale.ticket) ? orders.get(sale.orderId) : rows.get(rowOf(sale.ticket))
+    if (!group || !coversAll(sale, group)) return []
+    const others = group.splice(0).filter((ticket) => !ticket.sale)
+    if (!sale.ticket && others.length > 0) (sale.ticket = others.shift()).sale = sale
+    return others.map((ticket) => (ticket.sale = { ...sale, altCode: null, externalId: null, ticket }))
+  })
 }
 
 // Sets the sale's `outcome`, and its `change` where a ticket has one. A sale that is skipped gets neither.
@@ -33,7 +47,7 @@ function judge(sale, { types, options, note, skip }) {
   const { line, ticket } = sale
   if (!ticket) {
     if (sale.firstName) sale.outcome = 'added'
-    else skip(line, 'This line has no name, e-mail or barcode, and no ticket of this event has its id')
+    else skip(line, 'This line has no name, e-mail or barcode, and does not say which ticket it is about')
     return
   }
   if (options.guests) {
@@ -109,14 +123,15 @@ function describePeople(sales, lookalikes, types) {
 }
 
 /**
- * Gives `{ sending, sales, missing, gains, people }` and saves nothing. `list` holds the `event` with its `types` and
- * `tickets`, the import's `options`, and `note` and `skip` for what there is to say about a line.
+ * Gives `{ sending, sales, missing, gains, people, mayDouble }` and saves nothing. `list` holds the `event` with its
+ * `types` and `tickets`, the import's `options`, and `note` and `skip` for what there is to say about a line.
+ * `mayDouble` says that most of the list would be added beside missing people who look the same.
  */
-export async function rehearse(listed, list) {
-  const { event, tickets, types, options, recoded } = list
+export async function rehearse(settings, listed, list) {
+  const { event, tickets, types, options } = list
   // A guest whose old ticket is cancelled gets a new one.
   if (options.guests) for (const ticket of tickets) ticket.sale = ticket.status === 'cancelled'
-  const sending = await openSending(event, listed, tickets, { recoded, samePeople: options.samePeople })
+  const sending = await openSending(settings, event, listed, tickets, options)
   const judged = listed.concat(await furtherRefunds(listed, tickets))
   await eachInTurns(judged, (sale) => {
     if (sending.hasTakenBarcode(sale)) dropBarcode(sale, list)
@@ -125,5 +140,8 @@ export async function rehearse(listed, list) {
   const sales = judged.filter((sale) => sale.outcome)
   const missing = findMissing(list)
   const gains = countGains(sales, options.cancelMissing ? missing : [])
-  return { sending, sales, missing, gains, people: describePeople(sales, await findLookalikes(sales, tickets), types) }
+  const lookalikes = await findLookalikes(sales, tickets)
+  const twins = new Set(lookalikes.values()).size
+  const mayDouble = twins > 1 && missing.length > 0 && twins * 2 > Math.max(sales.length, missing.length)
+  return { sending, sales, missing, gains, mayDouble, people: describePeople(sales, lookalikes, types) }
 }

@@ -1,5 +1,5 @@
 // What a sale makes of a ticket. The ticket keeps a copy of what the shop last sent, and only differences apply.
-import { pick, pickBy } from 'es-toolkit'
+import { intersection, pick, pickBy } from 'es-toolkit'
 import { asOwnCode } from '../../../../shared/src/codes.js'
 import { CONTACT_FIELDS, ORDER_FIELDS } from '../../../../shared/src/schemas/fields.js'
 import { nameKeyOf } from './matcher.js'
@@ -66,10 +66,13 @@ function idsFor(ticket, { externalId, line }) {
   return line ? { listId: externalId } : { externalId, listId: ticket.sent?.listId ?? ticket.externalId }
 }
 
+// A buyer's address may stay while the ticket changes hands, so two full names under it must share a word.
 function isSomeoneElse(ticket, sent, last) {
+  const wordsOf = (person) => nameKeyOf(person)?.split(' ') ?? []
+  const isAkin = (other) => !sent.lastName || !other.lastName || intersection(wordsOf(sent), wordsOf(other)).length > 0
   const agrees = (other) =>
-    (sent.email && sent.email === other.email) ||
     (sent.firstName === other.firstName && same(sent.lastName, other.lastName)) ||
+    (sent.email && sent.email === other.email && isAkin(other)) ||
     nameKeyOf(sent) === nameKeyOf(other)
   return Boolean(sent.firstName) && !agrees(last) && !agrees(ticket)
 }

@@ -1,36 +1,32 @@
 // What in a preview looks like a mistake, with the choice that settles it.
 import { StyleSheet, View } from 'react-native'
+import { LIST_QUESTIONS } from '@organizer/shared/lists.js'
 import Callout from '../../components/Callout.jsx'
 import Choices from '../../components/Choices.jsx'
 import { SPACE } from '../../constants/tokens.js'
+import { answersTo } from './Question.jsx'
 
-const CHOICES = [
-  { value: true, label: 'The same tickets' },
-  { value: false, label: 'Other tickets' },
-]
 const NAMED = 3
 
-export default function Warnings({ report: { warnings, lookalikes, columns }, samePeople, onSamePeople }) {
+export default function Warnings({ report: { warnings, lookalikes }, samePeople, onSamePeople }) {
   const said = Object.fromEntries(warnings.map(({ kind, message }) => [kind, message]))
   const names =
     lookalikes
       .slice(0, NAMED)
       .map(({ name }) => name)
       .join(', ') + (lookalikes.length > NAMED ? '…' : '')
-  // With a ticket id, there is no doubt whose barcode changes.
-  const byName = said.barcodes && !columns.some(({ field }) => field === 'ticketId')
-  const doubt = said.lookalikes ? `${said.lookalikes} (${names})` : 'They were matched by name or e-mail.'
+  const doubt = said.lookalikes ? `${said.lookalikes} (${names})` : 'They are matched by name, e-mail or order.'
   return (
     <>
       <Callout tone="amber" title={said.names} text={said.names && 'Choose it under Columns, if the list has one.'} />
       <Callout tone="amber" title={said.barcodes && 'Check the Barcode column'} text={said.barcodes} />
-      {Boolean(said.lookalikes || byName || samePeople !== undefined) && (
-        <Callout tone="amber" icon="users" title="Are these the same tickets as before?" text={doubt}>
+      {Boolean(said.lookalikes || samePeople) && (
+        <Callout tone="amber" icon="users" title={LIST_QUESTIONS.samePeople.title} text={doubt}>
           <View style={styles.choices}>
             <Choices
               label="The same tickets?"
-              options={CHOICES}
-              value={samePeople ?? !said.lookalikes}
+              options={answersTo('samePeople')}
+              value={samePeople}
               onChange={onSamePeople}
             />
           </View>
