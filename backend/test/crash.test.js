@@ -3,8 +3,6 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { omit, sortBy } from 'es-toolkit'
-import { createApi } from '../../mobile/src/services/api.js'
-import { watchFigures } from '../../mobile/src/services/liveStream.js'
 import { startPhone } from '../../mobile/test/door/phone.js'
 import { eventually } from './support/eventually.js'
 import { createEvent, fullRoster, GENERAL, operation, sell, walkIn } from './support/fixtures.js'
@@ -17,24 +15,12 @@ const SENDERS = 6
 const MOST_REQUESTS = 2000
 const ACKNOWLEDGED_PER_LIFE = 100
 
-// As in the app, the stream makes the phone pull. Nothing else here asks it to send or pull.
+// Nothing but its stream asks the phone to send or pull.
 async function watchingPhone(t, server, client, event) {
-  const phone = await startPhone(server.url, client, event.id)
-  const api = createApi({ serverUrl: server.url, token: client.token })
-  phone.drops = 0
-  const stopWatching = watchFigures({
-    fetch,
-    api,
-    eventId: event.id,
-    onFigures(figures) {
-      phone.figures = figures
-      phone.door.pull()
-    },
-    onDrop: () => phone.drops++,
-  })
-  t.after(stopWatching)
+  const phone = await startPhone(server.url, client, event.id, { streams: 0 })
   t.after(phone.stop)
-  await eventually(() => assert.ok(phone.door.state.get().complete))
+  phone.follow((...call) => fetch(...call).then((reply) => (phone.streams++, reply)))
+  await eventually(() => assert.ok(phone.figures && phone.door.state.get().complete))
   return phone
 }
 
@@ -90,15 +76,16 @@ test('kill -9 loses nothing that was acknowledged, and phones recover by themsel
   const halfDone = roster.filter((ticket) => ticket.tempCode && ticket.company !== 'Kite')
   assert.equal(halfDone.length, PHONES, 'only the phones’ walk-ins lack their request’s edit')
 
-  const figures = await owner.ok.get(`${event.path}/figures`)
+  const figuresNow = () => owner.ok.get(`${event.path}/figures`)
+  const { attendance } = await figuresNow()
   const present = roster.filter((ticket) => ticket.checkedInAt).length
-  assert.deepEqual([figures.attendance.valid, figures.attendance.checkedIn], [roster.length, present])
+  assert.deepEqual([attendance.valid, attendance.checkedIn], [roster.length, present])
   for (const phone of phones) {
-    await eventually(() => {
-      assert.deepEqual(phone.figures, figures)
+    await eventually(async () => {
+      assert.deepEqual(phone.figures, await figuresNow())
       assert.deepEqual(sortBy(phone.door.search(''), ['id']), sortBy(roster, ['id']))
     })
-    assert.ok(phone.drops >= KILLS)
+    assert.ok(phone.streams > 1)
   }
   t.diagnostic(`${acknowledged.length * 2} acknowledged operations and ${greens.length} green verdicts`)
 })

@@ -40,26 +40,27 @@ async function rosterPage(db, event, cursor = '') {
 export async function roster(req, res) {
   const { db, live, now } = req.app.locals
   const { code, cursor, seen, deviceId } = validate(rosterQuery, req.query)
-  await assertSameHistory(db, req.event, seen)
   if (deviceId) live.heardFrom(req.event.id, deviceId)
   const found = code
     ? { tickets: await presentTickets(db, await ticketsScannedAs(db, req.event.id, [code, ...codesInLink(code)])) }
     : await rosterPage(db, req.event, cursor)
   // The event is read again, since the checkpoint must not be older than any of the tickets.
-  res.json({ ...found, checkpoint: checkpointOf(await loadEvent(db, req.event.id)), serverTime: toIso(now()) })
+  const event = await loadEvent(db, req.event.id)
+  await assertSameHistory(db, event, [...seen, checkpointOf(req.event)])
+  res.json({ ...found, checkpoint: checkpointOf(event), serverTime: toIso(now()) })
 }
 
 /** Applies a batch of operations in order. A bad one is refused and the rest go on. */
 export async function submit(req, res) {
-  const { db, desk, now } = req.app.locals
+  const { desk, now } = req.app.locals
   const { deviceId, operations } = validate(batchSchema, req.body)
   if (operations.length > LIMITS.operationsPerRequest)
     throw tooLarge(`Send at most ${LIMITS.operationsPerRequest} operations at a time`)
-  await assertSameHistory(db, req.event, validate(seenQuery, req.query).seen)
+  const { seen } = validate(seenQuery, req.query)
   const checks = operations.map((operation) => operationSchema.safeParse(operation))
   const actor = { userId: req.user.id, role: req.role, deviceId }
   const valid = checks.flatMap((check) => check.data ?? [])
-  const served = await desk.submit(req.event.id, actor, valid)
+  const served = await desk.submit(req.event.id, actor, valid, seen)
   const applied = served.results.values()
   const results = checks.map(({ error }, index) => {
     const sentId = operations[index]?.id

@@ -1,11 +1,13 @@
 // Phones heal a server that was restored from a backup.
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
+import { delay } from 'es-toolkit'
 import { DAY, HOUR } from '@organizer/shared/times.js'
 import { takeBackup } from '../../../backend/test/support/backup.js'
 import { eventually } from '../../../backend/test/support/eventually.js'
 import { addMember, createEvent, fullRoster, GENERAL, scan, sell } from '../../../backend/test/support/fixtures.js'
 import { startTestServer } from '../../../backend/test/support/server.js'
+import { CACHE, removeKeys } from '../../src/database/cacheKeys.js'
 import { NETWORKS, startPhone } from './phone.js'
 
 async function setUp(t, people, fields) {
@@ -178,6 +180,70 @@ test('a second restore is healed too, also in the middle of the first', async (t
   }
   await syncAll([phone])
   assert.deepEqual([await present(), (await detail(tickets[0])).history.length], [3, 1])
+})
+
+test('a send that meets a restore waits for the new roster and gets through', async (t) => {
+  const { codes, phones, restore, present } = await setUp(t, 2)
+  const [phone] = phones
+  await phone.door.checkIn(codes[0])
+  await phone.sync()
+  await restore()
+  phone.network = (deliver, { method }) => delay(method === 'get' ? 100 : 0).then(deliver)
+  await phone.door.checkIn(codes[1])
+  assert.deepEqual([await phone.door.send(), await present()], [true, 2])
+})
+
+test('a backup that lacks the event takes nothing from a later one that has it', async (t) => {
+  const { server, owner, restore: restoreTooOld } = await setUp(t, 0)
+  const event = await createEvent(owner)
+  const [sent, unsent] = await sell(owner, event, 2)
+  const restore = await takeBackup(server)
+  const phone = await startPhone(server.url, owner, event.id)
+  t.after(phone.stop)
+  await phone.sync()
+  await phone.door.checkIn(sent.code)
+  await phone.sync()
+  await restoreTooOld()
+  await phone.door.checkIn(unsent.code)
+  await phone.door.send()
+  await phone.sync()
+  await phone.doors.keepUpWith([])
+  assert.equal(stateOf(phone).removed, true)
+
+  await restore()
+  await phone.restart()
+  assert.notEqual(await kindOf(phone, sent.code), 'checked_in')
+  await syncAll([phone])
+  const { attendance } = await owner.ok.get(`${event.path}/figures`)
+  assert.deepEqual([attendance.checkedIn, stateOf(phone).entries], [2, []])
+})
+
+test('a phone that was signed out meanwhile heals at its next sign-in, and gives no green before', async (t) => {
+  const { codes, phones, restore, present } = await setUp(t, 1)
+  const [phone] = phones
+  await phone.door.checkIn(codes[0])
+  await phone.sync()
+  await phone.stop()
+  await removeKeys(phone.storage, (key) => key.startsWith(CACHE))
+  await restore()
+  await phone.start()
+  assert.notEqual(await kindOf(phone, codes[0]), 'checked_in')
+  await phone.sync()
+  assert.deepEqual([await present(), await kindOf(phone, codes[0])], [1, 'duplicate'])
+})
+
+test('a restore that comes while a scan waits its turn is noticed', async (t) => {
+  const { server, codes, phones, restore, present } = await setUp(t, 2)
+  const [phone] = phones
+  await phone.door.checkIn(codes[0])
+  await phone.sync()
+  const { desk } = server.app.locals
+  const { submit } = desk
+  t.mock.method(desk, 'submit', (...call) => restore().then(() => submit(...call)), { times: 1 })
+  await phone.door.checkIn(codes[1])
+  await phone.door.send()
+  await phone.sync()
+  assert.equal(await present(), 2)
 })
 
 test('the old roster serves until the new one is whole, also across a restart', async (t) => {

@@ -1,6 +1,8 @@
 // Applies door operations. An event's waiting requests share one transaction, and so one write to disk.
 import { setImmediate as nextTurn } from 'node:timers/promises'
+import { zip } from 'es-toolkit'
 import { formatOf } from '../../../../shared/src/formats.js'
+import { restored, unknownCheckpoints } from '../events/checkpoints.js'
 import { changeEvent } from '../events/events.js'
 import { presentTickets, ticketLink } from './tickets.js'
 import { openLedger } from './ledger.js'
@@ -25,7 +27,16 @@ function handsOutLink(event, actor, { entry, ticket }) {
   )
 }
 
-async function applyGroup(parts, change, requests) {
+// Asked inside the transaction, since the checkpoint that it ends with has to stand for all that a phone had seen.
+async function ofSameHistory({ trx, event }, requests) {
+  const seen = requests.flatMap((request) => request.seen)
+  const lost = new Set(await unknownCheckpoints(trx, event, seen))
+  return requests.filter((request) => !request.seen.some((checkpoint) => lost.has(checkpoint)))
+}
+
+// Gives the `results` of each request that was applied, and the `event` as they left it.
+async function applyGroup(parts, change, group) {
+  const requests = await ofSameHistory(change, group)
   const ledger = await openLedger(
     parts,
     change,
@@ -39,7 +50,7 @@ async function applyGroup(parts, change, requests) {
   // Tickets are shown as the transaction leaves them, so that one revision always means one state.
   const rows = [...new Set(outcomes.flat().flatMap((outcome) => outcome.ticket ?? []))]
   const shown = new Map((await presentTickets(change.trx, rows)).map((ticket) => [ticket.id, ticket]))
-  return requests.map(({ operations, actor }, request) =>
+  const results = requests.map(({ operations, actor }, request) =>
     outcomes[request].map((outcome, index) => {
       const { entry, ticket, ...told } = outcome
       const result = { id: operations[index].id, ...told, ticket: shown.get(ticket?.id) ?? null }
@@ -47,11 +58,12 @@ async function applyGroup(parts, change, requests) {
       return result
     }),
   )
+  return { results: new Map(zip(requests, results)), event: change.event }
 }
 
 /**
- * The desk. Its `submit(eventId, actor, operations)` gives `{ results, event }` once they are on disk: one result per
- * operation, and the event as they left it.
+ * The desk. Its `submit(eventId, actor, operations, seen)` gives `{ results, event }` once they are on disk: one result
+ * per operation, and the event as they left it. It applies none if a restore took back a checkpoint in `seen`.
  */
 export function createDesk(parts) {
   const lines = new Map()
@@ -61,11 +73,11 @@ export function createDesk(parts) {
     for (await nextTurn(); waiting.length > 0; await nextTurn()) {
       const group = takeGroup(waiting)
       try {
-        const { results, event } = await changeEvent(parts, eventId, async (change) => ({
-          results: await applyGroup(parts, change, group),
-          event: change.event,
-        }))
-        group.forEach((request, index) => request.resolve({ results: results[index], event }))
+        const { results, event } = await changeEvent(parts, eventId, (change) => applyGroup(parts, change, group))
+        for (const request of group) {
+          if (results.has(request)) request.resolve({ results: results.get(request), event })
+          else request.reject(restored())
+        }
       } catch (error) {
         for (const request of group) request.reject(error)
       }
@@ -73,9 +85,9 @@ export function createDesk(parts) {
     lines.delete(eventId)
   }
 
-  function submit(eventId, actor, operations) {
+  function submit(eventId, actor, operations, seen = []) {
     return new Promise((resolve, reject) => {
-      const request = { actor, operations, resolve, reject }
+      const request = { actor, operations, seen, resolve, reject }
       if (lines.has(eventId)) return lines.get(eventId).push(request)
       lines.set(eventId, [request])
       serve(eventId, lines.get(eventId))

@@ -3,6 +3,7 @@ import { difference, throttle } from 'es-toolkit'
 import { createStore } from '../../utils/store.js'
 import { createJob, createTurns } from '../../utils/turns.js'
 import { createActions } from './actions.js'
+import { isShutOut } from './healing.js'
 import { createHistory } from './history.js'
 import { countEntries, createQueue } from './queue.js'
 import { createRosterSync } from './rosterSync.js'
@@ -31,8 +32,10 @@ export function createDoor({ eventId, entries, queueStore, sentStore, doorCache,
   const queue = createQueue({ eventId, store: queueStore, entries, isListed: (code) => sync.roster().isListed(code) })
   const history = createHistory(cache)
   const sent = sentStore.forEvent(eventId)
-  const parts = { ...given, eventId, cache, queue, sent, history, inTurn: createTurns(), onChange }
-  const sync = createRosterSync({ ...parts, onBehind: () => pulling.run() })
+  const onBehind = () => pulling.run()
+  const parts = { ...given, eventId, cache, queue, sent, history, inTurn: createTurns(), onChange, onBehind }
+  const sync = createRosterSync(parts)
+  let lastFailure
 
   function applyQueue() {
     const sendable = queue.sendable()
@@ -74,10 +77,11 @@ export function createDoor({ eventId, entries, queueStore, sentStore, doorCache,
     try {
       await sync.pull()
       state.set({ removed: false })
+      if (queue.all().some((entry) => entry.problem?.shutOut)) await parts.inTurn(queue.readmit).finally(onChange)
       // The server answers, and the roster may have freed operations that waited for a ticket.
       sending.run()
     } catch (error) {
-      if (error.status !== 403 && error.status !== 404) throw error
+      if (!isShutOut(error)) throw error
       // Someone who is no longer a member keeps their queue, but not the attendees' details.
       state.set({ removed: true })
       history.clear()
@@ -85,10 +89,15 @@ export function createDoor({ eventId, entries, queueStore, sentStore, doorCache,
     }
   }
 
+  function noteFailure(error) {
+    lastFailure = error
+    throw error
+  }
+
   const ready = Promise.allSettled([sync.load(), history.load()]).then(onChange)
-  const sendAll = createSender({ ...parts, sync })
-  const sending = createJob(() => ready.then(sendAll), retryMs)
-  const pulling = createJob(() => ready.then(pullRoster), retryMs)
+  const jobOf = (work) => createJob(() => ready.then(work).catch(noteFailure), retryMs)
+  const sending = jobOf(createSender({ ...parts, sync }))
+  const pulling = jobOf(pullRoster)
 
   return {
     state,
@@ -105,11 +114,15 @@ export function createDoor({ eventId, entries, queueStore, sentStore, doorCache,
     send: sending.run,
     pull: pulling.run,
 
-    /** Sends and pulls, and gives whether both `reached` the server, and what is left `unsent` or needs `attention`. */
+    /**
+     * Sends and pulls. It gives whether both `reached` the server, its `refusal` if it answered with one, and what is
+     * left `unsent` or needs `attention`.
+     */
     async syncNow() {
       sending.run()
       const reached = (await pulling.run()) && (await sending.run())
-      return { reached, ...countEntries(queue.all()) }
+      const refused = !reached && lastFailure?.status > 0 && { refusal: lastFailure.message }
+      return { reached, ...refused, ...countEntries(queue.all()) }
     },
 
     /** Where a stream starts, and what takes its messages. Call it once the door is ready. */

@@ -4,6 +4,12 @@ import { fullName } from '@organizer/shared/text.js'
 
 const PRESENCE = ['checkedInAt', 'checkedInBy', 'checkedInByName', 'checkInMethod']
 
+/** Whether a call failed because the server no longer has all that the phone had seen. */
+export const wasRestored = (error) => error.reason === 'restored'
+
+/** Whether it failed because the user is not in the event, or the event is gone. A restore can cause either. */
+export const isShutOut = (error) => error.status === 403 || error.status === 404
+
 /**
  * The server's `ticket`, still checked in if the copy that the phone `held` has a check-in that no undo has named.
  * Such a ticket is marked as `remembered`: the door that admitted it has yet to tell the restored server.

@@ -69,9 +69,7 @@ export function createQueue({ eventId, store, entries: loaded, isListed }) {
 
     /** Gives each entry the code that `codeFor(code)` names. */
     async rename(codeFor) {
-      for (const {
-        operation: { id, code },
-      } of entries) {
+      for (const { id, code } of entries.map((entry) => entry.operation)) {
         const entry = code && codeFor(code) !== code && find(id)
         if (entry) await replace(entry, { operation: { ...entry.operation, code: codeFor(code) } })
       }
@@ -86,6 +84,12 @@ export function createQueue({ eventId, store, entries: loaded, isListed }) {
       if (!entries.includes(entry) || refusedWalkIns().has(code)) return
       const untilListed = problem.reason === 'not_found' && !isListed(code)
       await replace(entry, { problem: { ...problem, untilListed } })
+    },
+
+    /** Puts back all that was turned down only because the user was shut out of the event. */
+    async readmit() {
+      for (let entry; (entry = entries.find(({ problem }) => problem?.shutOut));)
+        await replace(entry, { problem: null })
     },
 
     /** Corrects a turned-down entry, which stays so. */

@@ -3,7 +3,7 @@ import { difference, union } from 'es-toolkit'
 import { isBefore } from '@organizer/shared/cursors.js'
 import { LIMITS } from '@organizer/shared/limits.js'
 import { toIso } from '@organizer/shared/times.js'
-import { sendAgain, withLostCheckIns } from './healing.js'
+import { sendAgain, wasRestored, withLostCheckIns } from './healing.js'
 import { createRoster } from './roster.js'
 
 const PAGE_TIMEOUT_MS = 30_000
@@ -11,8 +11,6 @@ const LOOKUP_MS = 8000
 // `seen` holds the checkpoints of the replies that no later reply is known to follow. An `outdated` roster has to be
 // downloaded anew, since the server lacks one of them or tickets have other fields now.
 const NOT_STARTED = { cursor: '', complete: false, syncedAt: null, seen: [], outdated: false }
-
-const wasRestored = (error) => error.reason === 'restored'
 
 /**
  * The roster of one event. `onChange` is called as soon as its tickets or its progress differ, and `onBehind` when
@@ -72,14 +70,16 @@ export function createRosterSync({ eventId, deviceId, api, clock, cache, queue, 
     const started = roster
     let { seen } = progress
     const params = { seen: seen.join() }
+    const isOvertaken = () => roster !== started
     return {
       params,
+      isOvertaken,
 
       async ask(call) {
         try {
           return await clock.measure(() => call(params))
         } catch (error) {
-          if (wasRestored(error) && roster === started) {
+          if (wasRestored(error) && !isOvertaken()) {
             progress = { ...progress, outdated: true }
             onBehind()
           }
@@ -89,7 +89,7 @@ export function createRosterSync({ eventId, deviceId, api, clock, cache, queue, 
 
       /** Takes in a reply's tickets at once, and resolves when they are stored. */
       take(reply) {
-        if (roster !== started) throw new Error('The roster was replaced since this was asked for')
+        if (isOvertaken()) throw new Error('The roster was replaced since this was asked for')
         const replaced = reply.checkpoint ? seen : []
         seen = reply.checkpoint ? [reply.checkpoint] : []
         const reached = { ...reachedBy(reply), seen: union(difference(progress.seen, replaced), seen) }

@@ -2,6 +2,7 @@
 import { compact, groupBy, partition, unzip } from 'es-toolkit'
 import { REFUSALS, RESULTS } from '@organizer/shared/doorOperations.js'
 import { LIMITS } from '@organizer/shared/limits.js'
+import { isShutOut, wasRestored } from './healing.js'
 import { historyRow } from './history.js'
 
 // Sending these again unchanged would never help. Any other failure is the network's, the server's or the session's.
@@ -10,12 +11,12 @@ const BATCH_REFUSALS = [403, 404, 413, 422]
 const SMALL_BATCH = 20
 const BATCH_GROWTH = 5
 
-function problemOf({ result, reason = result, message = REFUSALS[reason], fields = {}, ticket }) {
-  return { reason, message, fields, ticketCode: ticket?.code ?? null }
+function problemOf({ result, reason = result, message = REFUSALS[reason], fields = {}, ticket, shutOut }) {
+  return { reason, message, fields, ticketCode: ticket?.code ?? null, ...(shutOut && { shutOut }) }
 }
 
 /** Gives `sendAll()`, which resolves when nothing is left to send and rejects when it should be tried again. */
-export function createSender({ eventId, deviceId, api, queue, sent, sync, history, inTurn, onChange }) {
+export function createSender({ eventId, deviceId, api, queue, sent, sync, history, inTurn, onChange, onBehind }) {
   let batchSize = LIMITS.operationsPerRequest
 
   async function post(batch, contact) {
@@ -27,8 +28,8 @@ export function createSender({ eventId, deviceId, api, queue, sent, sync, histor
     } catch (error) {
       if (error.reason === 'offline') batchSize = SMALL_BATCH
       if (!BATCH_REFUSALS.includes(error.status)) throw error
-      const { reason, message } = error
-      return { results: body.operations.map(({ id }) => ({ id, result: 'refused', reason, message })) }
+      const refusal = { result: 'refused', reason: error.reason, message: error.message, shutOut: isShutOut(error) }
+      return { results: body.operations.map(({ id }) => ({ id, ...refusal })) }
     }
   }
 
@@ -77,8 +78,14 @@ export function createSender({ eventId, deviceId, api, queue, sent, sync, histor
       const batch = queue.sendable().slice(0, batchSize)
       if (batch.length === 0) return
       const contact = sync.contact()
-      const reply = await post(batch, contact)
-      await inTurn(() => settle(batch, reply, contact)).finally(onChange)
+      try {
+        const reply = await post(batch, contact)
+        await inTurn(() => settle(batch, reply, contact)).finally(onChange)
+      } catch (error) {
+        if (wasRestored(error)) await onBehind()
+        // With a new roster the queue may differ, and it goes again at once.
+        if (!contact.isOvertaken()) throw error
+      }
     }
   }
 }

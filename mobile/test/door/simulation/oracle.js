@@ -66,7 +66,7 @@ export function createOracle(event) {
       return 'undone'
     }
     if (sent.email && sent.email !== ticket.email && isTaken(sent)) return 'email_exists'
-    if (sent.type === 'print') ticket.prints.push(sent)
+    if (sent.type === 'print') ticket.prints.push({ ...sent, at: Math.min(Date.parse(sent.at), caller.now) })
     for (const name of CONTACT) if (name in sent) ticket[name] = sent[name]
     return 'recorded'
   }
@@ -107,8 +107,10 @@ export function createOracle(event) {
     expectedOf(ticket) {
       const { scans, undos, prints, ...fields } = ticket
       const first = counting(ticket)
+      const printed = prints.filter(({ printResult }) => printResult === 'ok').map(({ at }) => at)
       return {
         ...fields,
+        printedAt: printed.length > 0 ? new Date(Math.max(...printed)).toISOString() : null,
         checkedInAt: first ? new Date(first.at).toISOString() : null,
         checkedInBy: first?.userId ?? null,
         checkInMethod: first?.method ?? null,

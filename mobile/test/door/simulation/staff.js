@@ -77,16 +77,27 @@ export function createStaff(phone, { server, event, oracle, random, note, fail, 
     if (ticket) work(ticket)
   }
 
+  function checkIn(text, method, options) {
+    const { app } = phone
+    act(door().checkIn(text, method, options), ({ kind, ticket, operationId }) => {
+      // Taps that come before the verdict share it.
+      if (app.killed || promised.has(operationId)) return
+      return kind === 'checked_in' ? green(operationId, ticket) : note(`verdict ${kind}`, phone)
+    })
+  }
+
   const actions = {
     scan() {
       const code = random.chance(0.05) ? 'junk' : random.pick(busyCodes)
-      const text = random.chance(0.2) ? ` ${code.toLowerCase()}\n` : code
-      const { app } = phone
-      act(door().checkIn(text, random.pick(['scan', 'manual'])), ({ kind, ticket, operationId }) => {
-        // Taps that come before the verdict share it.
-        if (app.killed || promised.has(operationId)) return
-        return kind === 'checked_in' ? green(operationId, ticket) : note(`verdict ${kind}`, phone)
-      })
+      const text = random.pick([code, code, code, ` ${code.toLowerCase()}\n`, `https://shop.example/t/${code}`])
+      // Staff may have gone on to the next person by the time that the server answers about a code.
+      const awaited = random.chance(0.8)
+      checkIn(text, random.pick(['scan', 'manual']), { isAwaited: () => awaited })
+    },
+
+    party() {
+      note('party', phone)
+      for (const code of random.shuffled(busyCodes).slice(0, 3)) checkIn(code, 'manual')
     },
 
     undo: onTicket((ticket) => {
@@ -94,11 +105,18 @@ export function createStaff(phone, { server, event, oracle, random, note, fail, 
       undoing(keyOf(ticket), door().undo(ticket), ({ id }) => promise('undo', id, ticket))
     }),
 
-    edit: onTicket((ticket) =>
-      act(door().edit(ticket, { company: `Firm${random.below(1000)}` }), ({ id }) => promise('edit', id, ticket)),
-    ),
+    edit: onTicket((ticket) => {
+      const { email, allowDuplicateEmail } = person()
+      const typed = `Typed${random.below(1000)}`
+      const fields = random.pick([{ company: typed }, { lastName: typed }, { email, allowDuplicateEmail }])
+      act(door().edit(ticket, fields), ({ id, refusal }) =>
+        refusal ? note(`edit stopped: ${refusal}`, phone) : promise('edit', id, ticket),
+      )
+    }),
 
-    print: onTicket((ticket) => act(door().recordPrint(ticket, 'ok'), ({ id }) => promise('print', id, ticket))),
+    print: onTicket((ticket) =>
+      act(door().recordPrint(ticket, random.pick(['ok', 'ok', 'failed'])), ({ id }) => promise('print', id, ticket)),
+    ),
 
     walkIn: () => walkIn(),
 
@@ -130,7 +148,7 @@ export function createStaff(phone, { server, event, oracle, random, note, fail, 
     pull: () => door().pull(),
   }
 
-  const WEIGHTS = { scan: 10, undo: 5, edit: 1, print: 1, walkIn: 2, attend: 3, send: 3, pull: 3 }
+  const WEIGHTS = { scan: 9, party: 0.5, undo: 5, edit: 1.5, print: 1, walkIn: 2, attend: 3, send: 3, pull: 3 }
   return {
     promised,
     isExcused,
