@@ -5,7 +5,7 @@ import fs from 'node:fs/promises'
 import path from 'node:path'
 import { promisify } from 'node:util'
 import Database from 'better-sqlite3'
-import { dataPaths } from './config/dataDir.js'
+import { dataPaths, freeBytesIn } from './config/dataDir.js'
 
 // SQLite's own backup starts over at each write, so beside a busy door it never ends. This reads one snapshot.
 function copySqlite(file, target) {
@@ -35,20 +35,38 @@ function unlessGone(error) {
   if (error.code !== 'ENOENT') throw error
 }
 
+async function* photoNames(photosDir) {
+  const namesIn = async (folder) => (await fs.readdir(folder).catch(unlessGone)) ?? []
+  for (const eventId of await namesIn(photosDir))
+    for (const name of await namesIn(path.join(photosDir, eventId))) yield path.join(eventId, name)
+}
+
 async function copyPhotos(from, to) {
-  for (const eventId of (await fs.readdir(from).catch(unlessGone)) ?? []) {
-    await fs.mkdir(path.join(to, eventId), { recursive: true })
-    for (const name of (await fs.readdir(path.join(from, eventId)).catch(unlessGone)) ?? [])
-      await fs.copyFile(path.join(from, eventId, name), path.join(to, eventId, name)).catch(unlessGone)
+  for await (const name of photoNames(from)) {
+    await fs.mkdir(path.dirname(path.join(to, name)), { recursive: true })
+    await fs.copyFile(path.join(from, name), path.join(to, name)).catch(unlessGone)
   }
 }
 
+// A backup that filled the server's own disk would stop the doors.
+async function assertRoom({ dataDir, diskReserve }, folder) {
+  const { sqliteFile, photosDir } = dataPaths(dataDir)
+  const sizeOf = async (file) => (await fs.stat(file).catch(unlessGone))?.size ?? 0
+  const [own, other] = await Promise.all([fs.stat(dataDir), fs.stat(folder)])
+  let needed = (own.dev === other.dev ? diskReserve : 0) + (await sizeOf(sqliteFile))
+  for await (const name of photoNames(photosDir)) needed += await sizeOf(path.join(photosDir, name))
+  if (needed > (await freeBytesIn(folder)))
+    throw new Error(`It needs ${Math.ceil(needed / 2 ** 20)} MB free in ${folder}. Make room, or name another disk.`)
+}
+
 /** Writes the backup to `folder`, laid out as a data folder. It gets that name only once it is whole. */
-export async function backUp({ dataDir, databaseUrl }, folder) {
+export async function backUp(settings, folder) {
+  const { dataDir, databaseUrl } = settings
   const source = dataPaths(dataDir)
   if (!existsSync(source.keyFile)) throw new Error(`${dataDir} holds no server’s data. Set DATA_DIR as for the server.`)
   if (existsSync(folder)) throw new Error(`${folder} exists already. Name a new folder.`)
   await fs.mkdir(path.dirname(folder), { recursive: true })
+  await assertRoom(settings, path.dirname(folder))
   const draft = await fs.mkdtemp(`${folder}.partial-`)
   const target = dataPaths(draft)
   try {

@@ -8,6 +8,17 @@ const NAMES = { sqliteFile: 'events.sqlite', keyFile: 'signing.key', certificate
 /** The paths of a data folder's `sqliteFile`, `keyFile`, `certificateFile` and `photosDir`. */
 export const dataPaths = (dataDir) => mapValues(NAMES, (name) => path.join(dataDir, name))
 
+// A backup's file has never had a write-ahead log, as byte 18 says. So a log beside it is of the file that it was
+// copied over, and SQLite would wreck the backup by applying it.
+function setForeignLogAside(sqliteFile) {
+  const log = `${sqliteFile}-wal`
+  if (![sqliteFile, log].every(fs.existsSync)) return
+  const [file, header] = [fs.openSync(sqliteFile), Buffer.alloc(19)]
+  fs.readSync(file, header)
+  fs.closeSync(file)
+  if (header[18] === 1) fs.renameSync(log, `${log}.replaced`)
+}
+
 /** Makes the folder if need be, and gives its paths. */
 export function prepareDataDir(dataDir) {
   fs.mkdirSync(dataDir, { recursive: true, mode: 0o700 })
@@ -18,6 +29,7 @@ export function prepareDataDir(dataDir) {
     const mode = fs.statSync(file, { throwIfNoEntry: false })?.mode
     if (mode & 0o077) fs.chmodSync(file, mode & 0o700)
   }
+  setForeignLogAside(paths.sqliteFile)
   return paths
 }
 
