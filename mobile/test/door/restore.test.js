@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { delay } from 'es-toolkit'
-import { DAY, HOUR } from '@organizer/shared/times.js'
+import { DAY, HOUR, toIso } from '@organizer/shared/times.js'
 import { takeBackup } from '../../../backend/test/support/backup.js'
 import { eventually } from '../../../backend/test/support/eventually.js'
 import { addMember, createEvent, fullRoster, GENERAL, scan, sell } from '../../../backend/test/support/fixtures.js'
@@ -272,6 +272,21 @@ test('the scans of someone whose account the restore took come back through whoe
   await phone.restart(owner)
   await phone.doors.keepUpWith([event])
   await eventually(async () => assert.equal(await present(), 1))
+})
+
+test('a scan is not dropped when the restored event seems long over', async (t) => {
+  const { server, owner, event, codes, phones, restore } = await setUp(t, 1)
+  const [phone] = phones
+  const putOffTo = Date.parse(event.closesAt) + 10 * DAY
+  await owner.ok.patch(event.path, { startAt: toIso(putOffTo), endAt: toIso(putOffTo + HOUR) })
+  server.clock.set(putOffTo)
+  await phone.sync()
+  await phone.door.checkIn(codes[0])
+  await phone.sync()
+  await restore()
+  await phone.doors.keepUpWith((await owner.ok.get('/events')).events)
+  await phone.sync()
+  assert.equal(stateOf(phone).entries[0].problem.reason, 'event_ended')
 })
 
 test('acknowledged operations give way before the roster and the queue', async (t) => {

@@ -43,7 +43,9 @@ export async function openDoors({ storage, phoneNow, retryMs = RETRY_MS, ...give
   }
 
   async function isPastRepeating(eventId, event) {
-    if (event) return event.status === 'ended' && !takesOperation(event, 0, clock.now())
+    // The pull comes first, since an event may be over only in a backup from before it was put off.
+    if (event)
+      return (await forEvent(eventId).pull()) && event.status === 'ended' && !takesOperation(event, 0, clock.now())
     const page = await sentStore.forEvent(eventId).newest()
     return !page || clock.now() - Date.parse(page.operations.at(-1).at) > KEEP_UNLISTED_MS
   }
@@ -59,7 +61,6 @@ export async function openDoors({ storage, phoneNow, retryMs = RETRY_MS, ...give
     /** Each open door's queue entries, by its event's id. */
     queues,
     now: clock.now,
-    keepListsOf: doorCache.keepOnly,
 
     /**
      * Takes the user's `events` from the server. It drops what the phone keeps for other events, sends what colleagues
@@ -69,11 +70,12 @@ export async function openDoors({ storage, phoneNow, retryMs = RETRY_MS, ...give
       const listed = new Map(events.map((event) => [event.id, event]))
       for (const [eventId, door] of doors) if (listed.has(eventId) === door.state.get().removed) door.pull()
       for (const { id } of events) if (storedByEvent[id]) forEvent(id)
-      for (const eventId of await sentStore.eventIds()) {
-        if (await isPastRepeating(eventId, listed.get(eventId))) await sentStore.forEvent(eventId).clear()
-        else if (listed.has(eventId)) forEvent(eventId).pull()
-      }
       await doorCache.keepOnly([...listed.keys()])
+      await Promise.all(
+        (await sentStore.eventIds()).map(async (eventId) => {
+          if (await isPastRepeating(eventId, listed.get(eventId))) await sentStore.forEvent(eventId).clear()
+        }),
+      )
     },
 
     /** Stops all work. The queues stay stored. */
