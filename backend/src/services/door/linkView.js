@@ -31,9 +31,7 @@ async function sharedBy(db, { eventId, eventStamp }) {
 
 function stateOf(event, ticket, now) {
   if (ticket.status === 'cancelled') return 'cancelled'
-  if (hasEnded(event, now)) return 'ended'
-  const state = joinState(event, now)
-  return state === 'no_url' && now > event.endAt ? 'over' : state
+  return hasEnded(event, now) ? 'ended' : joinState(event, now)
 }
 
 /** `{ event, ticket, now, link, path, state, announcements }` for a link's token. Throws 404 when it names no ticket. */

@@ -9,6 +9,7 @@ import { listIn, listText } from '../../db/listColumn.js'
 import { conflict } from '../../utils/apiError.js'
 import { digest, newToken, randomBytes } from '../../utils/secrets.js'
 import { countTicket } from '../events/tally.js'
+import { forwardMails } from '../links/audience.js'
 import { mailedAddresses } from '../links/mailedAddresses.js'
 import { TICKET_COLUMNS } from './tickets.js'
 
@@ -64,8 +65,8 @@ export function createTicketWriter(change) {
   const keepCode = (ticket, code, retiredAt) =>
     furtherCodes.push({ eventId: ticket.eventId, code, ticketId: ticket.id, retiredAt })
 
-  // A link that was mailed to a mistyped address is in a stranger's hands.
-  async function replaceMisdirectedLinks() {
+  // A link that was mailed to a mistyped address is in a stranger's hands, and mail that waits for it must follow.
+  async function followNewAddresses() {
     const moved = [...formerEmails].filter(([ticket, email]) => email && ticket.email !== email)
     if (moved.length === 0) return
     const mailed = await mailedAddresses(
@@ -74,6 +75,10 @@ export function createTicketWriter(change) {
       moved.map(([, email]) => email),
     )
     for (const [ticket, email] of moved) if (mailed.has(email)) writer.replaceLink(ticket)
+    await forwardMails(
+      change,
+      moved.map(([ticket, from]) => ({ from, to: ticket.email })),
+    )
   }
 
   const writer = {
@@ -118,7 +123,7 @@ export function createTicketWriter(change) {
 
     async save() {
       if (added.size + updated.size === 0) return
-      await replaceMisdirectedLinks()
+      await followNewAddresses()
       // Updates go first, since one may free a barcode that a new ticket takes.
       await updateAll(change.trx, 'tickets', [...updated], [...columns])
       await insertAll(change.trx, 'tickets', [...added])

@@ -33,7 +33,7 @@ export default function RosterNotes({ state }) {
         <Callout
           tone="amber"
           icon="hard-drive"
-          text="The list does not fit this phone’s storage, so keep the app open while offline. Scans are still saved."
+          text="The list does not fit this phone’s storage, so keep the app open while offline. Check-ins are still saved."
         />
       )}
     </>

@@ -93,11 +93,11 @@ export function describeHistoryRow({ id, type, at, outcome }, ticket) {
 }
 
 /** What "Sync now" achieved. */
-export function describeSync({ reached, unsent, attention }) {
+export function describeSync({ reached, refusal = 'The server did not answer', unsent, attention }) {
   const left = [
     unsent > 0 && `${counted(unsent, 'action is', 'actions are')} still unsent.`,
     attention > 0 && `${counted(attention, 'action needs', 'actions need')} attention.`,
   ].filter(Boolean)
-  if (!reached) return ['The server did not answer.', ...left, 'This phone keeps trying by itself.'].join(' ')
+  if (!reached) return [refusal.replace(/\.?$/, '.'), ...left, 'This phone keeps trying by itself.'].join(' ')
   return left.join(' ') || 'This phone is up to date.'
 }
