@@ -12,7 +12,7 @@ const owner = await server.signIn()
 
 test('its creator owns an event, which is a draft until it has a ticket', async () => {
   const user = await server.signIn()
-  assert.deepEqual(await user.ok.get('/events'), { events: [], invites: [] })
+  assert.deepEqual(await user.ok.get('/events'), { events: [], invites: [], expiredInvites: [] })
   const { path, ...event } = await createEvent(user, { meetingUrl: 'ftp://ignored' })
   assert.deepEqual(
     [event.role, event.status, event.currency, event.meetingUrl, event.joinOpensMinutes],
@@ -121,6 +121,10 @@ test('a create that is repeated under one key makes one event, whatever was corr
   assert.deepEqual([status, body.id, body.name, body.repeated], [200, both[0].body.id, 'Sumit', true])
   assert.equal((await create('Summit', 'b')).status, 201)
   assert.equal((await user.ok.get('/events')).events.length, 2)
+
+  await user.ok.delete(`/events/${body.id}`)
+  const afterDeletion = await create('Summit', 'a')
+  assert.deepEqual([afterDeletion.status, afterDeletion.body.name], [201, 'Summit'])
 })
 
 test('an ended event is read-only, takes earlier scans for seven days, and can be reopened', async () => {

@@ -5,7 +5,7 @@ import fc from 'fast-check'
 import { LIMITS } from '../src/limits.js'
 import { CURRENCIES, formatMoney, moneyText, parseMoney } from '../src/money.js'
 
-test('field case 16: each currency has its own digits, and either mark is read', () => {
+test('each currency has its own digits, and either mark is read', () => {
   const typed = [
     ['1500', 'JPY', 1500],
     ['1,500', 'JPY', 1500],

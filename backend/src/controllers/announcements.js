@@ -5,7 +5,7 @@ import { toIso } from '../../../shared/src/times.js'
 import { announcementsOf } from '../services/community/announcements.js'
 import { assertOpen } from '../services/events/events.js'
 import { changeAsMember } from '../services/community/members.js'
-import { madeOnce } from '../services/community/madeOnce.js'
+import { madeOnce } from '../services/createKeys.js'
 import { conflict, notFound, validate } from '../utils/apiError.js'
 
 const alreadySent = () => conflict('already_sent', 'This announcement has already been sent')

@@ -8,7 +8,7 @@ import {
   loadPhoto,
   presentComments,
 } from '../services/community/gallery.js'
-import { madeOnce } from '../services/community/madeOnce.js'
+import { madeOnce } from '../services/createKeys.js'
 import { conflict, notFound, validate } from '../utils/apiError.js'
 
 // A thread is sent whole.
@@ -30,13 +30,13 @@ async function presentComment(req, row) {
 
 /** Adds a comment to the photo's thread. A repeated call gives the first one's. */
 export async function create(req, res) {
-  const { text } = validate(commentSchema, req.body)
   const { viewer } = req
   const { repeated, ...comment } = await changeGallery(req.app.locals, viewer, async (change) => {
     const { trx, now } = change
     const { id: photoId } = await loadPhoto(trx, viewer, req.params.photoId)
     const { id, earlier } = await madeOnce(change, 'comments', req.createKey)
     if (earlier) return { ...earlier, repeated: true }
+    const { text } = validate(commentSchema, req.body)
     const { comments } = await trx('comments').where({ photoId }).count({ comments: '*' }).first()
     if (comments >= COMMENTS_PER_PHOTO)
       throw conflict('too_many_comments', `A photo holds at most ${counted(COMMENTS_PER_PHOTO, 'comment')}`)

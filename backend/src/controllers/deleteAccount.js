@@ -53,7 +53,7 @@ export async function deleteAccount(req, res) {
     const inside = { ...parts, db: trx }
     for (const { id } of events) {
       await changeEvent(inside, id, async (change) => {
-        await lapseOwnerGrants(change, user.id)
+        await lapseOwnerGrants(change, user.id, { steppedDown: true })
         await change.trx('memberships').where({ inviteEmail: user.email, eventId: id }).delete()
         change.touch()
       })

@@ -7,7 +7,7 @@ import { DEFAULT_JOIN_OPENS_MINUTES, foreignFields, FORMATS } from '../../../sha
 import { eventSchema, scheduledSchema } from '../../../shared/src/schemas/events.js'
 import { toIso } from '../../../shared/src/times.js'
 import { assertQuota } from '../services/account/quotas.js'
-import { madeBefore } from '../services/createKeys.js'
+import { madeOnce } from '../services/createKeys.js'
 import { assertOpen, changeEvent, loadEvent, loadTicketTypes } from '../services/events/events.js'
 import { presentEvent } from '../services/events/presentEvent.js'
 import { countScheduled, settleScheduled } from '../services/events/scheduled.js'
@@ -81,19 +81,18 @@ async function insertEvent(parts, { id, user, body }) {
 export async function create(req, res) {
   const parts = req.app.locals
   const { user, body } = req
-  const id = newId()
-  const madeId = await parts.db.transaction(async (trx) => {
+  const { id, earlier } = await parts.db.transaction(async (trx) => {
     // Or an account that is being deleted could leave this event without an Owner.
     await lockUser(trx, user.id)
-    const first = await madeBefore({ trx, now: parts.now() }, req.createKey, id)
-    if (!first) await insertEvent({ ...parts, db: trx }, { id, user, body })
-    return first
+    const made = await madeOnce({ trx, now: parts.now() }, 'events', req.createKey)
+    if (!made.earlier) await insertEvent({ ...parts, db: trx }, { id: made.id, user, body })
+    return made
   })
-  const event = await loadEvent(parts.db, madeId ?? id)
+  const event = await loadEvent(parts.db, id)
   const member = await parts.db('memberships').where({ eventId: event.id, userId: user.id, state: 'active' }).first()
   if (!member) throw forbidden('You are no longer a member of the event that this request created')
   const reply = await presentStored(parts, parts.db, event, member.role)
-  res.status(madeId ? 200 : 201).json({ ...reply, ...(madeId && { repeated: true }) })
+  res.status(earlier ? 200 : 201).json({ ...reply, ...(earlier && { repeated: true }) })
 }
 
 /** One event. */

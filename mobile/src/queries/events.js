@@ -1,6 +1,7 @@
-// The user's events and invites. Every screen reads its event from this one list.
+// The user's events and invites, and the changes to them. Every screen reads its event from the one query.
 import { useQuery, useQueryClient } from '@tanstack/react-query'
 import { identity, noop } from 'es-toolkit'
+import { useEvent } from '../context/EventContext.jsx'
 import { useSession } from '../context/SessionContext.jsx'
 
 export const EVENTS = ['events']
@@ -22,7 +23,7 @@ export function useListedEvent(eventId) {
 }
 
 /** Gives `put(event)` and `drop(eventId)`, which show a saved change in the list at once. */
-export function useEventChanges() {
+export function useEventListChanges() {
   const queryClient = useQueryClient()
   async function change(eventId, replacement) {
     // A list that was asked for before the change would undo it.
@@ -40,7 +41,7 @@ export function useEventChanges() {
 export function useAcceptInvite() {
   const { api } = useSession()
   const queryClient = useQueryClient()
-  const { put } = useEventChanges()
+  const { put } = useEventListChanges()
   return async ({ id, eventId }) => {
     const failure = await api.post(`/invites/${id}/accept`).then(noop, identity)
     // Only the reply may have been lost, or the user's other phone has accepted. Then the event opens all the same.
@@ -50,5 +51,46 @@ export function useAcceptInvite() {
     })
     await put(event)
     return event
+  }
+}
+
+/** The query of the open event with the fields of every format. It is read once, as the form's starting point. */
+export function useStoredEvent() {
+  const { api } = useSession()
+  const { event, path, ended } = useEvent()
+  async function queryFn({ signal }) {
+    const parts = await Promise.all([path, `${path}/format-fields`].map((url) => api.get(url, { signal })))
+    return Object.assign(...parts)
+  }
+  // With `Infinity` it would be read again at each return to the foreground, and others' edits would pass for ours.
+  return useQuery({ queryKey: ['storedEvent', event.id], queryFn, staleTime: 'static', gcTime: 0, enabled: !ended })
+}
+
+/** What an Owner does with an event. Each shows in the Event List at once. All but `create` take the event's id first. */
+export function useEventChanges() {
+  const { api } = useSession()
+  const { put, drop } = useEventListChanges()
+
+  async function shown(call) {
+    const reply = await call
+    const { repeated, takenBack, unmoved, ...event } = reply
+    await put(event)
+    return reply
+  }
+
+  return {
+    create: (fields, createKey) => shown(api.post('/events', fields, { createKey })),
+    latest: (id) => api.get(`/events/${id}`),
+    scheduled: (id) => api.get(`/events/${id}/scheduled`),
+    update: (id, changes) => shown(api.patch(`/events/${id}`, changes)),
+    end: (id, scheduled) => shown(api.post(`/events/${id}/end`, { scheduled })),
+    reopen: (id) => shown(api.post(`/events/${id}/reopen`)),
+    /** `leave()` runs before the event goes from under its screens. */
+    async remove(id, leave) {
+      // After a lost reply, the second try finds it gone.
+      await api.delete(`/events/${id}`).catch((error) => error.reason === 'not_found' || Promise.reject(error))
+      leave()
+      await drop(id)
+    },
   }
 }

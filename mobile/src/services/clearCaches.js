@@ -5,7 +5,7 @@ import { photoFiles } from '../database/photoFiles'
 import { storage } from '../database/storage'
 import { removeSharedFiles } from './sharing'
 
-/** Clears the cached events and lists, the gallery's images, and the copies of picked photos and exported lists. */
+/** Clears the cached events and rosters, the gallery's images, and the copies of picked photos and exported lists. */
 export async function clearCaches() {
   await Promise.all([
     removeKeys(storage, (key) => key.startsWith(CACHE)),

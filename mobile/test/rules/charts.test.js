@@ -3,8 +3,8 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import fc from 'fast-check'
 import { HOUR, MINUTE, toIso } from '@organizer/shared/times.js'
-import { plotArrivals } from '../../src/utils/arrivalsPlot.js'
-import { plotSales } from '../../src/utils/salesPlot.js'
+import { plotArrivals } from '../../src/utils/events/arrivalsPlot.js'
+import { plotSales } from '../../src/utils/events/salesPlot.js'
 
 const box = { left: 30, right: 330, top: 20, bottom: 150 }
 const noon = Date.parse('2027-06-12T12:00:00Z')

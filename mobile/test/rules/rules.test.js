@@ -3,8 +3,8 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import fc from 'fast-check'
 import { HOUR, toIso } from '@organizer/shared/times.js'
-import { plotSales } from '../../src/utils/salesPlot.js'
-import { serverAddress } from '../../src/utils/serverAddress.js'
+import { plotSales } from '../../src/utils/events/salesPlot.js'
+import { serverAddress } from '../../src/utils/auth/serverAddress.js'
 
 const holds = (...parts) => fc.assert(fc.property(...parts), { seed: 20270106 })
 

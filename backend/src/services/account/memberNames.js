@@ -1,4 +1,4 @@
-// Carries a member's changed or removed name to the phones, whose lists say who checked each ticket in.
+// Carries a member's changed or removed name to the phones, whose rosters say who checked each ticket in.
 import { changeEvent } from '../events/events.js'
 
 /** Raises the revision of the tickets that the user checked in at these events, so that phones pull them again. */

@@ -14,7 +14,7 @@ export async function isLastOwner(trx, membership) {
 }
 
 /** Stops the sales key of a user who is no longer an Owner. Their open invites go too, unless they stepped down. */
-export async function lapseOwnerGrants({ trx, event, touch, mark }, userId, { steppedDown = true } = {}) {
+export async function lapseOwnerGrants({ trx, event, touch, mark }, userId, { steppedDown }) {
   if (event.salesKeyOwnerId === userId) touch({ salesKeyHash: null, salesKeyOwnerId: null })
   mark('team')
   if (steppedDown) return

@@ -4,7 +4,7 @@ import { Platform } from 'react-native'
 import { codeRequestSchema, SIGN_IN_CODE_LENGTH } from '@organizer/shared/schemas/accounts.js'
 import { useSession } from '../../context/SessionContext.jsx'
 import { requestCode, verifyCode } from '../../queries/signIn.js'
-import { serverAddress } from '../../utils/serverAddress.js'
+import { serverAddress } from '../../utils/auth/serverAddress.js'
 import { useCreateKey } from '../useCreateKey.js'
 import { useSchemaForm } from '../useSchemaForm.js'
 

@@ -5,7 +5,7 @@ import { useConfirm } from '../../context/ConfirmContext.jsx'
 import { useEvent } from '../../context/EventContext.jsx'
 import { useNotice } from '../../context/NoticeContext.jsx'
 import { useSession } from '../../context/SessionContext.jsx'
-import { useEventChanges } from '../../queries/events.js'
+import { useEventListChanges } from '../../queries/events.js'
 import { useTeamChanges } from '../../queries/team.js'
 import { deliveryNotice, removalQuestion, roleQuestion } from './teamWords.js'
 
@@ -17,7 +17,7 @@ export function useMemberActions(member, members) {
   const confirm = useConfirm()
   const notify = useNotice()
   const changes = useTeamChanges()
-  const { drop } = useEventChanges()
+  const { drop } = useEventListChanges()
   const { mutate, isPending, error } = useMutation({
     mutationFn: (work) => work(),
     // The card of an accepted invite has moved to the members, and cannot show this.

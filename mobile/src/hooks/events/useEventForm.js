@@ -1,6 +1,6 @@
 // The form that creates or edits an event.
 import { useEffect, useRef } from 'react'
-import { eventFormSchema, movedEnd, newEventValues, storedEventValues } from '../../utils/eventForm.js'
+import { eventFormSchema, movedEnd, newEventValues, storedEventValues } from '../../utils/events/eventForm.js'
 import { PHONE_ZONE } from '../../utils/phoneZone.js'
 import { useLeaveGuard } from '../useLeaveGuard.js'
 import { useSchemaForm } from '../useSchemaForm.js'

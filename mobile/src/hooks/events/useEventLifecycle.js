@@ -3,13 +3,13 @@ import { useNavigation } from '@react-navigation/native'
 import { useConfirm } from '../../context/ConfirmContext.jsx'
 import { useEvent } from '../../context/EventContext.jsx'
 import { useNotice } from '../../context/NoticeContext.jsx'
-import { useEventCalls } from '../../queries/event.js'
-import { endQuestion } from '../../utils/eventQuestions.js'
+import { useEventChanges } from '../../queries/events.js'
+import { endQuestion } from '../../utils/events/eventQuestions.js'
 import { useAction } from '../useAction.js'
 
 /** Gives the actions `end`, `reopen` and `remove`. A form passes its way out, `leave`, and whether it is `unsaved`. */
 export function useEventLifecycle({ leave = (navigate) => navigate(), unsaved = false } = {}) {
-  const calls = useEventCalls()
+  const calls = useEventChanges()
   const { event } = useEvent()
   const navigation = useNavigation()
   const confirm = useConfirm()

@@ -6,23 +6,23 @@ import { DEFAULT_JOIN_OPENS_MINUTES, foreignFields, joinState } from '@organizer
 import { useConfirm } from '../../context/ConfirmContext.jsx'
 import { useNotice } from '../../context/NoticeContext.jsx'
 import { useSession } from '../../context/SessionContext.jsx'
-import { useEventCalls } from '../../queries/event.js'
+import { useEventChanges } from '../../queries/events.js'
 import { newsBetween } from '../../utils/changeOfPlan.js'
-import { changedFields, mergeTicketTypes } from '../../utils/eventEdits.js'
+import { changedFields, mergeTicketTypes } from '../../utils/events/eventEdits.js'
 import {
   moveQuestion,
   overtakenQuestion,
   sideEffects,
   switchQuestion,
   tellQuestion,
-} from '../../utils/eventQuestions.js'
+} from '../../utils/events/eventQuestions.js'
 import { useCreateKey } from '../useCreateKey.js'
 
 const LINK_WANTED = 'Enter the link that Join leads to'
 
 /** Gives `save` for the form of a new event. */
 export function useEventCreation() {
-  const calls = useEventCalls()
+  const calls = useEventChanges()
   const once = useCreateKey()
   const navigation = useNavigation()
   const notify = useNotice()
@@ -44,7 +44,7 @@ export function useEventCreation() {
 
 /** Gives `save` for the form that was opened on `stored`. */
 export function useEventUpdate(stored) {
-  const calls = useEventCalls()
+  const calls = useEventChanges()
   const { doors } = useSession()
   const navigation = useNavigation()
   const confirm = useConfirm()

@@ -66,7 +66,7 @@ export default function SettingsScreen() {
           <Fact icon="server" note="Sign out to use another server.">
             {serverUrl}
           </Fact>
-          <MenuRow icon="log-out" label="Sign out" detail="Clears lists and photos from this phone" {...signOut} />
+          <MenuRow icon="log-out" label="Sign out" detail="Clears attendees and photos from this phone" {...signOut} />
           <MenuRow
             icon="trash-2"
             tone="red"

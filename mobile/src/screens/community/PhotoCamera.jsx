@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: COLOR.black,
   },
-  flip: { position: 'absolute', top: 12, right: 12, backgroundColor: COLOR.veil },
+  flip: { position: 'absolute', top: SPACE.snug, right: SPACE.snug, backgroundColor: COLOR.veil },
 })

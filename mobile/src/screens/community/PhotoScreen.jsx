@@ -14,7 +14,7 @@ import RefreshFailure from '../../components/RefreshFailure.jsx'
 import Row from '../../components/Row.jsx'
 import Section from '../../components/Section.jsx'
 import SoftButton from '../../components/SoftButton.jsx'
-import { SIZE, SPACE } from '../../constants/tokens.js'
+import { SIZE, SPACE, TYPE } from '../../constants/tokens.js'
 import { useCommentForm, usePhotoActions } from '../../hooks/community/usePhotoActions.js'
 import { useLeaveGuard } from '../../hooks/useLeaveGuard.js'
 import { usePhoto } from '../../queries/gallery.js'
@@ -109,5 +109,5 @@ const styles = StyleSheet.create({
   composer: { alignItems: 'flex-start' },
   field: { flex: 1 },
   // Level with the input, under the field's label.
-  post: { minHeight: SIZE.control, marginTop: 26 },
+  post: { minHeight: SIZE.control, marginTop: TYPE.label.lineHeight + SPACE.close },
 })

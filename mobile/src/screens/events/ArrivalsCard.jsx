@@ -8,7 +8,7 @@ import Copy from '../../components/Copy.jsx'
 import { COLOR } from '../../constants/tokens.js'
 import { useEvent } from '../../context/EventContext.jsx'
 import { useSession } from '../../context/SessionContext.jsx'
-import { plotArrivals } from '../../utils/arrivalsPlot.js'
+import { plotArrivals } from '../../utils/events/arrivalsPlot.js'
 import Chart from './Chart.jsx'
 
 function spanText(minutes) {

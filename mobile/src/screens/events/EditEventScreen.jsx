@@ -12,7 +12,7 @@ import { useEvent } from '../../context/EventContext.jsx'
 import { useEventForm } from '../../hooks/events/useEventForm.js'
 import { useEventLifecycle } from '../../hooks/events/useEventLifecycle.js'
 import { useEventUpdate } from '../../hooks/events/useEventSaving.js'
-import { useStoredEvent } from '../../queries/event.js'
+import { useStoredEvent } from '../../queries/events.js'
 import { useFigures } from '../../queries/figures.js'
 import EventForm from './EventForm.jsx'
 

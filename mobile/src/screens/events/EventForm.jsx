@@ -12,7 +12,7 @@ import PickerField from '../../components/PickerField.jsx'
 import Section from '../../components/Section.jsx'
 import TextField from '../../components/TextField.jsx'
 import { PHONE_ZONE } from '../../utils/phoneZone.js'
-import { zoneOptions } from '../../utils/timeZones.js'
+import { zoneOptions } from '../../utils/events/timeZones.js'
 import TicketTypeCards from './TicketTypeCards.jsx'
 
 // In the order of the screen.

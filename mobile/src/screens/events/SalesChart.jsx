@@ -5,7 +5,7 @@ import { formatDateTime, zoneLabel } from '@organizer/shared/times.js'
 import { COLOR } from '../../constants/tokens.js'
 import { useEvent } from '../../context/EventContext.jsx'
 import { useSession } from '../../context/SessionContext.jsx'
-import { plotSales } from '../../utils/salesPlot.js'
+import { plotSales } from '../../utils/events/salesPlot.js'
 import Chart from './Chart.jsx'
 
 function drawLine({ points }, box) {

@@ -11,7 +11,7 @@ import SoftButton from '../../components/SoftButton.jsx'
 import Tag from '../../components/Tag.jsx'
 import TextField from '../../components/TextField.jsx'
 import { COLOR, SPACE } from '../../constants/tokens.js'
-import { CURRENCY_OPTIONS } from '../../utils/currencies.js'
+import { CURRENCY_OPTIONS } from '../../utils/events/currencies.js'
 
 function TypeCard({ control, index, sold, onRemove }) {
   const title = `Ticket type ${index + 1}`

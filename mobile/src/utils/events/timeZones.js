@@ -1,6 +1,6 @@
 // The world's time zones. They are bundled, since Hermes has no Intl.supportedValuesOf.
 import ZONES from '@vvo/tzdb/raw-time-zones.json'
-import { countryNames } from './countries.js'
+import { countryNames } from '../countries.js'
 
 // Where a country has several zones, the one that most of its people live in.
 // prettier-ignore

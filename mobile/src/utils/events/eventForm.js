@@ -6,7 +6,7 @@ import { moneyText, parseMoney } from '@organizer/shared/money.js'
 import { eventSchema } from '@organizer/shared/schemas/events.js'
 import { DAY, fromWallTime, isTimeZone, toIso, toWallTime, zoneLabel } from '@organizer/shared/times.js'
 import { likelyCurrency } from './currencies.js'
-import { wholeNumber } from './wholeNumber.js'
+import { wholeNumber } from '../wholeNumber.js'
 
 /** The form of a new event: tomorrow morning, in person, with one free ticket type. */
 export function newEventValues(timeZone, now) {
