@@ -159,6 +159,7 @@ test('after a lost reply, another try makes no second announcement, also with a 
   await compose(app, 'Lnuch')
   await app.choose('At a set time')
   await tryTwice('Schedule', 'Lunch')
+  await app.sees(/^Your first try went through.* Scheduled for/)
   await app.button('Edit Lunch').waitFor()
 
   await compose(app, 'Tpyo')

@@ -1,7 +1,8 @@
 // Creating an event: its format, times and prices.
 import assert from 'node:assert/strict'
 import { after, test } from 'node:test'
-import { loseReply, save, setTime, timeOf } from './support/eventForm.js'
+import { save, setTime, timeOf } from './support/eventForm.js'
+import { loseReply } from './support/lostReply.js'
 import { startWorld } from './support/world.js'
 
 const { server, phone, stop } = await startWorld()
@@ -160,9 +161,8 @@ test('an end that was typed stays when the start is set, and a capacity may have
 
 test('a lost reply and a corrected second save make one event, and say so', async (t) => {
   const { owner, app } = await openNew(t)
-  await loseReply(app, 'POST', '**/events')
   await app.fill('Event name', 'Sumit')
-  await app.tap('Save event')
+  await loseReply(app, '**/events', () => app.tap('Save event'))
   await app.sees(/^No network/)
   await app.fill('Event name', 'Summit')
   await app.tap('Save event')

@@ -4,6 +4,7 @@ import { after, test } from 'node:test'
 import { eventually } from '../backend/test/support/eventually.js'
 import { createEvent, sell } from '../backend/test/support/fixtures.js'
 import { startSmtp } from '../backend/test/support/smtp.js'
+import { SERVER_HEADER } from '../shared/src/http.js'
 import { MINUTE } from '../shared/src/times.js'
 import { startWorld } from './support/world.js'
 
@@ -55,6 +56,8 @@ test('each failure on the code step names its own cause', async (t) => {
   }
   const gateway = { status: 502, contentType: 'text/html', body: '<h1>Bad Gateway</h1>' }
   await askAgainWith((route) => route.fulfill(gateway), /^The server is not answering \(error 502\)/)
+  const json = { reason: 'server_error', message: 'Something went wrong on the server' }
+  await askAgainWith((route) => route.fulfill({ status: 500, headers: { [SERVER_HEADER]: '1' }, json }), json.message)
   await askAgainWith((route) => route.fulfill({ json: { delivery: 'email' } }), /Wi-Fi login page/)
   await askAgainWith((route) => route.continue({ postData: '{"email":"bo"}' }), /^Enter a.* e-mail address/)
   await askAgainWith((route) => route.abort(), /^No network\. Check/)

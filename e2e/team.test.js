@@ -46,12 +46,15 @@ test('acceptance check 11: the sole Owner cannot become an Admin, and is told wh
   )
 })
 
-test('Team follows a new member, their tabs follow their role, and they are told when removed', async (t) => {
+test('Team follows a new member and their name, their tabs follow their role, and they are told when removed', async (t) => {
   const owner = await server.signIn(undefined, 'Olga')
   const event = await createEvent(owner)
   const app = await openTeam(await phone(t, owner), event)
   await lists(app, 'Olga (you), Owner, Active')
-  const sam = await phone(t, await addMember(server, owner, event, 'checkin_staff', 'Sam Staff'))
+  const member = await addMember(server, owner, event, 'checkin_staff', 'Sam')
+  await lists(app, 'Sam, Check-in staff, Active')
+  await member.ok.patch('/me', { displayName: 'Sam Staff' })
+  const sam = await phone(t, member)
   await sam.openEvent(event.name)
   await hasTab(sam, 'Gallery')
   assert.equal((await tabs(sam)).length, 3)

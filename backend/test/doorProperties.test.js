@@ -105,7 +105,8 @@ async function assertFiguresAreSums(event) {
   })
   const byType = event.ticketTypes.map(({ id, capacity, currency }) => {
     const own = ofType(valid, id)
-    return { ticketTypeId: id, sold: own.length, capacity, currency, revenueMinor: sumBy(own, (t) => t.pricePaidMinor) }
+    const [sold, revenueMinor] = [own.length, sumBy(own, (ticket) => ticket.pricePaidMinor)]
+    return { ticketTypeId: id, sold, cancelled: ofType(tickets, id).length - sold, capacity, currency, revenueMinor }
   })
   const hourOf = ({ soldAt }) => `${soldAt.slice(0, 13)}:00:00.000Z`
   const hours = [...new Set(valid.map(hourOf))].sort()

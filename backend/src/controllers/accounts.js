@@ -7,7 +7,7 @@ import {
   verifySchema,
 } from '../../../shared/src/schemas/accounts.js'
 import { toIso } from '../../../shared/src/times.js'
-import { resendTicketsCheckedInBy } from '../services/account/memberNames.js'
+import { spreadMemberName } from '../services/account/memberNames.js'
 import { openSession } from '../services/auth/sessions.js'
 import { CODE_MINUTES, issueCode, noteUnsent, redeemCode } from '../services/auth/signInCodes.js'
 import { assertMaySignIn } from '../services/auth/signInList.js'
@@ -91,7 +91,7 @@ export async function updateProfile(req, res) {
   await parts.db('users').where({ id: req.user.id }).update(fields)
   if (displayName !== req.user.displayName) {
     const eventIds = await parts.db('memberships').where({ userId: req.user.id }).pluck('eventId')
-    await resendTicketsCheckedInBy(parts, req.user.id, eventIds)
+    await spreadMemberName(parts, req.user.id, eventIds)
   }
   res.json(presentUser({ ...req.user, ...fields }))
 }

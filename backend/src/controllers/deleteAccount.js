@@ -1,7 +1,7 @@
 // Delete Account.
 import { hasEnded } from '../../../shared/src/eventStatus.js'
 import { changeEvent, readEvent } from '../services/events/events.js'
-import { resendTicketsCheckedInBy } from '../services/account/memberNames.js'
+import { spreadMemberName } from '../services/account/memberNames.js'
 import { removePhotoFiles } from '../services/community/photoFiles.js'
 import { isLastOwner, lapseOwnerGrants } from '../services/community/team.js'
 import { lockUser } from '../services/account/users.js'
@@ -57,7 +57,7 @@ export async function deleteAccount(req, res) {
         await change.trx('memberships').where({ inviteEmail: user.email, eventId: id }).delete()
         change.touch()
       })
-      await resendTicketsCheckedInBy(inside, user.id, [id])
+      await spreadMemberName(inside, user.id, [id])
     }
     const removed = await leaveGalleries(trx, user.id)
     await noteDeletedSessions(trx, user.id)

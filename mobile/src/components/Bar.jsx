@@ -1,8 +1,12 @@
 // A labelled 8 px bar that shows a part of a whole.
 import { StyleSheet, View } from 'react-native'
+import { ProgressBar } from 'react-native-paper'
 import { COLOR, RADIUS, SIZE, SPACE } from '../constants/tokens.js'
 import Copy from './Copy.jsx'
 import Row from './Row.jsx'
+
+// A verdict holds a bar, and has no frames to spare for it.
+const STILL = { animation: { scale: 0 } }
 
 /** `silent` hides it from screen readers, inside a button that says the same. */
 export default function Bar({ label, part, whole, text = `${part}/${whole}`, color = COLOR.indigo, silent }) {
@@ -20,8 +24,8 @@ export default function Bar({ label, part, whole, text = `${part}/${whole}`, col
           {text}
         </Copy>
       </Row>
-      <View style={styles.track}>
-        <View style={[styles.fill, { width: `${share * 100}%`, backgroundColor: color }]} />
+      <View aria-hidden style={styles.slot}>
+        <ProgressBar progress={share} color={color} theme={STILL} style={styles.track} fillStyle={styles.fill} />
       </View>
     </View>
   )
@@ -30,6 +34,7 @@ export default function Bar({ label, part, whole, text = `${part}/${whole}`, col
 const styles = StyleSheet.create({
   bar: { gap: SPACE.xs },
   amount: { flexShrink: 0 },
-  track: { height: SIZE.bar, borderRadius: RADIUS.pill, backgroundColor: COLOR.tint, overflow: 'hidden' },
-  fill: { height: SIZE.bar, borderRadius: RADIUS.pill },
+  slot: { height: SIZE.bar },
+  track: { height: SIZE.bar, borderRadius: RADIUS.pill, backgroundColor: COLOR.tint },
+  fill: { borderRadius: RADIUS.pill },
 })

@@ -1,4 +1,4 @@
-// A search input with a button that clears it.
+// A search input with a button that clears it. Paper's Searchbar shows no focus, and its glass is a dead button.
 import { StyleSheet, View } from 'react-native'
 import { COLOR, SIZE, SPACE } from '../constants/tokens.js'
 import Icon from './Icon.jsx'

@@ -1,5 +1,6 @@
 // Country names in English. They are bundled, since Hermes has no Intl.DisplayNames.
 import english from 'i18n-iso-countries/langs/en.json'
+import { COUNTRY_NICKNAMES } from '@organizer/shared/countries.js'
 import { fold } from '@organizer/shared/text.js'
 
 // Where the list's first name is not the one that people look for.
@@ -9,17 +10,9 @@ const COMMON_NAMES = {
   SY: 'Syria', TW: 'Taiwan', TZ: 'Tanzania', US: 'United States',
 }
 
-// What else people call a country, or the part of it that they come from.
-// prettier-ignore
-const OTHER_NAMES = {
-  AE: ['Emirates'], CD: ['DRC'], CV: ['Cabo Verde'], GB: ['England', 'Scotland', 'Wales', 'Northern Ireland', 'Britain'],
-  KR: ['Korea'], MK: ['Macedonia'], MM: ['Burma'], NL: ['Holland'], SZ: ['Swaziland'], TL: ['East Timor'], US: ['America'],
-  VA: ['Vatican'],
-}
-
 /** Every name of the country with this code. */
 export const countryNames = (code) =>
-  [COMMON_NAMES[code] ?? [], english.countries[code] ?? [], OTHER_NAMES[code] ?? []].flat()
+  [COMMON_NAMES[code] ?? [], english.countries[code] ?? [], COUNTRY_NICKNAMES[code] ?? []].flat()
 
 /** The picker's options, which are also found by their other names. */
 export const COUNTRY_OPTIONS = Object.keys(english.countries)

@@ -1,6 +1,16 @@
 // Finds options in a long list, the obvious one first.
 import { sortBy } from 'es-toolkit'
-import { fold, hasWords, searchWords } from '@organizer/shared/text.js'
+import { hasWords, searchWords } from '@organizer/shared/text.js'
+
+// `U.K.` is `UK`, `St Lucia` is `Saint Lucia`, and `&` is `and`.
+const wordsOf = (text) =>
+  searchWords(
+    text
+      .replaceAll('.', '')
+      .replaceAll('&', ' and ')
+      .replace(/\bst(?= )/gi, 'saint'),
+  )
+const plain = (text) => wordsOf(text).join(' ')
 
 /**
  * Gives `search(query)` over options of `{ value, label, detail, names, keywords, major }`. `names` are what people
@@ -8,21 +18,23 @@ import { fold, hasWords, searchWords } from '@organizer/shared/text.js'
  */
 export function optionSearch(options) {
   const rows = options.map((option) => {
-    const names = [String(option.value), option.label, ...(option.names ?? [])].map((name) =>
-      searchWords(name).join(' '),
-    )
-    return { option, names, text: `${names.join(' ')} ${fold([option.detail, option.keywords].join(' '))}` }
+    const value = plain(String(option.value))
+    const names = [option.label, ...(option.names ?? [])].map(plain)
+    const text = [value, ...names, plain([option.detail, option.keywords].join(' '))].join(' ')
+    return { option, value, names, text }
   })
 
   return (query) => {
-    const words = searchWords(query)
+    const words = wordsOf(query)
     const typed = words.join(' ')
     if (!typed) return options
-    const rank = ({ names, text }) =>
+    const rank = ({ value, names, text }) =>
       [
-        names.includes(typed),
+        value === typed || names.includes(typed),
+        names[0].startsWith(typed),
         names.some((name) => name.startsWith(typed)),
-        ` ${text} `.replaceAll(',', ' ').includes(` ${typed} `),
+        ` ${text} `.includes(` ${typed} `),
+        ` ${text}`.includes(` ${typed}`),
         true,
       ].indexOf(true)
     const found = rows.filter((row) => hasWords(row.text, words)).map((row) => ({ ...row, rank: rank(row) }))

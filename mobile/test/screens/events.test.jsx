@@ -98,10 +98,14 @@ test('a search for a zone or a country gives the obvious one first', () => {
     Amsterdam: 'Europe/Amsterdam', Santiago: 'America/Santiago', India: 'Asia/Kolkata', UK: 'Europe/London',
     england: 'Europe/London', usa: 'America/New_York', spain: 'Europe/Madrid', 'são paulo': 'America/Sao_Paulo',
     mumbai: 'Asia/Kolkata', 'Europe/Paris': 'Europe/Paris', calcutta: 'Asia/Kolkata', lond: 'Europe/London', utc: 'UTC',
+    EST: 'America/New_York', pacific: 'America/Los_Angeles', IST: 'Asia/Kolkata', indi: 'Asia/Kolkata', 'U.K.': 'Europe/London',
   }
   expect(firstOf(zoneOptions([]), zones)).toEqual(Object.values(zones))
   const countries = { England: 'GB', Holland: 'NL', uk: 'GB', de: 'DE', korea: 'KR', Ireland: 'IE', niger: 'NE' }
   expect(firstOf(COUNTRY_OPTIONS, countries)).toEqual(Object.values(countries))
+  const typedLoosely = { 'St. Lucia': 'LC', 'trinidad & tobago': 'TT', 'U.S.': 'US', 'united k': 'GB' }
+  expect(firstOf(COUNTRY_OPTIONS, typedLoosely)).toEqual(Object.values(typedLoosely))
+  expect(firstOf(zoneOptions(['Europe/Oslo']), { CET: 'the phone’s own zone' })).toEqual(['Europe/Oslo'])
   const ownNames = Object.fromEntries(COUNTRY_OPTIONS.map(({ label, value }) => [label, value]))
   expect(firstOf(COUNTRY_OPTIONS, ownNames)).toEqual(Object.values(ownNames))
 })

@@ -1,11 +1,13 @@
-// Carries a member's changed or removed name to the phones, whose rosters say who checked each ticket in.
+// Carries a member's changed or removed name to the phones: their rosters, Team and the gallery all show it.
 import { changeEvent } from '../events/events.js'
 
-/** Raises the revision of the tickets that the user checked in at these events, so that phones pull them again. */
-export async function resendTicketsCheckedInBy(parts, userId, eventIds) {
+/** Makes the phones of these events fetch again whatever names the user, such as the tickets that they checked in. */
+export async function spreadMemberName(parts, userId, eventIds) {
   for (const eventId of eventIds) {
-    await changeEvent(parts, eventId, async ({ trx, revision, touch }) => {
-      if (await trx('tickets').where({ eventId, checkedInBy: userId }).update({ revision })) touch()
+    await changeEvent(parts, eventId, async ({ trx, revision, mark }) => {
+      await trx('tickets').where({ eventId, checkedInBy: userId }).update({ revision })
+      mark('team')
+      mark('gallery')
     })
   }
 }

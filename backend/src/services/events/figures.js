@@ -54,8 +54,8 @@ export function createFigures(db) {
 
   async function salesOf(event, types) {
     const byType = types.map(({ id, capacity, currency }) => {
-      const { valid, revenueMinor } = typeTally(event.tally, id)
-      return { ticketTypeId: id, sold: valid, capacity, currency, revenueMinor }
+      const { tickets, valid, revenueMinor } = typeTally(event.tally, id)
+      return { ticketTypeId: id, sold: valid, cancelled: tickets - valid, capacity, currency, revenueMinor }
     })
     const currencies = uniq([event.currency, ...byType.filter((type) => type.sold > 0).map((type) => type.currency)])
     const [revenue, ...otherRevenue] = currencies.map((currency) => ({

@@ -19,10 +19,10 @@ const FIRST_TRY_SENT =
 
 function outcome({ state, sending, sendAt, repeated }, { later, zone }) {
   if (state === 'failed') return 'It is on attendees’ pages, but not every phone was notified. You can re-send it.'
-  if (repeated) return 'Your first try went through, so it is announced once.'
-  if (state === 'sent') return 'Announcement sent.'
-  if (later && !sending) return `Scheduled for ${formatDateTime(sendAt, zone)}, ${zoneLabel(zone)}.`
-  return 'The announcement is going out.'
+  const once = repeated && 'Your first try went through, so it is announced once.'
+  if (later && state === 'scheduled' && !sending)
+    return [once, `Scheduled for ${formatDateTime(sendAt, zone)}, ${zoneLabel(zone)}.`].filter(Boolean).join(' ')
+  return once || (state === 'sent' ? 'Announcement sent.' : 'The announcement is going out.')
 }
 
 /** Takes the `announcement` to edit, or the `news` of a change of plan and the revision `since` which it holds. */
@@ -47,7 +47,7 @@ export function useCompose({ announcement, news, since }) {
     const made = await once((createKey) => changes.create(fields, newsKey.current ?? createKey))
     newsKey.current = null
     if (!made.repeated) return made
-    if (made.state === 'scheduled' && made.editable) return changes.update(made, fields)
+    if (made.state === 'scheduled' && made.editable) return { ...(await changes.update(made, fields)), repeated: true }
     if (WORDS.some((name) => made[name] !== fields[name])) throw new Error(FIRST_TRY_SENT)
     return made
   }

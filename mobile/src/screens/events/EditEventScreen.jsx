@@ -16,12 +16,13 @@ import { useStoredEvent } from '../../queries/events.js'
 import { useFigures } from '../../queries/figures.js'
 import EventForm from './EventForm.jsx'
 
-// Only the ids are selected, so that a scan or a sale does not draw the whole form again.
-const soldTypes = ({ sales }) => sales?.byType.flatMap((type) => (type.sold > 0 ? type.ticketTypeId : [])) ?? []
-const useSoldTypeIds = () => useFigures({ select: soldTypes }).data ?? []
+// Only these are selected, so that a scan or a sale does not draw the whole form again.
+const anySold = ({ sales }) => sales?.sold > 0
+const typesInUse = ({ sales }) =>
+  sales?.byType.filter(({ sold, cancelled }) => sold > 0 || cancelled > 0).map((type) => type.ticketTypeId)
 
 function DeleteRow({ remove }) {
-  if (useSoldTypeIds().length === 0) {
+  if (!useFigures({ select: anySold }).data) {
     return (
       <MenuRow
         icon="trash-2"
@@ -63,7 +64,7 @@ function StoredEventForm({ stored }) {
   const { form, leave } = useEventForm({ stored, save: useEventUpdate(stored) })
   const unsaved = form.formState.isDirty
   const { end, reopen, remove } = useEventLifecycle({ leave, unsaved })
-  const soldTypeIds = useSoldTypeIds()
+  const usedTypeIds = useFigures({ select: typesInUse }).data
   if (ended && !unsaved) return <EndedEvent />
   const instead = ended && (
     <>
@@ -72,7 +73,7 @@ function StoredEventForm({ stored }) {
     </>
   )
   return (
-    <EventForm form={form} soldTypeIds={soldTypeIds} footer={instead}>
+    <EventForm form={form} usedTypeIds={usedTypeIds} footer={instead}>
       {!ended && (
         <Section title="End or delete">
           <Card>

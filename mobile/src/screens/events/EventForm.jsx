@@ -42,8 +42,11 @@ function problemOf({ failure, formState }) {
   return failure ?? (wrong.length > 0 ? `Not saved yet. Check: ${wrong.map((name) => LABELS[name]).join(', ')}.` : null)
 }
 
-/** `soldTypeIds` are the ticket types that have tickets. Children stand below the fields, and a `footer` replaces Save. */
-export default function EventForm({ form, soldTypeIds = [], footer, children }) {
+/**
+ * `usedTypeIds` are the ticket types that have tickets, even cancelled ones.
+ * Children stand below the fields, and a `footer` replaces Save.
+ */
+export default function EventForm({ form, usedTypeIds = [], footer, children }) {
   const [format, endAt, timeZone] = form.watch(['format', 'endAt', 'timeZone'])
   const firstZone = form.formState.defaultValues.timeZone
   const zones = useMemo(() => zoneOptions([firstZone, PHONE_ZONE]), [firstZone])
@@ -72,7 +75,7 @@ export default function EventForm({ form, soldTypeIds = [], footer, children }) 
         <PickerField {...field('timeZone')} options={zones} hint="The start and end are times in this zone." />
       </Section>
       <Section title={LABELS.ticketTypes}>
-        <TicketTypeCards form={form} soldTypeIds={soldTypeIds} />
+        <TicketTypeCards form={form} usedTypeIds={usedTypeIds} />
       </Section>
       {children}
     </Page>

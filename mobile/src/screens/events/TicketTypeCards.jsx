@@ -13,7 +13,7 @@ import TextField from '../../components/TextField.jsx'
 import { COLOR, SPACE } from '../../constants/tokens.js'
 import { CURRENCY_OPTIONS } from '../../utils/events/currencies.js'
 
-function TypeCard({ control, index, sold, onRemove }) {
+function TypeCard({ control, index, used, onRemove }) {
   const title = `Ticket type ${index + 1}`
   const field = (name, label) => ({
     control,
@@ -27,8 +27,8 @@ function TypeCard({ control, index, sold, onRemove }) {
         <Copy variant="strong" role="heading">
           {title}
         </Copy>
-        {sold && <Tag label="Has tickets" icon="lock" />}
-        {!sold && onRemove && (
+        {used && <Tag label="Has tickets" icon="lock" />}
+        {!used && onRemove && (
           <IconButton
             icon="trash-2"
             label={`Remove ${title.toLowerCase()}`}
@@ -50,7 +50,7 @@ function TypeCard({ control, index, sold, onRemove }) {
         <PickerField
           {...field('currency', 'Currency')}
           options={CURRENCY_OPTIONS}
-          disabled={sold}
+          disabled={used}
           style={styles.half}
         />
       </Row>
@@ -64,7 +64,7 @@ function TypeCard({ control, index, sold, onRemove }) {
   )
 }
 
-export default function TicketTypeCards({ form, soldTypeIds }) {
+export default function TicketTypeCards({ form, usedTypeIds }) {
   const { control, getValues } = form
   const { fields, append, remove } = useFieldArray({ control, name: 'ticketTypes', keyName: 'key' })
   const add = () => append({ name: '', price: '', currency: getValues('ticketTypes').at(-1).currency, capacity: '' })
@@ -75,7 +75,7 @@ export default function TicketTypeCards({ form, soldTypeIds }) {
           key={key}
           control={control}
           index={index}
-          sold={soldTypeIds.includes(id)}
+          used={usedTypeIds.includes(id)}
           onRemove={fields.length > 1 && (() => remove(index))}
         />
       ))}
