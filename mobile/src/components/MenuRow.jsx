@@ -1,7 +1,7 @@
 // A row in a card that leads somewhere or does something.
 import { StyleSheet } from 'react-native'
 import { ActivityIndicator, List } from 'react-native-paper'
-import { COLOR, SIZE, SPACE, TONE, TYPE } from '../constants/tokens.js'
+import { COLOR, RADIUS, SIZE, SPACE, TONE, TYPE } from '../constants/tokens.js'
 import Icon from './Icon.jsx'
 import IconTile from './IconTile.jsx'
 
@@ -31,7 +31,14 @@ export default function MenuRow({ icon, label, detail, tone, busy, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  item: { paddingVertical: 0, paddingRight: 0 },
+  // The pressed and hovered ground reaches a little past the words.
+  item: {
+    margin: -SPACE.xs,
+    paddingVertical: SPACE.xs,
+    paddingLeft: SPACE.xs,
+    paddingRight: SPACE.xs,
+    borderRadius: RADIUS.lg,
+  },
   row: { alignItems: 'center', gap: SPACE.snug, minHeight: SIZE.target, marginVertical: 0 },
   words: { flex: 1, paddingLeft: 0 },
   danger: { color: TONE.red.text },
