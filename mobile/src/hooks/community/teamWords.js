@@ -63,6 +63,6 @@ export function removalQuestion(subject) {
     return { title: 'Leave this team?', text: withLapses('You lose access to the event at once.'), yes: 'Leave' }
   if (member.state === 'invited')
     return { title: 'Withdraw this invite?', text: `${member.inviteEmail} can no longer accept it.`, yes: 'Withdraw' }
-  const text = withLapses('They lose access to the event at once, and their phone can no longer send its scans.')
+  const text = withLapses('They lose access to the event at once, and their phone can no longer send its check-ins.')
   return { title: `Remove ${memberName(member)}?`, text, yes: 'Remove' }
 }

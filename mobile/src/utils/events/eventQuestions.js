@@ -77,7 +77,7 @@ export function endQuestion({ announcements, mailings, sending }, unsaved) {
   return {
     title: 'End this event?',
     text: paragraphs(
-      'Check-in and joining stop, and the event becomes read-only. Scans already made still sync, and you can reopen it.',
+      'Check-in and joining stop, and the event becomes read-only. Check-ins already made still sync, and you can reopen it.',
       unsaved && 'Your unsaved edits will be lost. To keep them, save first.',
       waiting > 0 && `This stops ${counted(waiting, 'waiting mailing')}.`,
       announcements > 0 &&
