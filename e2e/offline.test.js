@@ -78,29 +78,41 @@ test('with the server stopped: reload, scan, add a walk-in, print and reload; th
   )
 })
 
-test('a new version waits out the scanner and a form, takes over offline, and sends what the old one queued', async (t) => {
+test('a new version waits out the scanner, a form and an outage, and sends what the old one queued', async (t) => {
   const world = await setUp(t)
   const { app, tickets } = world
-  await fetchNewVersion(app, 'Version two')
-
-  await server.restart(async () => {
-    await scan(app, tickets[0])
-    await app.page.waitForTimeout(PAST_QUIET_MS)
-    await addWalkInAndPrint(world)
-    await app.tap('Next walk-in')
-    await app.fill('First name', 'Half')
+  async function staysOld() {
     await app.page.waitForTimeout(PAST_QUIET_MS)
     assert.equal(await app.page.title(), 'Event Organizer Check')
+  }
+  // The app's files can be had, but no scan gets through.
+  server.faults.failing = true
+  t.after(() => (server.faults.failing = false))
+  await fetchNewVersion(app, 'Version two')
 
+  await scan(app, tickets[0])
+  await staysOld()
+  await addWalkInAndPrint(world)
+  await app.tap('Next walk-in')
+  await app.fill('First name', 'Half')
+  await staysOld()
+  await server.restart(async () => {
     await app.back()
     await app.answer('Discard')
     await app.tab('Dashboard')
-    await app.page.waitForFunction(() => document.title === 'Version two')
+    await staysOld()
+  })
+  await app.page.waitForFunction(() => document.title === 'Version two')
+
+  await server.restart(async () => {
+    await app.page.reload()
     await app.button('This phone: 3 unsent').waitFor()
     await app.tab('Check-in')
     await app.tap('Scan')
     await scan(app, tickets[0], /^Already checked in/)
+    assert.equal(await app.page.title(), 'Version two')
   })
+  server.faults.failing = false
   await seesAllArriveOnce(world)
 })
 

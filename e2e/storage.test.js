@@ -131,9 +131,10 @@ test('with storage full to the brim, the app starts and sends its queue', async 
   await eventually(async () => assert.equal(await present(), 1))
 })
 
-// Each is run in the older tab's page before the app.
+// Each is run in the page before the app.
 const TABS = {
-  'on a page without Web Locks': () => delete Navigator.prototype.locks,
+  'without what plain http lacks': () =>
+    ['locks', 'storage', 'serviceWorker'].forEach((name) => delete Navigator.prototype[name]),
   'when the older one is not told': () => Object.defineProperty(BroadcastChannel.prototype, 'onmessage', { set() {} }),
 }
 

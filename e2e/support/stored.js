@@ -2,7 +2,9 @@
 
 function inPage(changes) {
   const settled = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)))
-  return settled(indexedDB.open('event-organizer-check')).then(async (database) => {
+  const opening = indexedDB.open('event-organizer-check')
+  opening.onupgradeneeded = () => opening.result.createObjectStore('texts')
+  return settled(opening).then(async (database) => {
     const store = database.transaction('texts', 'readwrite').objectStore('texts')
     for (const [key, text] of Object.entries(changes)) store.put(text, key)
     const texts = IDBKeyRange.lowerBound('')

@@ -5,6 +5,8 @@ import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstac
 import { cacheOf } from '../database/cacheKeys.js'
 
 const STORED = ['events', 'figures']
+// Raise it when screens come to need a field that stored replies lack. Those are then fetched again.
+const SHAPE = '2'
 
 /** Gives `{ queryClient, close }` once the stored data is read back. */
 export async function openQueries({ storage, userId }) {
@@ -29,6 +31,7 @@ export async function openQueries({ storage, userId }) {
   const persisting = {
     queryClient,
     persister,
+    buster: SHAPE,
     maxAge: Infinity,
     dehydrateOptions: {
       shouldDehydrateQuery: ({ queryKey, state }) => STORED.includes(queryKey[0]) && state.data !== undefined,

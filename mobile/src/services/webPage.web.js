@@ -6,7 +6,7 @@ import { isUpdateHeld } from './updateHolds.js'
 
 const CHECK_MS = 60_000
 const UNTOUCHED_MS = 3000
-const LOOK_MS = 500
+const LOOK_MS = 1000
 
 function watchForQuiet() {
   let touchedAt = -Infinity
@@ -30,17 +30,26 @@ export const keepOffline = once(() => {
     await registration.update()
   }
   // It fails offline and under a certificate that the phone does not trust. The app runs all the same.
-  const tryCheck = () => check().catch(() => {})
-  tryCheck()
-  onNetworkHint(tryCheck)
-  setInterval(tryCheck, CHECK_MS)
+  const reachServer = () =>
+    check().then(
+      () => true,
+      () => false,
+    )
 
-  setInterval(() => {
+  // A new version may have to download its roster again, so it also waits for the server.
+  async function takeOverIfQuiet() {
     if (registration?.active) next = registration.waiting ?? next
-    if (!next || !isQuiet()) return
-    if (next.state === 'activated') location.reload()
-    else next.postMessage({ type: 'SKIP_WAITING' })
-  }, LOOK_MS)
+    if (next && isQuiet() && (await reachServer()) && isQuiet()) {
+      if (next.state === 'activated') location.reload()
+      else next.postMessage({ type: 'SKIP_WAITING' })
+    }
+    setTimeout(takeOverIfQuiet, LOOK_MS)
+  }
+
+  reachServer()
+  onNetworkHint(reachServer)
+  setInterval(reachServer, CHECK_MS)
+  takeOverIfQuiet()
 })
 
 /** Asks the browser not to clear the queue and the rosters when the phone runs short of room. */
