@@ -3,6 +3,7 @@ import assert from 'node:assert/strict'
 import { after, test } from 'node:test'
 import { eventually } from '../backend/test/support/eventually.js'
 import { createEvent, fullRoster, sell } from '../backend/test/support/fixtures.js'
+import { heading, visitEveryScreen } from './support/addresses.js'
 import { showCode } from './support/camera.js'
 import { fillWalkIn, installPrinter, openScanner, seesVerdict } from './support/door.js'
 import { startOfflineWorld } from './support/offline.js'
@@ -76,6 +77,26 @@ test('with the server stopped: reload, scan, add a walk-in, print and reload; th
     missing.filter((url) => !url.endsWith('/sw.js')),
     [],
   )
+})
+
+test('with the server stopped, every screen comes back from a reload', async (t) => {
+  const { app, event, tickets } = await setUp(t)
+  await app.back()
+  await eventually(async () => assert.match(Object.values(await app.stored()).join(), /yetToArrive/))
+  await server.restart(async () => {
+    for (const name of ['Check-in', 'Announcements', 'Gallery', 'Team', 'Dashboard']) {
+      await app.tab(name)
+      await heading(app, name)
+      await app.page.reload()
+      await app.page.getByRole('tab', { name, selected: true }).waitFor()
+    }
+    await app.figures('Tickets sold: 2')
+    await app.tap('All events')
+    await app.page.waitForURL((url) => !url.pathname.includes(event.id))
+    await app.page.reload()
+    await app.sees('No network. These are the events saved on this phone.')
+    await visitEveryScreen(app, { server, event, ticket: tickets[0] })
+  })
 })
 
 test('a new version waits out the scanner, a form and an outage, and sends what the old one queued', async (t) => {

@@ -1,7 +1,7 @@
 // What the web app stores: a large roster, the last release's data, damaged values, and one tab at a time.
 import assert from 'node:assert/strict'
 import { after, test } from 'node:test'
-import { chunk } from 'es-toolkit'
+import { chunk, omit } from 'es-toolkit'
 import { LIMITS } from '../shared/src/limits.js'
 import { eventually } from '../backend/test/support/eventually.js'
 import { createEvent, fullRoster, operation, sell, send } from '../backend/test/support/fixtures.js'
@@ -82,7 +82,12 @@ test('whichever stored value is damaged, the app starts and the other scans are 
   await hasStored(app, event.name)
   server.faults.failing = true
   for (const ticket of tickets) await scan(app, ticket, 'Checked in')
-  const whole = { ...(await app.stored()), 'device/badge': '{}', 'device/clockOffset': '0' }
+  const whole = {
+    ...(await app.stored()),
+    'device/badge': '{}',
+    'device/clockOffset': '0',
+    'session/server': server.url,
+  }
   await app.back()
 
   for (const key of Object.keys(whole)) {
@@ -107,6 +112,30 @@ test('after damaged events were fetched again, they are stored again', async (t)
   await app.stored({ [`cache/${owner.user.id}/queries/1`]: '{"cut sho' })
   await app.page.goto(`${server.url}/app/`)
   await hasStored(app, event.name)
+})
+
+test('events that version 0.1 stored open offline, without its figures and its last failure', async (t) => {
+  const { owner, event, app } = await setUp(t, 1)
+  await openCheckIn(app, event, 1)
+  await app.page.goto(`${server.url}/app/manifest.json`)
+  const failed = { status: 'error', error: { reason: 'offline' }, errorUpdateCount: 1, fetchFailureCount: 1 }
+  const query = (queryKey, data) => ({
+    queryKey,
+    queryHash: JSON.stringify(queryKey),
+    state: { data, dataUpdatedAt: Date.now(), dataUpdateCount: 1, ...failed },
+  })
+  const queries = [
+    query(['events'], { events: [omit(await owner.ok.get(event.path), ['figures'])], invites: [] }),
+    query(['figures', event.id], { revision: 1, attendance: { valid: 1, checkedIn: 0 }, sales: { sold: 1 } }),
+  ]
+  const released = { timestamp: Date.now(), buster: '', clientState: { queries, mutations: [] } }
+  await app.stored({ [`cache/${owner.user.id}/queries/1`]: JSON.stringify(released) })
+  server.faults.failing = true
+  await app.page.goto(`${server.url}/app/`)
+  await app.openEvent(event.name)
+  await app.sees('Could not load the figures')
+  await app.tab('Check-in')
+  await app.sees('Guest No1')
 })
 
 test('with storage full to the brim, the app starts and sends its queue', async (t) => {

@@ -17,8 +17,8 @@ const PHONE = {
   serviceWorkers: 'block',
 }
 
-/** Starts headless Chromium. */
-export const launchBrowser = () => chromium.launch({ executablePath: findBrowser(), args: QUIET })
+/** Starts headless Chromium, with any further command-line `args`. */
+export const launchBrowser = (...args) => chromium.launch({ executablePath: findBrowser(), args: [...QUIET, ...args] })
 
 // A session as version 0.1 stored it, which the app takes over, so that only the tests of sign-in need to type a code.
 function storedSession(origin, { token, user }) {

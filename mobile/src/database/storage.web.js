@@ -7,13 +7,11 @@ const RELEASED_KEYS = /^(queue|cache|device|photos|session)[/.]/
 
 const transact = openForThisTab('event-organizer-check', 'texts', IDBKeyRange.bound(CACHE, `${CACHE}\uffff`))
 
-const putAll = (pairs) => transact('readwrite', (store) => pairs.forEach(([key, text]) => store.put(text, key)))
-
 // Version 0.1 used localStorage. It is looked at on every start, since a tab of that version may have stayed open.
 async function carryOver() {
   const pairs = Object.entries(localStorage).filter(([key]) => RELEASED_KEYS.test(key))
   if (pairs.length === 0) return
-  await putAll(pairs)
+  await transact('readwrite', (store) => pairs.forEach(([key, text]) => store.put(text, key)))
   for (const [key] of pairs) localStorage.removeItem(key)
 }
 
@@ -21,15 +19,11 @@ async function carryOver() {
 const carried = carryOver().catch(() => {})
 const read = (work) => carried.then(() => transact('readonly', work))
 const write = (work) => carried.then(() => transact('readwrite', work))
-const textOf = async (store, key) => (await settled(store.get(key))) ?? null
 
 export const storage = {
-  getItem: (key) => read((store) => textOf(store, key)),
-  multiGet: (keys) => read((store) => Promise.all(keys.map(async (key) => [key, await textOf(store, key)]))),
+  getItem: (key) => read(async (store) => (await settled(store.get(key))) ?? null),
   getAllKeys: () => read((store) => settled(store.getAllKeys(IDBKeyRange.lowerBound('')))),
-  setItem: (key, text) => storage.multiSet([[key, text]]),
-  multiSet: (pairs) => carried.then(() => putAll(pairs)),
+  setItem: (key, text) => write((store) => void store.put(text, key)),
   removeItem: (key) => storage.multiRemove([key]),
   multiRemove: (keys) => write((store) => keys.forEach((key) => store.delete(key))),
 }
-export default storage

@@ -8,7 +8,7 @@ import { useProfileUpdates } from '../queries/profile.js'
 import SignInScreen from '../screens/auth/SignInScreen.jsx'
 import QueuePill from '../screens/door/QueuePill.jsx'
 import EventListScreen from '../screens/events/EventListScreen.jsx'
-import { ADDRESSES } from './addresses.js'
+import { addresses } from './addresses.js'
 import EventGate from './EventGate.jsx'
 import { stackHeader } from './header.jsx'
 import InnerScreen from './InnerScreen.jsx'
@@ -58,7 +58,7 @@ export default function RootNavigator({ fromTop, onReady }) {
   return (
     <NavigationContainer
       theme={navigationTheme}
-      linking={ADDRESSES}
+      linking={addresses({ signedIn: Boolean(user) })}
       initialState={fromTop ? TOP : undefined}
       onReady={onReady}
       documentTitle={{ enabled: false }}

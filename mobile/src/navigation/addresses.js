@@ -15,16 +15,20 @@ const config = {
   initialRouteName: 'Events',
   screens: {
     SignIn: 'sign-in',
-    Events: '',
+    // Not the bare `/app`, which lies outside what the browser keeps for offline use.
+    Events: 'events',
     Event: { path: 'events/:eventId', initialRouteName: 'Dashboard', screens: TAB_PATHS },
     ...Object.fromEntries([...USER_SCREENS, ...EVENT_SCREENS].map(({ name, path }) => [name, path])),
   },
 }
 
-// An event's screen opens above its tab, as if the user had walked there.
-function stateAt(path, options) {
-  const state = getStateFromPath(path, options)
+function stateAt(path, signedIn) {
+  const state = getStateFromPath(path, config)
   const top = state?.routes.at(-1)
+  // An invite's link, which somebody who is signed in may open too.
+  if (top?.name === 'SignIn') return { routes: [{ name: signedIn ? 'Events' : 'SignIn', params: top.params }] }
+
+  // An event's screen opens above its tab, as if the user had walked there.
   const tab = EVENT_SCREENS.find(({ name }) => name === top?.name)?.tab
   if (!tab) return state
   const event = { name: 'Event', params: { eventId: top.params.eventId }, state: { routes: [{ name: tab }] } }
@@ -32,4 +36,10 @@ function stateAt(path, options) {
 }
 
 /** The navigation container's `linking`. */
-export const ADDRESSES = { prefixes: ['eventorganizercheck://'], config, getStateFromPath: stateAt }
+export const addresses = ({ signedIn }) => ({
+  prefixes: ['eventorganizercheck://'],
+  config,
+  getStateFromPath: (path) => stateAt(path, signedIn),
+  // With no action, a link replaces the open screens instead of piling its own on top.
+  getActionFromState: () => undefined,
+})

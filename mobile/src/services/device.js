@@ -5,16 +5,18 @@ import { v4 } from 'uuid'
 import { storage } from '../database/storage'
 
 const KEY = 'device/id'
+const WHOLE_ID = / [0-9a-f]{12}$/
 
 /** A random UUID. A browser offers its own only over https. */
 export const newId = () => v4({ random: getRandomBytes(16) })
 
 /** The parts that `openDoors` is handed. The id is the model's name and a random part, since phones have none. */
 export async function loadDevice() {
-  let deviceId = await storage.getItem(KEY)
-  if (!deviceId) {
+  let deviceId = await storage.getItem(KEY).catch(() => null)
+  if (!WHOLE_ID.test(deviceId)) {
     deviceId = `${modelName ?? osName} ${newId().slice(-12)}`
-    await storage.setItem(KEY, deviceId)
+    // With full storage the id holds until a restart.
+    await storage.setItem(KEY, deviceId).catch(() => {})
   }
   return { storage, phoneNow: Date.now, newId, randomBytes: getRandomBytes, deviceId }
 }

@@ -4,9 +4,20 @@ import { QueryClient } from '@tanstack/react-query'
 import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client'
 import { cacheOf } from '../database/cacheKeys.js'
 
-const STORED = ['events', 'figures']
-// Raise it when screens come to need a field that stored replies lack. Those are then fetched again.
-const SHAPE = '2'
+// The stored queries. Raising a number drops what older versions stored, for when screens need a field that it lacks.
+// No door opens offline without the events, so screens rather make do with older ones.
+const SHAPES = { events: 1, figures: 2 }
+
+const serialize = (client) => JSON.stringify({ ...client, shapes: SHAPES })
+
+// Only the data is taken back. A failure belongs to the last run, and JSON does not keep its message.
+function deserialize(text) {
+  const { shapes = {}, clientState, ...client } = JSON.parse(text)
+  const queries = clientState.queries
+    .filter(({ queryKey: [name] }) => (shapes[name] ?? 1) === SHAPES[name])
+    .map((query) => ({ ...query, state: { ...query.state, status: 'success', error: null } }))
+  return { ...client, clientState: { queries } }
+}
 
 /** Gives `{ queryClient, close }` once the stored data is read back. */
 export async function openQueries({ storage, userId }) {
@@ -22,6 +33,8 @@ export async function openQueries({ storage, userId }) {
   let open = true
   const persister = createAsyncStoragePersister({
     key: `${cacheOf(userId)}queries/1`,
+    serialize,
+    deserialize,
     storage: {
       getItem: storage.getItem,
       removeItem: storage.removeItem,
@@ -31,10 +44,9 @@ export async function openQueries({ storage, userId }) {
   const persisting = {
     queryClient,
     persister,
-    buster: SHAPE,
     maxAge: Infinity,
     dehydrateOptions: {
-      shouldDehydrateQuery: ({ queryKey, state }) => STORED.includes(queryKey[0]) && state.data !== undefined,
+      shouldDehydrateQuery: ({ queryKey, state }) => queryKey[0] in SHAPES && state.data !== undefined,
       shouldDehydrateMutation: () => false,
     },
   }

@@ -2,6 +2,7 @@
 import { Platform } from 'react-native'
 import { CACHE, cacheOf, removeKeys } from '../database/cacheKeys.js'
 import { storage } from '../database/storage'
+import { serverAddress } from '../utils/serverAddress.js'
 import { vault } from './vault'
 
 const TOKEN = 'session.token'
@@ -13,9 +14,10 @@ const builtInServer = () =>
 
 /** `{ serverUrl, user, token }`, with no user when signed out. A token that outlived a reinstall is not read. */
 export async function loadSession() {
-  // What cannot be read means signing in again, which loses nothing.
-  const unreadable = () => null
+  // What cannot be read means signing in again, which loses nothing and sends no token to the wrong server.
+  const unreadable = () => ''
   const serverUrl = (await storage.getItem(SERVER).catch(unreadable)) ?? builtInServer()
+  if (!serverAddress.safeParse(serverUrl).success) return { serverUrl: builtInServer() }
   const user = await storage.getItem(USER).then(JSON.parse).catch(unreadable)
   const token = user?.id && (await vault.getItem(TOKEN).catch(unreadable))
   return token ? { serverUrl, user, token } : { serverUrl }

@@ -1,6 +1,7 @@
 // The user's invites on the Event List, and the footer that accepts one.
 import { StyleSheet, View } from 'react-native'
 import { ROLE_LABELS } from '@organizer/shared/permissions.js'
+import { codeRequestSchema } from '@organizer/shared/schemas/accounts.js'
 import Callout from '../../components/Callout.jsx'
 import Card from '../../components/Card.jsx'
 import Copy from '../../components/Copy.jsx'
@@ -12,7 +13,11 @@ import Section from '../../components/Section.jsx'
 import Tap from '../../components/Tap.jsx'
 import TextField from '../../components/TextField.jsx'
 import { COLOR, SPACE } from '../../constants/tokens.js'
+import { useSession } from '../../context/SessionContext.jsx'
 import { useJoinForm } from '../../hooks/community/useJoinForm.js'
+import { serverAddress } from '../../utils/serverAddress.js'
+
+const inviteLink = codeRequestSchema.extend({ server: serverAddress.optional() })
 
 function InviteCard({ invite, chosen, mark }) {
   const { eventName, role, inviterEmail } = invite
@@ -64,6 +69,23 @@ export function ExpiredInvites({ invites = [] }) {
       text={`Ask ${inviterEmail ?? 'its Owner'} to invite you again.`}
     />
   ))
+}
+
+/** Says why an invite's `link`, with its `email` and `server`, did not lead to that invite. */
+export function OthersInvite({ link, onSettings }) {
+  const { user, serverUrl } = useSession()
+  const { email = user.email, server = serverUrl } = inviteLink.safeParse(link).data ?? {}
+  if (email === user.email && server === serverUrl) return null
+  const named = (address, url) => (server === serverUrl ? address : `${address} at ${url}`)
+  return (
+    <Callout
+      tone="amber"
+      icon="mail"
+      title={`This invite is for ${named(email, server)}`}
+      text={`You are signed in as ${named(user.email, serverUrl)}. To accept it, sign out and open its link again.`}
+      action={{ label: 'Open Settings', onPress: onSettings }}
+    />
+  )
 }
 
 export function AcceptFooter({ invite }) {
