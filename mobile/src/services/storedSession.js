@@ -2,7 +2,7 @@
 import { Platform } from 'react-native'
 import { CACHE, cacheOf, removeKeys } from '../database/cacheKeys.js'
 import { storage } from '../database/storage'
-import { serverAddress } from '../utils/serverAddress.js'
+import { serverAddress } from '../utils/auth/serverAddress.js'
 import { vault } from './vault'
 
 const TOKEN = 'session.token'

@@ -15,7 +15,7 @@ import TextField from '../../components/TextField.jsx'
 import { COLOR, SPACE } from '../../constants/tokens.js'
 import { useSession } from '../../context/SessionContext.jsx'
 import { useJoinForm } from '../../hooks/community/useJoinForm.js'
-import { serverAddress } from '../../utils/serverAddress.js'
+import { serverAddress } from '../../utils/auth/serverAddress.js'
 
 const inviteLink = codeRequestSchema.extend({ server: serverAddress.optional() })
 
