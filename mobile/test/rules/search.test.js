@@ -103,6 +103,19 @@ test('after any changes the roster lists, finds and nearly finds as a new one wi
   fc.assert(property, { seed: 20270106, numRuns: 40 })
 })
 
+test('a long roster stays sorted and finds exactly who has a text, as people are renamed and added', () => {
+  const names = fc.sample(fc.stringMatching(/^[a-d]{2,5}$/), { seed: 20270106, numRuns: 1300 })
+  const long = rosterOf(names.slice(0, 1200).map((firstName) => ({ firstName })))
+  for (const [step, firstName] of names.slice(1200).entries()) {
+    long.merge([ticketOf({ firstName, revision: 2 }, step * 17)])
+    const all = namesOf(long.all()).sort()
+    const query = firstName.slice(0, 1 + (step % 3))
+    const starting = all.filter((name) => name.startsWith(query))
+    const holding = all.filter((name) => name.includes(query) && !name.startsWith(query))
+    assert.deepEqual([long.search(''), long.search(query)].map(namesOf), [all, [...starting, ...holding]])
+  }
+})
+
 test('a link names the ticket whose barcode it holds as a whole segment or value', () => {
   const shop = rosterOf(['98765', 'a b/c+d==', '1234', 'other'].map((altCode) => ({ firstName: altCode, altCode })))
   const links = {

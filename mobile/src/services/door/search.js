@@ -1,6 +1,7 @@
 // Searches the roster's rows. Plain loops with few calls, since they run over every ticket and Hermes has no JIT.
 import { sortBy, sumBy, union } from 'es-toolkit'
 import { hasWords } from '@organizer/shared/text.js'
+import { byText, insertRow, pageOf, paginate, placesWith, removeRow, rowsOf } from './searchPages.js'
 import { readingsOf, searchTextsOf, squeeze } from './searchTexts.js'
 import { createSpellings } from './spellings.js'
 
@@ -10,22 +11,28 @@ const NEAR_WORDS = 4
 // Up to this many changed rows are put in their places one by one, and more by sorting all.
 const FEW_ROWS = 50
 
-const byText = (a, b) => (a.text < b.text ? -1 : a.text > b.text ? 1 : 0)
 const startOf = (word) => ` ${squeeze(word) || word}`
 
 // Those whose own name has each word at a word's start come first.
-function withWords(rows, words) {
+function withWords(pages, words) {
   const [longest, ...rest] = sortBy(words, [(word) => -word.length])
   const [longestStart, ...restStarts] = [longest, ...rest].map(startOf)
   const hasRest = (row) => rest.every((word, i) => row.text.includes(word) || row.name.includes(restStarts[i]))
   const alone = rest.length === 0
   const named = []
   const others = []
-  for (let i = 0; i < rows.length; i++) {
-    const row = rows[i]
-    const inName = row.name.includes(longestStart)
-    if (inName && (alone || hasWords(row.name, restStarts))) named.push(row)
-    else if ((inName || row.text.includes(longest)) && (alone || hasRest(row))) others.push(row)
+  for (const page of pages) {
+    const inName = placesWith(page, 'name', longestStart)
+    const inText = placesWith(page, 'text', longest)
+    // Both are in order, so they are walked side by side.
+    for (let n = 0, t = 0; n < inName.length || t < inText.length;) {
+      const isInName = n < inName.length && !(inText[t] < inName[n])
+      const place = isInName ? inName[n++] : inText[t]
+      if (inText[t] === place) t++
+      const row = page.rows[place]
+      if (isInName && (alone || hasWords(row.name, restStarts))) named.push(row)
+      else if (alone || hasRest(row)) others.push(row)
+    }
   }
   return named.concat(others)
 }
@@ -38,19 +45,16 @@ export function withWholeCode(rows, query) {
   return code ? rows.filter((row) => row.codes.includes(`\n${code}\n`)) : []
 }
 
-function withCodeStart(rows, start) {
-  const found = []
-  for (let i = 0; i < rows.length; i++) if (rows[i].codes.includes(start)) found.push(rows[i])
-  return found
-}
+const withCodeStart = (pages, code) =>
+  pages.flatMap((page) => placesWith(page, 'codes', `\n${code}`).map((place) => page.rows[place]))
 
-function matching(rows, query) {
+function matching(pages, query) {
   const [words, spelledOut] = readingsOf(query)
-  if (words.length === 0) return rows
-  const byWords = spelledOut ? union(withWords(rows, words), withWords(rows, spelledOut)) : withWords(rows, words)
+  if (words.length === 0) return rowsOf(pages)
+  const byWords = spelledOut ? union(withWords(pages, words), withWords(pages, spelledOut)) : withWords(pages, words)
   const code = asCode(query)
   if (code.length < CODE_PREFIX_LENGTH) return byWords
-  const byCode = withCodeStart(rows, `\n${code}`)
+  const byCode = withCodeStart(pages, code)
   const whole = withWholeCode(byCode, query)
   return whole.length > 0 ? union(whole, byWords) : byWords.length > 0 ? byWords : byCode
 }
@@ -71,32 +75,23 @@ function nearlyMatching(spellings, query) {
 /** An index of rows, each with its ticket as `shown`. Its work waits for a search, so scanning never pays for it. */
 export function createSearch() {
   const spellings = createSpellings()
-  const rows = []
+  let pages = []
   const stale = new Set()
   let last = null
 
-  function place(row) {
-    let [low, high] = [0, rows.length]
-    while (low < high) {
-      const middle = (low + high) >> 1
-      if (rows[middle].text <= row.text) low = middle + 1
-      else high = middle
-    }
-    rows.splice(low, 0, row)
-  }
-
   function refresh() {
     const few = stale.size <= FEW_ROWS
+    const added = []
     for (const row of stale) {
       const isNew = !row.words
       if (!isNew) spellings.remove(row.words, row)
-      if (few && !isNew) rows.splice(rows.indexOf(row), 1)
+      if (few && !isNew) removeRow(pages, row)
       Object.assign(row, searchTextsOf(row.shown))
       spellings.add(row.words, row)
-      if (few) place(row)
-      else if (isNew) rows.push(row)
+      if (few) insertRow(pages, row)
+      else if (isNew) added.push(row)
     }
-    if (!few) rows.sort(byText)
+    if (!few) pages = paginate(rowsOf(pages).concat(added))
     stale.clear()
     last = null
   }
@@ -114,10 +109,10 @@ export function createSearch() {
 
     /** The rows that match, the best first, after those of the `unlisted` rows that do. */
     find(query, unlisted) {
-      const found = (answersTo(query).matching ??= matching(rows, query))
+      const found = (answersTo(query).matching ??= matching(pages, query))
       if (unlisted.length === 0) return found
       const read = unlisted.map((row) => ({ ...row, ...searchTextsOf(row.shown) }))
-      return matching(read, query).concat(found)
+      return matching([pageOf(read)], query).concat(found)
     },
 
     /** The rows whose names are spelled nearly like the query, the nearest first. */
