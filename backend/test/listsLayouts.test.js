@@ -141,6 +141,7 @@ test('a file that cannot be read is refused with its cause', async () => {
     [Buffer.from('504b0304140006000800d0cf', 'hex'), /CSV UTF-8/],
     ['', /empty/],
     ['Name,Email\n', /nobody/],
+    ['Summit\nName,Email\n', /nobody/],
     ['Name,Company\nAna,\n\n"Ben,Kite\nCy,Olmo', /Line 4 opens a quote/],
     ['Name,Company\n"Ben,Kite\nCy,Olmo\nDi,"Lo, Inc"', /Line 2 opens a quote/],
     [`Name,Company\nAna${','.repeat(2e6)}`, /2000 columns/],

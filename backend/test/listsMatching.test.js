@@ -139,6 +139,11 @@ test('one person’s tickets keep their types when their rows change places', as
   assert.deepEqual(counts((await afterLists(list('General', 'VIP'), list('VIP', 'General'))).reply), [0, 0, 2])
 })
 
+test('a stored name that holds its address finds the same cell in a newer list', async () => {
+  const { valid } = await afterLists('First name,Last name\nAna One,(a@example.com)', 'Name\nAna One (a@example.com)')
+  assert.deepEqual(valid, ['Ana One'])
+})
+
 test('tickets as release 0.1.0 stored them match a newer export', async () => {
   const list = (...rows) => ['Order ID,Name,Email,Status', ...rows]
   const { event } = await afterLists(list('1,Ana One,a@example.com,Paid', '2,Ben Two,,Refunded'))

@@ -116,10 +116,11 @@ export async function readEntries(bytes, layout, list) {
   const [sort, readFields] = [createRowSorter(layout), createFieldReader(columns, note)]
   const formerCodeIn = createFormerCodeFinder(list)
   const entries = []
-  let rows = 0
+  let [rows, lastLine] = [0, 0]
   await eachRow(bytes, layout, (row) => {
     assertMayFit(++rows)
     const { line, cells } = row
+    lastLine = line
     const { kind, text, problem } = sort(row) ?? {}
     if (kind) return passedOver.push({ line, kind, text })
     const spills = cells.slice(columns.length).some((cell) => /\S/.test(cell))
@@ -136,7 +137,7 @@ export async function readEntries(bytes, layout, list) {
     statuses.read(entry, cells, note)
     entries.push(entry)
   })
-  if (rows <= 1 && layout.line > 0) throw invalid('The list has headings, but nobody below them')
+  if (lastLine === layout.line) throw invalid('The list has headings, but nobody below them')
   for (const field in CODES) checkRounding(entries, field, note)
   await statuses.decide(entries)
   const orders = await groupInTurns(entries, (entry) => entry.firstName && entry.orderId)

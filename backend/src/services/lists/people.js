@@ -1,6 +1,7 @@
 // Names and countries as lists write them.
 import { once } from 'es-toolkit'
 import countries from 'i18n-iso-countries'
+import { COUNTRY_NICKNAMES } from '../../../../shared/src/countries.js'
 import { keyword } from './cells.js'
 
 const SUFFIX = /^(?:[js]r|ii|iii|iv|ph\.? ?d|m\.?d|mba|msc|esq|cpa|inc|ltd|llc)\.?$/i
@@ -9,10 +10,6 @@ const ADDRESS = /(?:mailto:)?([^\s"<>(),;:@]{1,64}@[^\s"<>(),;:@]+\.[^\s"<>(),;:
 // Eventbrite writes `Info Requested` while a buyer has not named the attendee.
 const UNNAMED = /^(?:[-–—?]+|#?n\/a|info requested)$/i
 const COUNTRY_LANGUAGES = ['en', 'de', 'fr', 'es', 'pt', 'nl', 'it']
-// prettier-ignore
-const COUNTRY_NICKNAMES = {
-  england: 'GB', scotland: 'GB', wales: 'GB', 'northern ireland': 'GB', britain: 'GB', holland: 'NL', korea: 'KR',
-}
 
 function splitName(name) {
   const [before, after, ...more] = name.split(',').map((part) => part.trim())
@@ -55,7 +52,7 @@ const countryIndex = once(() => {
         all.map((name) => [name, code]),
       ),
     ),
-    ...Object.entries(COUNTRY_NICKNAMES),
+    ...Object.entries(COUNTRY_NICKNAMES).flatMap(([code, all]) => all.map((name) => [name, code])),
   ]
   // Reversed, so that codes and English names win over another language's use of the same word.
   return new Map(names.reverse().map(([name, code]) => [countryKey(name), code]))

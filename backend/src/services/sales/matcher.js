@@ -66,6 +66,8 @@ function waysToMatch(fromList) {
       orderId && key(person) && `${orderId}\n${key(person)}`
   const addressOf = ({ email }) => email
   const orderOf = (_person, { orderId }) => orderId
+  // A stored name may hold the address too, as in `Ana López (ana@example.com)`.
+  const withAddress = (sale) => nameKeyOf({ firstName: fullName(sale), lastName: sale.email })
   const isUnnamed = ({ firstName, email }) => firstName === email
   const where = (test, key) => (person) => test(person) && key(person)
   const strictly = ID | BARCODE | ORDER
@@ -101,6 +103,7 @@ function waysToMatch(fromList) {
     halves: [
       alike(nameOf, strictly, ({ sent }) => !sent.email),
       { ...alike(nameOf, strictly), ofSale: where(({ email }) => !email, nameOf) },
+      { ...alike(nameOf, strictly, ({ sent }) => !sent.email), ofSale: where(addressOf, withAddress) },
       alike(addressOf, strictly, ({ sent }) => isUnnamed(sent)),
       { ...alike(addressOf, strictly), ofSale: where(isUnnamed, addressOf) },
     ],

@@ -7,7 +7,7 @@ import { useTypeSettings } from './useTypeSettings.js'
 
 const cancelQuestion = (missing) => ({
   title: `Cancel ${counted(missing.length, 'missing ticket')}?`,
-  text: 'They will no longer scan or join. A later list that has them makes them valid again.',
+  text: 'They will no longer let anybody in. A later list that has them makes them valid again.',
   yes: 'Import and cancel them',
   no: 'Go back',
   danger: true,
