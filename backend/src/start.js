@@ -9,6 +9,7 @@ import { loadCertificate } from './config/lan.js'
 import { loadSigningKey } from './config/signingKey.js'
 import { openDatabase } from './db/connection.js'
 import { startAnnouncer } from './services/community/announcer.js'
+import { createDiskReserve } from './services/diskReserve.js'
 import { createDesk } from './services/door/desk.js'
 import { createFigures } from './services/events/figures.js'
 import { createFiles } from './services/community/files.js'
@@ -56,6 +57,7 @@ async function openParts(settings, { sqliteFile, ...given }) {
     ...given,
   }
   parts.desk = createDesk(parts)
+  parts.diskReserve = createDiskReserve(parts)
   parts.checkHealth = createHealthCheck(parts)
   return parts
 }
