@@ -87,6 +87,7 @@ test('a webinar’s attendees get each mail once, at its time, with a link that 
   await app.fill('Note (optional)', 'The slides are at slides.example/wifi')
   await app.tap('Schedule')
   await app.button('Stop: Follow-up').waitFor()
+  await app.lacks('Suggestions')
   await app.shot('mails-planned')
   const { mailings } = await owner.ok.get(`${event.path}/mailings`)
   assert.equal(mailings.find(({ kind }) => kind === 'reminder').sendAt, toIso(moved - HOUR))

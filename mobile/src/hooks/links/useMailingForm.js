@@ -22,7 +22,11 @@ function startingPoint({ news, anew, offer, to }, { event, mailings, now }) {
   if (news) return changeOfPlan(news, event)
   const old = mailings.find(({ id }) => id === anew)
   if (old) return { ...old, at: toMillis(old.sendAt) > now ? old.sendAt : undefined }
-  return mailOffers(event, now).find(({ kind }) => kind === offer) ?? { to: AUDIENCES.find((name) => name === to) }
+  return (
+    mailOffers({ event, mailings, now }).find(({ kind }) => kind === offer) ?? {
+      to: AUDIENCES.find((name) => name === to),
+    }
+  )
 }
 
 // An earlier mailing that those whom this one goes to already have, or will get.

@@ -21,22 +21,26 @@ import MailingCard from './MailingCard.jsx'
 
 const OFFER_TONES = { reminder: 'indigo', started: 'cyan', follow_up: 'green' }
 
-function Offers({ write }) {
+function Offers({ mailings, write }) {
   const { event, format, zone } = useEvent()
   const now = useNow()
+  const offers = mailOffers({ event, mailings, now })
+  if (offers.length === 0) return null
   return (
-    <Card>
-      {mailOffers(event, now).map(({ kind, icon, label, to, at }) => (
-        <MenuRow
-          key={kind}
-          icon={icon}
-          tone={OFFER_TONES[kind]}
-          label={label}
-          detail={`${audienceLabels(format)[to]} · ${at ? formatWhen(at, zone, now) : 'now'}`}
-          onPress={() => write({ offer: kind })}
-        />
-      ))}
-    </Card>
+    <Section title="Suggestions" note="None goes unless you ask">
+      <Card>
+        {offers.map(({ kind, icon, label, to, at }) => (
+          <MenuRow
+            key={kind}
+            icon={icon}
+            tone={OFFER_TONES[kind]}
+            label={label}
+            detail={`${audienceLabels(format)[to]} · ${at ? formatWhen(at, zone, now) : 'now'}`}
+            onPress={() => write({ offer: kind })}
+          />
+        ))}
+      </Card>
+    </Section>
   )
 }
 
@@ -67,7 +71,7 @@ export default function MailingsScreen({ navigation, route }) {
     ) : (
       <>
         {news && <AnnounceToo news={news} since={since} />}
-        {mayWrite && <Offers write={write} />}
+        {mayWrite && <Offers mailings={mailings} write={write} />}
         {withoutEmail > 0 && (
           <Callout
             icon="user-x"
@@ -83,7 +87,7 @@ export default function MailingsScreen({ navigation, route }) {
             <BlankSlate
               icon="mail"
               title="No mailings yet"
-              text={`Every mail holds its reader’s own ${format.words.link}, and none goes out unless you ask.`}
+              text={`Start by sending everyone their ${format.words.link}. Each mailing shows here with its counts.`}
             />
           )}
         </Section>

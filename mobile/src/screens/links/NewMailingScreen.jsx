@@ -1,5 +1,4 @@
 // Writes a mailing. It starts from an `offer`, an audience `to`, a mailing to write `anew`, or the `news` of a change.
-import { joinState } from '@organizer/shared/formats.js'
 import { AUDIENCES, mailWords } from '@organizer/shared/mailings.js'
 import { NOTE_LENGTH } from '@organizer/shared/schemas/links.js'
 import { counted } from '@organizer/shared/text.js'
@@ -40,7 +39,7 @@ function Preview({ kind, audience }) {
           {`“${lead}” With the time, the place${leads ? ', a calendar file' : ''} and the reader’s own link.`}
         </Copy>
       </Card>
-      {leads && joinState(event, now) === 'no_url' && (
+      {leads && format.joinsByLink && !event.meetingUrl && (
         <Callout tone="amber" title="No meeting link yet" text="Nobody can press Join until the event has one." />
       )}
     </>
