@@ -6,7 +6,8 @@ import { eventually } from '../backend/test/support/eventually.js'
 import { createEvent, operation, sell, send } from '../backend/test/support/fixtures.js'
 import { isLinkMail, MAY_MAIL, recipients } from '../backend/test/support/mailing.js'
 import { startSmtp } from '../backend/test/support/smtp.js'
-import { editEvent, loseReply } from './support/eventForm.js'
+import { editEvent } from './support/eventForm.js'
+import { loseReply } from './support/lostReply.js'
 import { startWorld } from './support/world.js'
 
 let quotaUsedUp = false
@@ -65,8 +66,7 @@ test('a failed address is corrected and retried with the note, and newcomers get
 test('a lost reply and a second tap mail once, and “Send again” mails again at once', async (t) => {
   const { event, app } = await open(t, { people: 1, fields: { name: 'Twice' } })
   await app.tap('Mails')
-  await loseReply(app, 'POST', '**/link-mails')
-  await sendToEveryone(app, 'Hello')
+  await loseReply(app, '**/link-mails', () => sendToEveryone(app, 'Hello'))
   await app.sees(/^No network/)
   await app.tap(/^Send to /)
   await app.sees(/^Your first try had gone through/)
