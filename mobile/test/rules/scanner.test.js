@@ -5,7 +5,7 @@ import fc from 'fast-check'
 import { BADGE_SIZES } from '../../src/constants/badgeSizes.js'
 import { layOutBadge } from '../../src/utils/door/badgeLayout.js'
 import { badgePages } from '../../src/utils/door/badgePage.js'
-import { createSightings } from '../../src/utils/sightings.js'
+import { createSightings } from '../../src/utils/door/sightings.js'
 
 const holds = (...parts) => fc.assert(fc.property(...parts), { seed: 20270106 })
 

@@ -4,7 +4,7 @@ import { memo, useCallback, useEffect, useMemo, useRef } from 'react'
 import { AppState } from 'react-native'
 import { BARCODES } from '../../constants/barcodes.js'
 import { usePrinting } from '../../hooks/door/useBadgePrint.js'
-import { createSightings } from '../../utils/sightings.js'
+import { createSightings } from '../../utils/door/sightings.js'
 import BarcodeView, { TOGETHER_MS } from './BarcodeView'
 
 /** `onDoubt` gets `several` or `stray` for each frame that is left unchecked for that reason, and nothing at a check. */

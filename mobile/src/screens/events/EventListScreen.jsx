@@ -18,7 +18,7 @@ import { useStore } from '../../hooks/useStore.js'
 import { useEvents } from '../../queries/events.js'
 import { countEntries } from '../../services/door/queue.js'
 import EventSummary from './EventSummary.jsx'
-import { AcceptFooter, ExpiredInvites, OpenInvites } from './Invites.jsx'
+import { AcceptFooter, ExpiredInvites, OpenInvites, OthersInvite } from './Invites.jsx'
 
 // Nothing tells this screen of a new invite or of others' check-ins.
 const REFRESH_MS = 10_000
@@ -65,7 +65,7 @@ function EventGroup({ title, events, navigation }) {
   )
 }
 
-export default function EventListScreen({ navigation }) {
+export default function EventListScreen({ navigation, route }) {
   const { user } = useSession()
   const query = useRefreshOnFocus(useEvents({ refetchOnMount: false, refetchInterval: useIsFocused() && REFRESH_MS }))
   const [chosenId, setChosenId] = useState(null)
@@ -93,6 +93,7 @@ export default function EventListScreen({ navigation }) {
           />
         )}
         <UnsentWork events={events} navigation={navigation} />
+        <OthersInvite link={route.params} onSettings={() => navigation.navigate('Settings')} />
         <ExpiredInvites invites={expiredInvites} />
         <OpenInvites invites={invites} chosen={invite} onChoose={setChosenId} />
         <EventGroup
