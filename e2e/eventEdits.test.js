@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict'
 import { after, test } from 'node:test'
 import { NOTICE } from '../backend/test/support/community.js'
+import { eventually } from '../backend/test/support/eventually.js'
 import { addMember, createEvent, GENERAL, sell } from '../backend/test/support/fixtures.js'
 import { HOUR, toIso } from '../shared/src/times.js'
 import { save, timeOf } from './support/eventForm.js'
@@ -125,6 +126,11 @@ test('a switch to online during the event asks for the meeting link', async (t) 
   await app.shot('event-switch-link-narrow')
   await app.answer('Add the link')
   await app.sees('Enter the link that Join leads to')
+  await eventually(async () => {
+    const boxOf = (words) => app.text(words).boundingBox()
+    const [error, footer] = [await boxOf('Enter the link that Join leads to'), await boxOf(/^Not saved yet/)]
+    assert.ok(error.y + error.height < footer.y, 'the error is in view')
+  })
   await app.shot('event-link-wanted-narrow')
   assert.equal((await onlyEvent(owner)).format, 'in_person')
   await app.fill('Meeting link', 'zoom.us/j/123')

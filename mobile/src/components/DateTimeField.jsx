@@ -7,7 +7,7 @@ import Field from './Field.jsx'
 export default function DateTimeField({ control, name, label, hint }) {
   const { field, fieldState } = useController({ control, name })
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message}>
+    <Field ref={field.ref} label={label} hint={hint} error={fieldState.error?.message}>
       <DateTimeInput label={label} value={field.value} onChange={field.onChange} invalid={fieldState.invalid} />
     </Field>
   )

@@ -1,4 +1,5 @@
 // A text field of a react-hook-form form.
+import { useImperativeHandle, useRef } from 'react'
 import { useController } from 'react-hook-form'
 import Field from './Field.jsx'
 import InputBox from './InputBox.jsx'
@@ -14,10 +15,18 @@ const KEYBOARDS = {
 /** `kind` picks the keyboard. `name` is the form's; `accessibleName` tells apart fields that share a label. */
 export default function TextField({ control, name, label, accessibleName = label, hint, kind, style, ...props }) {
   const { field, fieldState } = useController({ control, name })
+  const [whole, input] = [useRef(null), useRef(null)]
+  useImperativeHandle(field.ref, () => ({
+    focus() {
+      input.current?.focus()
+      // That alone would leave an error, which stands below the input, out of view.
+      if (control.getFieldState(name).invalid) whole.current?.focus()
+    },
+  }))
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message} style={style}>
+    <Field ref={whole} label={label} hint={hint} error={fieldState.error?.message} style={style}>
       <InputBox
-        ref={field.ref}
+        ref={input}
         label={accessibleName}
         value={field.value ?? ''}
         onChangeText={field.onChange}

@@ -29,7 +29,7 @@ test('the roster opens offline after a restart, and half a roster says so', asyn
   await phone.restart()
   assert.equal(await kindOf(phone, codes.at(-1)), 'duplicate')
   const unknown = await phone.door.checkIn('junk')
-  assert.deepEqual([unknown.kind, typeof unknown.listAt], ['not_found', 'string'])
+  assert.deepEqual([unknown.kind, typeof unknown.rosterAt], ['not_found', 'string'])
 
   const firstPageOnly = (deliver, { params }) => (params.cursor === '' ? deliver() : NETWORKS.down())
   const half = await phoneAt(t, event, owner, { network: firstPageOnly })

@@ -35,8 +35,8 @@ const ADA = { firstName: 'Ada', lastName: 'Walker', email: 'ada@example.com', co
 test('a Wi-Fi gateway that answers 204 is not our server', async (t) => {
   const { phone } = await setUp(t, 1)
   phone.network = NETWORKS.emptyReply
-  const { kind, listAt } = await phone.door.checkIn('junk')
-  assert.deepEqual([kind, typeof listAt], ['not_found', 'string'])
+  const { kind, rosterAt } = await phone.door.checkIn('junk')
+  assert.deepEqual([kind, typeof rosterAt], ['not_found', 'string'])
 })
 
 test('an app that dies while it empties the queue keeps each ticket’s later operations', async (t) => {

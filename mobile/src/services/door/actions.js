@@ -49,7 +49,7 @@ export function createActions({ api, clock, newId, randomBytes, ready, list, que
 
   function unknownCode(serverAnswered) {
     const { complete, syncedAt } = list.progress()
-    return serverAnswered ? { kind: 'not_found' } : { kind: complete ? 'not_found' : 'incomplete', listAt: syncedAt }
+    return serverAnswered ? { kind: 'not_found' } : { kind: complete ? 'not_found' : 'incomplete', rosterAt: syncedAt }
   }
 
   async function judge(text, method, serverAnswered) {
@@ -114,7 +114,7 @@ export function createActions({ api, clock, newId, randomBytes, ready, list, que
   return {
     /**
      * Gives the verdict `{ kind, ticket }` on a scanned or typed text: `checked_in`, `duplicate`, `cancelled`,
-     * `needs_attention`, `not_found` (with `listAt` if only the roster says so), `incomplete` or `not_saved`.
+     * `needs_attention`, `not_found` (with `rosterAt` if only the roster says so), `incomplete` or `not_saved`.
      * A code that the roster lacks is asked of the server. `meanwhile` gets the verdict that stands until it answers,
      * and by then nobody is checked in unless `isAwaited()`.
      */

@@ -21,12 +21,12 @@ export function arrivalText({ checkedInAt, checkInMethod, checkedInByName }, zon
   return `at ${formatWhen(checkedInAt, zone, now)} ${byText(checkInMethod, checkedInByName)}`
 }
 
-function adviceOn({ kind, ticket, listAt, asking }, when) {
+function adviceOn({ kind, ticket, rosterAt, asking }, when) {
   if (asking) return 'This phone does not have the code, and is asking the server.'
   switch (kind) {
     case 'not_found':
-      return listAt
-        ? `The server did not answer. This phone’s list is from ${when(listAt)}, so a ticket sold since then is missing.`
+      return rosterAt
+        ? `The server did not answer. This phone’s list is from ${when(rosterAt)}, so a ticket sold since then is missing.`
         : 'No ticket here has this code.'
     case 'incomplete':
       return 'This phone has not downloaded every ticket yet, so this one may be valid. Find a network and try it again.'
