@@ -9,10 +9,10 @@ import { createTurns } from '../../utils/turns.js'
 const SHOWN_CODE_LENGTH = 40
 
 /** The door's actions. One that cannot be stored rejects, and nothing of it is shown or sent. */
-export function createActions({ api, clock, newId, randomBytes, ready, list, queue, history, onChange, send }) {
+export function createActions({ api, clock, newId, randomBytes, ready, rosterSync, queue, history, onChange, send }) {
   const turns = createTurns()
   const inTurn = (work) => turns(() => ready.then(work))
-  const find = (text) => list.roster().find(text)
+  const find = (text) => rosterSync.roster().find(text)
   const underWay = new Map()
 
   const stamp = (type) => ({ id: newId(), type, at: toIso(clock.now()) })
@@ -48,7 +48,7 @@ export function createActions({ api, clock, newId, randomBytes, ready, list, que
   }
 
   function unknownCode(serverAnswered) {
-    const { complete, syncedAt } = list.progress()
+    const { complete, syncedAt } = rosterSync.progress()
     return serverAnswered ? { kind: 'not_found' } : { kind: complete ? 'not_found' : 'incomplete', rosterAt: syncedAt }
   }
 
@@ -76,12 +76,12 @@ export function createActions({ api, clock, newId, randomBytes, ready, list, que
   }
 
   function objectionToEmail({ email, allowDuplicateEmail }) {
-    const holder = !allowDuplicateEmail && list.roster().holderOf(email)
+    const holder = !allowDuplicateEmail && rosterSync.roster().holderOf(email)
     return holder ? { refusal: 'email_exists', ticket: holder } : null
   }
 
   function objectionToType({ id, capacity }) {
-    return list.roster().counts(id).valid >= capacity ? { refusal: 'ticket_type_full' } : null
+    return rosterSync.roster().counts(id).valid >= capacity ? { refusal: 'ticket_type_full' } : null
   }
 
   // The temporary code of a walk-in that is on its way or has arrived.
@@ -123,7 +123,7 @@ export function createActions({ api, clock, newId, randomBytes, ready, list, que
       await ready
       if (find(text)) return judgeOnce(text, method)
       meanwhile?.(unknownCode(false))
-      const answered = await list.lookUp(text)
+      const answered = await rosterSync.lookUp(text)
       return isAwaited() ? judgeOnce(text, method, answered) : refuseEntry(unknownCode(answered), text)
     },
 

@@ -102,7 +102,7 @@ export function createDoor({ eventId, entries, queueStore, sentStore, doorCache,
   return {
     state,
     ready,
-    ...createActions({ ...parts, ready, list: sync, send: sending.run }),
+    ...createActions({ ...parts, ready, rosterSync: sync, send: sending.run }),
     roster: sync.roster,
     find: (text) => sync.roster().find(text),
     search: (...query) => sync.roster().search(...query),
