@@ -1,6 +1,7 @@
 // Reads request bodies. Routes do so after their guard, so a stranger's body is never read.
 import express from 'express'
 import { invalid, tooLarge } from '../utils/apiError.js'
+import { withinShare } from './needsRoom.js'
 
 /** Refuses at once a body that announces more than `bytes`, where a parser would first read it all. */
 export function atMost(bytes, message) {
@@ -15,7 +16,8 @@ function wasJson(req, _res, next) {
 
 const jsonUpTo = (megabytes) => {
   const limit = megabytes * 1024 * 1024
-  return [atMost(limit, `Send at most ${megabytes} MB`), express.json({ limit }), wasJson]
+  const verify = (req, _res, bytes) => (req.bodyBytes = bytes.length)
+  return [atMost(limit, `Send at most ${megabytes} MB`), express.json({ limit, verify }), wasJson, withinShare]
 }
 
 export const json = jsonUpTo(1)

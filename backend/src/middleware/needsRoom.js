@@ -1,12 +1,14 @@
-// Keeps the last of the disk for the doors and sign-in.
-import { ApiError } from '../utils/apiError.js'
-
-const DISK_LOW =
-  'The server is nearly out of disk space, so it takes no new lists, photos or events. Check-in goes on. Tell whoever runs it.'
+// Holds requests to the disk's reserve.
+import { finished } from 'node:stream'
 
 /** Refuses a call that can store much, while less than the reserve is free. Put it before the body is read. */
-export async function needsRoom(req, _res, next) {
-  const { freeBytes, settings } = req.app.locals
-  if ((await freeBytes()) < settings.diskReserve) throw new ApiError(507, 'disk_low', DISK_LOW)
+export async function needsRoom(req, res, next) {
+  finished(res, await req.app.locals.diskReserve.claim())
+  next()
+}
+
+/** Counts a JSON body for the account that created its event. Attendees count apart, so they cannot stop its doors. */
+export function withinShare({ app, event, ticket, bodyBytes }, _res, next) {
+  if (event && bodyBytes) app.locals.diskReserve.spend(`${event.createdBy} ${Boolean(ticket)}`, bodyBytes)
   next()
 }
