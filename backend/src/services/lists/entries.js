@@ -58,8 +58,9 @@ function nameByOthers(entry, named) {
 }
 
 // After a corrected choice of columns, the code that a ticket was imported under stands in another cell of its row.
-function createFormerCodeFinder({ columns, tickets }) {
-  const known = new Set(tickets.flatMap(({ altCode, externalId }) => [altCode, externalId]))
+async function createFormerCodeFinder({ columns, tickets }) {
+  const known = new Set()
+  await eachInTurns(tickets, ({ altCode, externalId }) => known.add(altCode).add(externalId))
   const holders = columns.filter(({ field }) => !field || /Id$|^barcode$/.test(field))
   return (cells) => holders.map(({ index }) => cells[index]?.trim()).find((cell) => cell && known.has(cell))
 }
@@ -114,7 +115,7 @@ export async function readEntries(bytes, layout, list) {
     throw invalid('No column of names was found. Choose the column that holds them, or head it “Name”.')
   }
   const [sort, readFields] = [createRowSorter(layout), createFieldReader(columns, note)]
-  const formerCodeIn = createFormerCodeFinder(list)
+  const formerCodeIn = await createFormerCodeFinder(list)
   const entries = []
   let [rows, lastLine] = [0, 0]
   await eachRow(bytes, layout, (row) => {

@@ -50,9 +50,9 @@ const FIELDS = {
   dateText: { label: 'date', read: moment, check: String },
 }
 const DESCRIPTIONS = Object.entries(FIELDS)
-// All entries have one shape, which keeps a long list small and quick.
-const LATER = `line badAddress formerCode words refundAmount status isRefund refundsAll unnamed imported type minor
-  pricePaidMinor soldAt ticket outcome`
+// Every entry starts with all that later steps set, since a property added afterwards costs a kilobyte for each row.
+const LATER = `line badAddress formerCode words refundAmount refundMinor status isRefund refundsAll unnamed imported type
+  minor pricePaidMinor soldAt ticket restores change outcome recorded`
 const BLANK = Object.fromEntries([...Object.keys(FIELDS), ...LATER.split(/\s+/)].map((name) => [name, undefined]))
 
 // A column headed `Note` speaks for itself. Any other is named, as in `Diet: nut allergy`.

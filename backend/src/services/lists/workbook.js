@@ -14,7 +14,7 @@ const WRITING = { megabytes: 1024, timeout: 120_000 }
 const inTurn = pLimit(1)
 
 async function run(args, input, { megabytes, timeout }) {
-  const flags = [`--max-old-space-size=${megabytes}`, '--max-semi-space-size=4']
+  const flags = [`--max-old-space-size=${megabytes}`, '--optimize-for-size']
   const options = { encoding: 'buffer', timeout, killSignal: 'SIGKILL', maxBuffer: LIMITS.listBytes, env: {} }
   const running = promisify(execFile)(process.execPath, [...flags, SCRIPT, ...args], options)
   const [{ stdout }] = await Promise.all([running, pipeline(input, running.child.stdin)])

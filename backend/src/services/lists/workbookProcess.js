@@ -2,6 +2,7 @@
 import { createInterface } from 'node:readline'
 import { buffer } from 'node:stream/consumers'
 import { stringify } from 'csv-stringify/sync'
+import { chunk } from 'es-toolkit/array'
 import readWorkbook from 'read-excel-file/node'
 import writeWorkbook from 'write-excel-file/node'
 
@@ -24,7 +25,13 @@ async function read(wanted) {
   const sheets = (await readWorkbook(bytes, { parseNumber })).filter(({ data }) => data.length > 0)
   const { data = [] } = sheets.find(({ sheet }) => sheet === wanted) ?? sheets[0] ?? {}
   process.stdout.write(`${JSON.stringify(sheets.map(({ sheet }) => sheet))}\n`)
-  for (const row of data) process.stdout.write(stringify([row.map(cellText)], { delimiter: '\t' }))
+  for (const rows of chunk(data, 1000))
+    process.stdout.write(
+      stringify(
+        rows.map((row) => row.map(cellText)),
+        { delimiter: '\t' },
+      ),
+    )
 }
 
 async function write() {

@@ -1,22 +1,16 @@
 // Reads all of an event's tickets, and records a rehearsed list, a part at a time so that doors keep answering.
 import { chunk } from 'es-toolkit'
-import { CONTACT_FIELDS, ORDER_FIELDS } from '../../../../shared/src/schemas/fields.js'
 import { selectIn } from '../../db/bulk.js'
 import { invalid } from '../../utils/apiError.js'
 import { rest } from '../../utils/pacing.js'
 import { ticketPages } from '../door/tickets.js'
 import { createTicketWriter } from '../door/ticketWriter.js'
 import { assertOpen, changeEvent, loadEvent, loadTicketTypes } from '../events/events.js'
-import { asCandidate } from './matcher.js'
+import { asCandidate, MATCHED_COLUMNS } from './matcher.js'
 import { dropBarcode } from './rehearsal.js'
 import { missingFields } from './saleChanges.js'
 
 const TICKETS_PER_CHANGE = 1000
-// prettier-ignore
-const MATCHED_COLUMNS = [
-  'id', 'position', 'code', 'tempCode', 'altCode', 'externalId', 'personKey', 'shopCopy', 'imported', 'status',
-  'ticketTypeId', 'pricePaidMinor', 'soldAt', 'checkedInAt', ...CONTACT_FIELDS, ...ORDER_FIELDS,
-]
 
 /** The refusal for an import whose types were edited while it ran. */
 export const typesChanged = () => invalid('The event’s ticket types have just changed. Import the list again.')

@@ -1,9 +1,18 @@
 // Finds the ticket that each sale was sent as before: by its id, its barcode, its order, then its name and address.
 import { groupBy, memoize, sortBy } from 'es-toolkit'
 import { asOwnCode } from '../../../../shared/src/codes.js'
+import { CONTACT_FIELDS, ORDER_FIELDS } from '../../../../shared/src/schemas/fields.js'
 import { fullName, searchWords } from '../../../../shared/src/text.js'
 import { eachInTurns } from '../../utils/pacing.js'
 import { personKeyOf } from '../door/ticketWriter.js'
+
+/** The columns that `asCandidate` needs. */
+// prettier-ignore
+export const MATCHED_COLUMNS = [
+  'id', 'position', 'code', 'tempCode', 'altCode', 'externalId', 'personKey', 'shopCopy', 'imported', 'status',
+  'ticketTypeId', 'pricePaidMinor', 'soldAt', 'checkedInAt', ...CONTACT_FIELDS, ...ORDER_FIELDS,
+]
+const BLANK = Object.fromEntries([...MATCHED_COLUMNS, 'sent', 'sale'].map((name) => [name, null]))
 
 // Where a sale and a ticket both have one of these, and it did not match them, they are two tickets.
 const [ID, BARCODE, ORDER] = [1, 2, 4]
@@ -16,7 +25,14 @@ const wasOff = (ticket) => isOff(ticket.sent ?? ticket)
 export const nameKeyOf = (person) => person.firstName && searchWords(fullName(person)).join(' ')
 
 /** A ticket's row for matching, with what its shop last `sent`. A walk-in has none. */
-export const asCandidate = ({ shopCopy, ...row }) => Object.assign(row, { sent: JSON.parse(shopCopy), sale: null })
+export function asCandidate(row) {
+  // A row as the driver gives it takes five times the memory.
+  const ticket = { ...BLANK }
+  for (const column of MATCHED_COLUMNS) ticket[column] = row[column]
+  ticket.sent = JSON.parse(row.shopCopy)
+  ticket.shopCopy = null
+  return ticket
+}
 
 // One person's sales and tickets pair off in order, except that a refund takes no ticket that a valid row needs.
 function pairInOrder(sales, tickets) {
