@@ -110,6 +110,7 @@ test('the order with the name or the address finds a ticket, and another order d
   assert.deepEqual(await event.values('email'), ['b@example.com'])
   assert.equal((await afterLists(jon, list('1002,Jon One,a@example.com'))).valid.length, 2)
   assert.deepEqual(warned((await afterLists(list('1001,Jon One,'), list('1001,John One,'))).reply), ['lookalikes'])
+  assert.equal((await afterLists(list('#0042,Jon One,'), list('42,Jon One,'))).valid.length, 1)
   const family = (...names) => list(...names.map((name) => `1001,${name} One,a@example.com`))
   assert.deepEqual((await afterLists(family('Jon', 'Mia'), family('Mia', 'John'))).valid, ['John One', 'Mia One'])
 })

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict'
 import { after, test } from 'node:test'
 import { assertRefused } from './support/client.js'
 import { scan, sell } from './support/fixtures.js'
-import { counts, listEvent, listsInTurn, noted, skippedLines } from './support/lists.js'
+import { counts, listEvent, listsInTurn, noted } from './support/lists.js'
 import { startTestServer } from './support/server.js'
 
 const server = await startTestServer()
@@ -13,8 +13,8 @@ const afterLists = listsInTurn(owner)
 const statusesAfter = async (...lists) => (await afterLists(...lists)).event.values('status')
 
 test('a paid ticket is valid however its shop says so', async () => {
-  const words = ['Partially refunded', 'Paid (card)', 'Placed', 'Refunded (partial)', '']
-  assert.equal((await afterLists(['Name,Status', ...words.map((word, nth) => `Guest ${nth},${word}`)])).valid.length, 5)
+  const words = ['Partially refunded', 'Paid (card)', 'Placed', 'Refunded (partial)', 'No-show', '']
+  assert.equal((await afterLists(['Name,Status', ...words.map((word, nth) => `Guest ${nth},${word}`)])).valid.length, 6)
 })
 
 test('each word is listed with its count and a suggestion, and an unknown one is a question', async () => {
@@ -111,10 +111,33 @@ test('a refund of an order reaches all of its tickets, in the same list or a lat
 test('a refund that could be either of two people’s cancels neither, and says so', async () => {
   const [head, ...sales] = ['Order ID,Type,Name,Amount', '9001,General,Ana One,25', '9001,General,Ben Two,25']
   const refund = '9001,Refund,,-25'
-  const together = await afterLists([head, ...sales, refund])
-  assert.deepEqual([noted(together.reply), await together.event.values('pricePaidMinor')], [[4], [1250, 1250]])
-  const later = await afterLists([head, ...sales], [head, refund])
-  assert.deepEqual([skippedLines(later.reply), together.valid.length, later.valid.length], [[2], 2, 2])
+  for (const lists of [[[...sales, refund]], [sales, [refund]]]) {
+    const { event, reply, valid } = await afterLists(...lists.map((rows) => [head, ...rows]))
+    assert.deepEqual([valid.length, reply.notes.length, await event.values('pricePaidMinor')], [2, 1, [1250, 1250]])
+  }
+})
+
+test('a refund line’s amount says which of one person’s tickets, and how many', async () => {
+  const head = 'Order,Type,Name,Amount'
+  const cases = [
+    [['General,Ana,25', 'VIP,Ana,90'], ['Refund,Ana,-90'], 'valid cancelled'],
+    [Array(3).fill('General,Ana,25'), ['Refund,Ana,-50'], 'cancelled cancelled valid'],
+    [['General,Ana,100'], ['Refund,Ana,-40', 'Refund,Ana,-60'], 'cancelled'],
+  ]
+  const list = (rows) => [head, ...rows.map((row) => `1,${row}`)]
+  for (const [sales, refunds, expected] of cases) {
+    for (const later of [[...sales, ...refunds], refunds]) {
+      assert.equal((await statusesAfter(list(sales), list(later))).join(' '), expected, later.join(' / '))
+    }
+  }
+})
+
+test('a barcode that was refunded and sold again admits its new holder, and another’s refund leaves it alone', async () => {
+  const head = 'Order,Name,Barcode,Status'
+  const { event } = await afterLists([head, '1,Ana One,B1,Paid'], [head, '1,Ana One,B1,Refunded', '2,Zed Two,B1,Paid'])
+  await event.load([head, '2,Zed Two,B2,Refunded'])
+  const { result, ticket } = await scan(owner, event, 'B1')
+  assert.deepEqual([result, ticket.firstName], ['checked_in', 'Zed'])
 })
 
 test('a refund takes an unused ticket first', async () => {

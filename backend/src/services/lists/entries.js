@@ -91,11 +91,14 @@ function createRepeatCheck({ columns, note, skip }) {
       const earlier = seen[field].get(entry[field])
       if (!earlier) continue
       if (isSame(entry, earlier)) return repeats(entry, earlier)
+      // A refunded ticket's barcode may have been sold again.
+      const isResold = field === 'altCode' && earlier.status === 'cancelled' && entry.status !== 'cancelled'
+      const [keeper, loser] = isResold ? [entry, earlier] : [earlier, entry]
       note(
-        entry.line,
-        `The ${CODES[field]} ${quoted(entry[field])} is on line ${earlier.line} too, and is left out here`,
+        loser.line,
+        `The ${CODES[field]} ${quoted(entry[field])} is on line ${keeper.line} too, and is left out here`,
       )
-      entry[field] = undefined
+      loser[field] = undefined
     }
     for (const field in seen) if (entry[field]) seen[field].set(entry[field], entry)
     if (entry.altCode || entry.externalId || entry.status === 'cancelled') return false
@@ -145,9 +148,9 @@ export async function readEntries(bytes, layout, list) {
   const [isRepeat, distinct] = [createRepeatCheck(list), []]
   await eachInTurns(entries, (entry) => {
     if (!entry.firstName) nameByOthers(entry, orders.get(entry.orderId)?.[0])
-    // A ticket id finds a known ticket, and so does the order of a refund.
-    const isFindable = entry.externalId || (entry.orderId && entry.status === 'cancelled')
-    if (!entry.firstName && !isFindable) skip(entry.line, NOBODY)
+    // With no name, a ticket id still finds a known ticket, and the order's number finds what was refunded.
+    if (!entry.firstName && !entry.externalId) entry.isRefund = entry.orderId && entry.status === 'cancelled'
+    if (!entry.firstName && !entry.externalId && !entry.isRefund) skip(entry.line, NOBODY)
     else if (entry.isRefund || !isRepeat(entry)) distinct.push(entry)
   })
   return distinct

@@ -51,7 +51,7 @@ const FIELDS = {
 }
 const DESCRIPTIONS = Object.entries(FIELDS)
 // Every entry starts with all that later steps set, since a property added afterwards costs a kilobyte for each row.
-const LATER = `line badAddress formerCode words refundAmount refundMinor status isRefund refundsAll unnamed imported type
+const LATER = `line badAddress formerCode words refundAmount status isRefund refundsAll unnamed imported type
   minor pricePaidMinor soldAt ticket restores change outcome recorded`
 const BLANK = Object.fromEntries([...Object.keys(FIELDS), ...LATER.split(/\s+/)].map((name) => [name, undefined]))
 

@@ -26,7 +26,7 @@ const followsGap = (row, before) => row.line > before.line + before.breaks + 1
 function startsTable(row, before, width) {
   if (!followsGap(row, before) && filled(before).length > 1) return false
   const looksOther = row.cells.length !== width && filled(row).length > 2 && firstField(row)
-  return meaningsIn(row).length * 2 > filled(row).length && (plainHeadings(row) > 2 || looksOther)
+  return meaningsIn(row).length * 2 > filled(row).length && (plainHeadings(row) > 1 || looksOther)
 }
 
 // One word such as `Email` among other rows makes no heading, since the rows above it would be lost.

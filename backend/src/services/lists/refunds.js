@@ -1,4 +1,4 @@
-// Applies a list's refunds to its sales. All that was paid cancels a ticket, and a part comes off its price.
+// Applies a list's refunds to the sales that they are about. All that was paid cancels, and a part comes off the price.
 import { partition, sumBy } from 'es-toolkit'
 import { eachInTurns, groupInTurns } from '../../utils/pacing.js'
 import { nameKeyOf } from '../sales/matcher.js'
@@ -8,7 +8,10 @@ import { saysPartly } from './statusWords.js'
 
 // Fees come back with a refund. Past this many times its row's price, it is about more of the order.
 const WITH_FEES = 1.5
-// What tells which of the list's sales a refund line is about, the surest first.
+// An order or a name with more tickets than this tells nothing, and each refund would search them all.
+const MOST_ALIKE = 2000
+const ifFew = (sales) => (sales?.length > MOST_ALIKE ? undefined : sales)
+// What tells which sales a refund line is about, the surest first.
 const KEYS = [
   (sale) => sale.externalId?.replace(/#\d+$/, ''),
   (sale) => sale.altCode,
@@ -16,56 +19,91 @@ const KEYS = [
   (sale) => sale.orderId,
   (sale) => sale.email && `${sale.email}\n${nameKeyOf(sale)}`,
   nameKeyOf,
+  (sale) => (sale.unnamed || !sale.isRefund) && sale.email,
 ]
 
 const isValid = ({ status }) => status !== 'cancelled'
 const paidFor = (sales) => sumBy(sales, (sale) => sale.pricePaidMinor ?? sale.type.priceMinor)
 
-/** Applies refunded amounts and `refunds` on lines of their own. Gives those about no sale of this list, as sales. */
-export async function applyRefunds(sales, refunds, minorOf, { tickets, note }) {
-  const rows = await groupInTurns(sales, (sale) => sale.refundAmount && sale.line)
-  const orders = await groupInTurns(sales, (sale) => sale.orderId)
-  const earlierOrders = await groupInTurns(tickets, ({ orderId }) => !orders.has(orderId) && orderId)
-  const indexes = []
-  for (const keyOf of refunds.length > 0 ? KEYS : []) indexes.push(await groupInTurns(sales, keyOf))
+// The event's tickets as they were sold. Refunded ones come first, so that the same list again changes nothing.
+async function earlierSales({ tickets, types }) {
+  const [typesById, turns] = [new Map(types.map((type) => [type.id, type])), [[], [], []]]
+  await eachInTurns(tickets, (ticket) => {
+    const { sent, externalId, altCode, orderId, firstName, lastName, email } = ticket
+    const [type, paid] = [typesById.get(ticket.ticketTypeId), sent?.pricePaidMinor ?? ticket.pricePaidMinor]
+    const sale = { externalId, altCode, orderId, firstName, lastName, email, ticket, type, paid, pricePaidMinor: paid }
+    if (sent) turns[!isValid(ticket) ? 0 : ticket.checkedInAt === null ? 1 : 2].push(sale)
+  })
+  return turns.flat()
+}
 
-  function takePart({ line }, amount, minor, covered) {
+// Gives the valid sales that a refund line may be about, from this list before earlier ones, or undefined.
+async function createFinder(sales, refunds) {
+  const indexes = []
+  for (const keyOf of KEYS) {
+    const wanted = await groupInTurns(refunds, keyOf)
+    indexes.push(await groupInTurns(wanted.size > 0 ? sales : [], (sale) => wanted.has(keyOf(sale)) && keyOf(sale)))
+  }
+  return (refund) => {
+    // Within one list, a refund may have a number of its own.
+    const isAbout = (sale) =>
+      ['altCode', 'email', sale.ticket && 'orderId'].every((it) => !refund[it] || !sale[it] || refund[it] === sale[it])
+    const found = indexes
+      .map((index, nth) => ifFew(index.get(KEYS[nth](refund)))?.filter(isAbout))
+      .find((it) => it?.length)
+    return found?.filter((sale) => isValid(sale) && Boolean(sale.ticket) === Boolean(found[0].ticket))
+  }
+}
+
+/**
+ * Applies refunded amounts, and `refunds` on lines of their own. Gives further sales: one for each earlier ticket that
+ * a refund changes, with that `ticket`, and a cancelled one for each refund of a sale that is not known.
+ */
+export async function applyRefunds(sales, refunds, minorOf, list) {
+  const earlier = refunds.length > 0 ? await earlierSales(list) : []
+  const find = await createFinder(sales.concat(earlier), refunds)
+  const rows = await groupInTurns(sales, (sale) => sale.refundAmount && sale.line)
+  const orderOf = ({ orderId, ticket }) => orderId && `${orderId}\n${Boolean(ticket)}`
+  const orders = await groupInTurns(sales.concat(earlier), orderOf)
+
+  function takeBack({ line, words }, amount, minor, own) {
+    const order = ifFew(orders.get(orderOf(own[0])))?.filter(isValid) ?? own
+    const isBeyond = paidFor(order) > paidFor(own) && (minor >= paidFor(order) || minor > paidFor(own) * WITH_FEES)
+    const covered = isBeyond ? order : own
+    for (const sale of covered) sale.line ??= line
+    const isPart = minor < paidFor(covered) || (minor && words.some(({ word }) => saysPartly(word)))
+    if (!isPart) return covered.forEach((sale) => (sale.status = 'cancelled'))
     share(Math.max(0, paidFor(covered) - minor), covered)
-    note(
+    list.note(
       line,
       `The refund of ${quoted(amount.text)} is a part of what was paid. It cancels nobody, and comes off the price.`,
     )
-  }
-
-  function takeBack(entry, amount, minor, own) {
-    const order = orders.get(own[0].orderId)?.filter(isValid) ?? own
-    const isBeyond = paidFor(order) > paidFor(own) && (minor >= paidFor(order) || minor > paidFor(own) * WITH_FEES)
-    const covered = isBeyond ? order : own
-    const isPart = minor < paidFor(covered) || (minor && entry.words.some(({ word }) => saysPartly(word)))
-    if (isPart) takePart(entry, amount, minor, covered)
-    else for (const sale of covered) sale.status = 'cancelled'
   }
 
   await eachInTurns(rows.values(), (row) => {
     const minor = minorOf(row[0].refundAmount, row[0])
     if (minor && isValid(row[0])) takeBack(row[0], row[0].refundAmount, minor, row)
   })
-  const others = []
+  const unknown = []
   await eachInTurns(refunds, (refund) => {
-    const { quantity, amount } = refund
-    const minor = refund.minor || undefined
-    const isAbout = (sale) => ['altCode', 'email'].every((it) => !refund[it] || !sale[it] || refund[it] === sale[it])
-    const found = indexes.map((index, nth) => index.get(KEYS[nth](refund))?.filter(isAbout)).find((it) => it?.length)
+    const [{ quantity, amount }, minor, found] = [refund, refund.minor || undefined, find(refund)]
     const each = minor && Math.round(minor / quantity)
-    if (!found || earlierOrders.has(refund.orderId))
-      return others.push(...salesOf(Object.assign(refund, { refundMinor: each, pricePaidMinor: each })))
-    // The tickets that cost just this much go first.
-    const [exact, rest] = partition(found.filter(isValid), (sale) => paidFor([sale]) === each)
+    if (!found && refund.firstName)
+      list.note(refund.line, 'No sale was found for this refund, so it is a cancelled ticket')
+    if (!found) return unknown.push(...salesOf(Object.assign(refund, { pricePaidMinor: each })))
+    if (found.length === 0) return
+    // The tickets that cost just this much go first. A refund that could be either of two people's is shared by all.
+    const [exact, rest] = partition(found, (sale) => paidFor([sale]) === each)
+    const people = new Set((exact.length > 0 ? exact : rest).map(nameKeyOf)).size
+    const isOfAll = minor ? people > quantity : !refund.firstName
     const valid = [...exact, ...rest]
-    const people = new Set((exact.length > 0 ? exact : rest).map(nameKeyOf))
-    if (people.size > quantity && minor < paidFor(valid)) takePart(refund, amount, minor, valid)
-    else if (valid.length > 0)
-      takeBack(refund, amount, minor, minor || refund.firstName ? valid.slice(0, quantity) : valid)
+    const count = Math.max(quantity, Math.floor(minor / paidFor([valid[0]])) || 0)
+    takeBack(refund, amount, minor, isOfAll ? valid : valid.slice(0, count))
   })
-  return others
+  const asChange = ({ line, ticket, type, status, paid, pricePaidMinor: left }) =>
+    status ? { line, ticket, type, status } : { line, ticket, type, pricePaidMinor: paid, left }
+  return earlier
+    .filter(({ line }) => line)
+    .map(asChange)
+    .concat(unknown)
 }

@@ -32,7 +32,7 @@ const NOT_REFUNDED = set('none, not refunded, no refund, not cancelled, not void
 
 // `Paid (card)` is paid, `Yes, I'll be there` is yes, and `Cancelled by host` is cancelled. `Paid (refunded)` is neither.
 function wordOf(text) {
-  const [, start = text, rest] = /^(.+?) ?(?:\((.*)\)|(?<=^yes|^no|^sorry)[,!.–-].*| by .*)$/i.exec(text) ?? []
+  const [, start = text, rest] = /^(.+?) ?(?:\((.*)\)|(?<=^yes|^no|^sorry)[,!.].*| by .*)$/i.exec(text) ?? []
   const word = /^[✓✔✅☑]/u.test(text) ? 'yes' : keyword(start).replace(/^(?:wc|order|ticket) /, '')
   const isQualified = rest && (!VALID.has(word) || statusMeant(rest) === 'cancelled' || /refund/i.test(rest))
   return isQualified ? keyword(text) : word

@@ -84,8 +84,7 @@ export function createStatuses(columns, given = {}, remembered = {}) {
       entry.isRefund = takesBack && entry.words.some(isOff)
       if (isRefundType && entry.isRefund) entry.typeName = undefined
       const stray = !entry.words.some(isOff) && unused.find(({ index }) => CALLED_OFF.test(cells[index]))
-      if (stray)
-        note(entry.line, `${quoted(cells[stray.index])} cancels nothing, since ${quoted(stray.header)} is left out`)
+      if (stray) note(entry.line, `${quoted(cells[stray.index])} cancels nothing, since its column is left out`)
     },
 
     /** Sets each entry's `status`. Throws a question for a word that nobody has explained. */

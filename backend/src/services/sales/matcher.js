@@ -2,7 +2,7 @@
 import { groupBy, memoize, sortBy } from 'es-toolkit'
 import { asOwnCode } from '../../../../shared/src/codes.js'
 import { CONTACT_FIELDS, ORDER_FIELDS } from '../../../../shared/src/schemas/fields.js'
-import { fullName, searchWords } from '../../../../shared/src/text.js'
+import { fold, fullName, searchWords } from '../../../../shared/src/text.js'
 import { eachInTurns } from '../../utils/pacing.js'
 import { personKeyOf } from '../door/ticketWriter.js'
 
@@ -76,18 +76,21 @@ function waysToMatch(fromList) {
     ofTicket: (ticket) => [ticket.sent && test(ticket) && key(ticket.sent, ticket)],
     apart,
   })
-  const inOrder =
-    (key) =>
-    (person, { orderId }) =>
-      orderId && key(person) && `${orderId}\n${key(person)}`
+  // A spreadsheet drops the zeros before an order's number.
+  const orderOf = (_person, { orderId }) => orderId?.replace(/^[#0]+(?=.)/, '')
+  const inOrder = (key) => (person, sold) => sold.orderId && key(person) && `${orderOf(person, sold)}\n${key(person)}`
   const addressOf = ({ email }) => email
-  const orderOf = (_person, { orderId }) => orderId
   // A stored name may hold the address too, as in `Ana López (ana@example.com)`.
-  const withAddress = (sale) => nameKeyOf({ firstName: fullName(sale), lastName: sale.email })
+  const withAddress = (person) => fold(fullName(person) + (person.email ?? '')).replace(/[^\p{L}\p{N}]/gu, '')
   const isUnnamed = ({ firstName, email }) => firstName === email
   const where = (test, key) => (person) => test(person) && key(person)
   const strictly = ID | BARCODE | ORDER
   const isValid = (ticket) => !isOff(ticket)
+  // One order's ticket under a new barcode. A refund of another barcode is no news about it.
+  const reissued = {
+    ...alike(inOrder(nameOf), ID, isValid),
+    ofSale: (sale) => isValid(sale) && inOrder(nameOf)(sale, sale),
+  }
   const keysOf = (ticket) => (ticket.sent ? [ticket.personKey, keyOf(ticket.sent)] : [])
   const person = (apart) => ({ ofSale: keyOf, ofTicket: keysOf, apart })
   const codesOf = ({ altCode, externalId }) => [altCode, externalId?.replace(/#\d+$/, '')]
@@ -109,7 +112,7 @@ function waysToMatch(fromList) {
     people: [
       alike(inOrder(keyOf), ID | BARCODE),
       alike(inOrder(nameOf), ID | BARCODE),
-      ...(fromList ? [alike(inOrder(nameOf), ID, isValid)] : []),
+      ...(fromList ? [reissued] : []),
       alike(inOrder(addressOf), ID | BARCODE),
       person(strictly),
       // A late buyer may have been let in as a walk-in.
@@ -119,7 +122,7 @@ function waysToMatch(fromList) {
     halves: [
       alike(nameOf, strictly, ({ sent }) => !sent.email),
       { ...alike(nameOf, strictly), ofSale: where(({ email }) => !email, nameOf) },
-      { ...alike(nameOf, strictly, ({ sent }) => !sent.email), ofSale: where(addressOf, withAddress) },
+      alike(withAddress, strictly, ({ sent }) => !sent.email && fullName(sent).includes('@')),
       alike(addressOf, strictly, ({ sent }) => isUnnamed(sent)),
       { ...alike(addressOf, strictly), ofSale: where(isUnnamed, addressOf) },
     ],

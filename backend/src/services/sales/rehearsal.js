@@ -1,5 +1,5 @@
 // Works out what a list's sales would do to an event's tickets: who is new, who changes and how, and who is missing.
-import { isEmptyObject, pick, sortBy, sumBy } from 'es-toolkit'
+import { isEmptyObject, pick, sortBy } from 'es-toolkit'
 import { fullName } from '../../../../shared/src/text.js'
 import { toIso } from '../../../../shared/src/times.js'
 import { eachInTurns, groupInTurns } from '../../utils/pacing.js'
@@ -18,28 +18,14 @@ export function dropBarcode(sale, { note }) {
   sale.altCode = undefined
 }
 
-// Whether a refund is about these `others` too: the rest of a row whose quantity fell to 0, or of an order paid back whole.
-function coversAll({ refundsAll, refundMinor, ticket, firstName }, others) {
-  const paidFor = (tickets) => sumBy(tickets, (it) => it.sent.pricePaidMinor ?? it.pricePaidMinor)
-  if (!ticket) return !firstName && (others.length === 1 || !(refundMinor < paidFor(others)))
-  return refundsAll || (paidFor(others) > 0 && refundMinor >= ticket.pricePaidMinor + paidFor(others))
-}
-
+// A row whose quantity fell to 0 refunds the other tickets that it once made.
 async function furtherRefunds(sales, tickets) {
-  const isWide = (sale) => (sale.ticket ? sale.refundsAll || sale.refundMinor : !sale.firstName && !sale.externalId)
-  const wide = sales.filter(isWide)
-  if (wide.length === 0) return []
+  const emptied = sales.filter((sale) => sale.refundsAll && sale.ticket)
+  if (emptied.length === 0) return []
   const rowOf = ({ personKey, externalId, orderId }) => `${personKey} ${externalId?.replace(/#\d+$/, '')} ${orderId}`
-  const left = tickets.filter((ticket) => !ticket.sale && ticket.sent)
-  const [rows, orders] = [await groupInTurns(left, rowOf), await groupInTurns(left, ({ orderId }) => orderId)]
-  return wide.flatMap((sale) => {
-    const group =
-      sale.orderId && !(sale.refundsAll && sale.ticket) ? orders.get(sale.orderId) : rows.get(rowOf(sale.ticket))
-    if (!group || !coversAll(sale, group)) return []
-    const others = group.splice(0).filter((ticket) => !ticket.sale)
-    if (!sale.ticket && others.length > 0) (sale.ticket = others.shift()).sale = sale
-    return others.map((ticket) => (ticket.sale = { ...sale, altCode: null, externalId: null, ticket }))
-  })
+  const left = await groupInTurns(tickets, (ticket) => !ticket.sale && ticket.imported && rowOf(ticket))
+  const refund = (sale) => (ticket) => (ticket.sale = { ...sale, altCode: null, externalId: null, ticket })
+  return emptied.flatMap((sale) => left.get(rowOf(sale.ticket))?.splice(0).map(refund(sale)) ?? [])
 }
 
 // Sets the sale's `outcome`, and its `change` where a ticket has one. A sale that is skipped gets neither.
@@ -47,7 +33,7 @@ function judge(sale, { types, options, note, skip }) {
   const { line, ticket } = sale
   if (!ticket) {
     if (sale.firstName) sale.outcome = 'added'
-    else skip(line, 'This line has no name, e-mail or barcode, and does not say which ticket it is about')
+    else skip(line, 'This line has no name, e-mail or barcode, and no ticket of this event has its id or order')
     return
   }
   if (options.guests) {
@@ -132,6 +118,8 @@ export async function rehearse(settings, listed, list) {
   // A guest whose old ticket is cancelled gets a new one.
   if (options.guests) for (const ticket of tickets) ticket.sale = ticket.status === 'cancelled'
   const sending = await openSending(settings, event, listed, tickets, options)
+  // A refund line comes with its ticket.
+  for (const sale of listed) if (sale.ticket) sale.ticket.sale ??= sale
   const judged = listed.concat(await furtherRefunds(listed, tickets))
   await eachInTurns(judged, (sale) => {
     if (sending.hasTakenBarcode(sale)) dropBarcode(sale, list)

@@ -39,15 +39,12 @@ export function newSaleFields(sale) {
 }
 
 // What a sale says about a ticket that exists. A list's refund often has blanks or zeros in its other cells.
-function saidAbout(ticket, sale, last, heldType) {
+function saidAbout(sale, heldType) {
   const sent = sentFields(sale)
   if (sale.unnamed) for (const field of ['firstName', 'lastName']) delete sent[field]
   const isInCurrency = (sent.ticketTypeId ? sale.type : heldType).currency === sale.type.currency
   if (!isInCurrency) delete sent.pricePaidMinor
-  if (!sale.line || sale.status !== 'cancelled') return sent
-  const paid = last.pricePaidMinor ?? ticket.pricePaidMinor
-  const isPart = sale.refundMinor < paid && heldType.currency === sale.type.currency
-  return isPart ? { pricePaidMinor: paid, left: paid - sale.refundMinor } : pick(sent, ['status', 'altCode'])
+  return sale.line && sale.status === 'cancelled' ? pick(sent, ['status', 'altCode']) : sent
 }
 
 // An export holds what was done in the app. Taken for the shop's word, the shop's next list would undo that.
@@ -87,7 +84,7 @@ export function saleChanges(ticket, sale, heldType) {
   // For a walk-in, the shop's first sending fills blanks and leaves what staff typed.
   const typed = () => pickBy(pick(sale, CONTACT_FIELDS), (_value, field) => ticket[field] !== null)
   const last = ticket.sent ?? { status: 'valid', ...typed() }
-  const { left, ...sent } = saidAbout(ticket, sale, last, heldType)
+  const sent = saidAbout(sale, heldType)
   // Our own export lists a ticket's code where a shop lists its barcode.
   const ownCode = sale.altCode && asOwnCode(sale.altCode)
   if (ownCode && [ticket.code, ticket.tempCode].includes(ownCode)) return exportChanges(ticket, sent, last)
@@ -102,7 +99,8 @@ export function saleChanges(ticket, sale, heldType) {
   const isNews = (value, field) => !same(value, last[field]) || (passesOn && TEXT_FIELDS.includes(field))
   const shown = pickBy(sent, (value, field) => field in ticket && isNews(value, field) && !same(value, ticket[field]))
   if (shown.ticketTypeId && sent.pricePaidMinor === undefined) shown.pricePaidMinor = sale.type.priceMinor
-  if (left < ticket.pricePaidMinor) shown.pricePaidMinor = left
+  // What is `left` after a part was refunded. The copy keeps the whole price, so that the part comes off once.
+  if (sale.left < ticket.pricePaidMinor) shown.pricePaidMinor = sale.left
 
   const { externalId, listId } = idsFor(ticket, sale)
   const kept = externalId ? { externalId } : {}
