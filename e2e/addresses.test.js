@@ -88,6 +88,7 @@ test('an event opened by its address says that it is loading or failed, not that
   t.after(() => (server.faults.failing = false))
   const app = await phone(t, owner, { start: `/app${event.path}/check-in` })
   await app.button('Try again').waitFor()
+  await app.button('Back to your events').waitFor()
   await app.shot('address-failed')
   server.faults.failing = false
   await app.tap('Try again')

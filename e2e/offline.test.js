@@ -96,7 +96,12 @@ test('with the server stopped, every screen comes back from a reload', async (t)
     await app.page.reload()
     await app.sees('No network. These are the events saved on this phone.')
     await visitEveryScreen(app, { server, event, ticket: tickets[0] })
+    for (const typed of ['/', '/app']) {
+      await app.page.goto(server.url + typed)
+      await app.sees('Your events')
+    }
   })
+  assert.equal((await app.page.goto(`${server.url}/t/no-such-link`)).status(), 404)
 })
 
 test('a new version waits out the scanner, a form and an outage, and sends what the old one queued', async (t) => {

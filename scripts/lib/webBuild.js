@@ -10,6 +10,8 @@ import { ROOT } from './run.js'
 
 const ICON_SIZES = [192, 512]
 const LARGEST_FILE_BYTES = 10_000_000
+// The server's bare address, and all under `/app`. Ticket pages and the API are left to the network.
+const APP_ADDRESS = /^\/(app(\/.*)?)?(\?.*)?$/
 const COMPRESSIBLE = /\.(js|ttf|wasm)$/
 // Brotli's best level is slow, so only what the first screen waits for gets it.
 const NEEDED_FIRST = /(index-\w+\.js|\.ttf)$/
@@ -38,6 +40,7 @@ export async function writeServiceWorker(folder) {
     dontCacheBustURLsMatching: HASHED_NAME,
     maximumFileSizeToCacheInBytes: LARGEST_FILE_BYTES,
     navigateFallback: 'index.html',
+    navigateFallbackAllowlist: [APP_ADDRESS],
     clientsClaim: true,
     inlineWorkboxRuntime: true,
     sourcemap: false,

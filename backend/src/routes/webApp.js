@@ -9,6 +9,8 @@ export const HASHED_NAME = /[0-9a-f]{32}[^/\\]*$/
 
 function setHeaders(res, file) {
   res.setHeader('Cache-Control', HASHED_NAME.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache')
+  // So that the server's bare address, which people type, opens offline too.
+  if (path.basename(file).startsWith('sw.js')) res.setHeader('Service-Worker-Allowed', '/')
 }
 
 /** Adds the routes to `app`. */

@@ -1,14 +1,13 @@
 // Gives a screen its event, or says why the user can no longer open it.
-import { useNavigation } from '@react-navigation/native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 import { can } from '@organizer/shared/permissions.js'
 import BlankSlate from '../components/BlankSlate.jsx'
 import Loaded from '../components/Loaded.jsx'
 import Page from '../components/Page.jsx'
-import SoftButton from '../components/SoftButton.jsx'
 import EventProvider from '../context/EventContext.jsx'
 import { useEvents } from '../queries/events.js'
 import { useNow } from '../hooks/useNow.js'
+import BackToEvents from './BackToEvents.jsx'
 
 const GONE = {
   title: 'This event is no longer open to you',
@@ -17,7 +16,6 @@ const GONE = {
 const NOT_ALLOWED = { title: 'Your role does not allow this', text: 'Ask the event’s Owner if you need it.' }
 
 export default function EventGate({ eventId, needs = 'viewEvent', children }) {
-  const navigation = useNavigation()
   const now = useNow()
   const query = useEvents({ refetchOnMount: false })
   const event = query.data?.events.find(({ id }) => id === eventId)
@@ -31,12 +29,9 @@ export default function EventGate({ eventId, needs = 'viewEvent', children }) {
   return (
     <Page top={<SafeAreaView edges={['top']} />}>
       <Loaded query={query} what="the event">
-        {() => (
-          <BlankSlate icon="lock" {...(event ? NOT_ALLOWED : GONE)}>
-            <SoftButton label="Back to your events" onPress={() => navigation.popToTop()} />
-          </BlankSlate>
-        )}
+        {() => <BlankSlate icon="lock" {...(event ? NOT_ALLOWED : GONE)} />}
       </Loaded>
+      <BackToEvents />
     </Page>
   )
 }

@@ -15,7 +15,7 @@ const config = {
   initialRouteName: 'Events',
   screens: {
     SignIn: 'sign-in',
-    // Not the bare `/app`, which lies outside what the browser keeps for offline use.
+    // Not the bare `/app`, which lies outside the scope of the app on a home screen.
     Events: 'events',
     Event: { path: 'events/:eventId', initialRouteName: 'Dashboard', screens: TAB_PATHS },
     ...Object.fromEntries([...USER_SCREENS, ...EVENT_SCREENS].map(({ name, path }) => [name, path])),

@@ -26,7 +26,7 @@ export const keepOffline = once(() => {
   let next = null
 
   async function check() {
-    registration = await serviceWorker.register('/app/sw.js')
+    registration = await serviceWorker.register('/app/sw.js', { scope: '/' })
     await registration.update()
   }
   // It fails offline and under a certificate that the phone does not trust. The app runs all the same.
