@@ -4,5 +4,7 @@ import SoftButton from '../components/SoftButton.jsx'
 
 export default function BackToEvents() {
   const navigation = useNavigation()
-  return <SoftButton label="Back to your events" icon="arrow-left" onPress={() => navigation.popToTop()} />
+  return (
+    <SoftButton label="Back to your events" icon="arrow-left" ground="none" onPress={() => navigation.popToTop()} />
+  )
 }
