@@ -131,7 +131,8 @@ test('an online event, from the import to its end', async (t) => {
   await ana.shot('ticket-too-early')
   await second.sees('Not open yet')
   server.clock.advance(joinOpensAt(event) - server.clock.now() - 2000)
-  await ana.page.reload()
+  // A phone learns the server's time when it connects, and no real clock jumps like this.
+  for (const device of [ana, app, second]) await device.page.reload()
   await ana.button('Join').waitFor()
   await ana.shot('ticket-join')
   await second.figures('Joined: 0')
