@@ -196,6 +196,22 @@ test('a shop’s file with one corrected column, and then its newer export, doub
   )
 })
 
+test('a list that would double everybody is imported only once its question is answered', async (t) => {
+  const { owner, event, app } = await open(t, 'Import a list')
+  const list = (prefix) => ['Name,Barcode', `Ana,${prefix}1`, `Ben,${prefix}2`]
+  await owner.ok.post(`${event.path}/imports`, list('A').join('\n'))
+  await chooseFile(app, csv(list('B')))
+  await app.figures('New: 2')
+  await app.tap('Import')
+  await app.sees(/Say whether these are the same tickets\.$/)
+  await app.shot('import-doubling')
+  await app.choose('The same tickets')
+  await app.figures('New: 0', 'Updated: 2')
+  await app.lacks(/Say whether these are the same tickets\.$/)
+  await importIt(app)
+  assert.deepEqual((await fullRoster(owner, event)).map(({ altCode }) => altCode).sort(), ['B1', 'B2'])
+})
+
 test('the preview says who changes, offers room for walk-ins, and brings a refund back only when ticked', async (t) => {
   const { owner, event, app } = await open(t, 'Import a list', { viewport: { width: 320, height: 640 } })
   const long = 'Maximiliane Featherstonehaugh-Cholmondeley'

@@ -41,12 +41,12 @@ export function useListPreview(file, options) {
   })
 }
 
-/** The mutation that imports `file` with the options that it is given. */
+/** The mutation that imports `file` with the options `chosen` in its preview, and those `confirmed` at the end. */
 export function useListUpload(file) {
   const send = useSend(file)
   const queryClient = useQueryClient()
   return useMutation({
-    mutationFn: (options) => send(options),
+    mutationFn: ({ chosen, confirmed }) => send({ ...chosen, ...confirmed }),
     // An import may add ticket types.
     onSettled: () => void queryClient.invalidateQueries({ queryKey: EVENTS }),
   })

@@ -1,4 +1,5 @@
 // The import itself, once its preview has been checked.
+import { isEqual } from 'es-toolkit'
 import { counted } from '@organizer/shared/text.js'
 import { useConfirm } from '../../context/ConfirmContext.jsx'
 import { useListUpload } from '../../queries/lists.js'
@@ -24,16 +25,16 @@ export function useListImport(file, { query, options }) {
     const cancelMissing = Boolean(options.cancelMissing) && report.missing.length > 0
     if (cancelMissing && !(await confirm(cancelQuestion(report.missing)))) return
     // Its error is shown as `failure`.
-    await upload.mutateAsync({ ...options, ...settings.options, cancelMissing }).catch(() => {})
+    await upload.mutateAsync({ chosen: options, confirmed: { ...settings.options, cancelMissing } }).catch(() => {})
   })
 
-  const interrupted = upload.error?.reason === 'offline' ? ' Sending it again doubles nobody.' : ''
+  // A refusal is about the choices that it was sent with.
+  const error = isEqual(upload.variables?.chosen, options) ? upload.error : null
+  const interrupted = error?.reason === 'offline' ? ' Sending it again doubles nobody.' : ''
   return {
     settings,
     start: { ...start, disabled: !report || query.isFetching || Boolean(settings.wrong) },
-    failure: settings.wrong
-      ? `Check the ticket type ${settings.wrong.name}.`
-      : upload.error && upload.error.message + interrupted,
-    result: upload.data && { ...upload.data, cancelledMissing: upload.variables.cancelMissing },
+    failure: settings.wrong ? `Check the ticket type ${settings.wrong.name}.` : error && error.message + interrupted,
+    result: upload.data && { ...upload.data, cancelledMissing: upload.variables.confirmed.cancelMissing },
   }
 }
