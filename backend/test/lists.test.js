@@ -73,12 +73,12 @@ for (const [name, { figures, scans = {}, has }] of Object.entries(EXAMPLES)) {
 test('seven rows with one e-mail are seven tickets, also when two imports race', async () => {
   const event = await listEvent(owner)
   const list = ['Name,Email,Ticket type', ...Array(7).fill('Ana López,ana@example.com,VIP')]
-  const long = [...list, ...Array.from({ length: 1200 }, (_, i) => `Guest ${i % 50},,VIP`)]
+  const long = [...list, ...Array.from({ length: 2200 }, (_, i) => `Guest ${i % 50},,VIP`)]
   const replies = await Promise.all([event.load(long), event.load(long)])
-  assert.equal(replies[0].added + replies[1].added, 1207)
+  assert.equal(replies[0].added + replies[1].added, 2207)
   assert.deepEqual(
     (await event.figures()).sales.byType.map(({ sold }) => sold),
-    [0, 1207],
+    [0, 2207],
   )
   assert.deepEqual(counts(await event.load(list)), [0, 0, 7])
 })

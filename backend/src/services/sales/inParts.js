@@ -10,7 +10,8 @@ import { asCandidate, MATCHED_COLUMNS } from './matcher.js'
 import { dropBarcode } from './rehearsal.js'
 import { missingFields } from './saleChanges.js'
 
-const TICKETS_PER_CHANGE = 1000
+// Each commit rewrites most pages of the indexes, so smaller parts cost time, and larger ones hold the doors longer.
+const TICKETS_PER_CHANGE = 2000
 
 /** The refusal for an import whose types were edited while it ran. */
 export const typesChanged = () => invalid('The event’s ticket types have just changed. Import the list again.')
