@@ -299,6 +299,25 @@ test('acknowledged operations give way before the roster and the queue', async (
   assert.deepEqual([await kindOf(phone, codes[0]), sentKeys(phone), stateOf(phone).stored], ['checked_in', [], true])
 })
 
+test('what was queued again before storage ran out is sent', async (t) => {
+  const { codes, phones, restore, present } = await setUp(t, 2)
+  const [phone] = phones
+  for (const code of codes) await phone.door.checkIn(code)
+  await phone.sync()
+  await restore()
+  const { setItem } = phone.storage
+  let queued = 0
+  const filling = t.mock.method(phone.storage, 'setItem', (key, value) =>
+    key.startsWith('queue/') && ++queued > 1
+      ? Promise.reject(new Error('database or disk is full'))
+      : setItem(key, value),
+  )
+  await phone.door.pull()
+  filling.mock.restore()
+  await phone.sync()
+  assert.deepEqual([await present(), stateOf(phone).remembered], [1, 1])
+})
+
 test('acknowledged operations are kept for as long as the event takes operations', async (t) => {
   const { server, owner, event, codes, phones } = await setUp(t, 1)
   const [phone] = phones

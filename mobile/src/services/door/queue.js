@@ -58,13 +58,17 @@ export function createQueue({ eventId, store, entries: loaded, isListed }) {
     async putBack(items) {
       let position = entries[0]?.position ?? nextPosition
       const added = new Map()
-      for (const item of [...items].reverse()) {
-        const { id } = item.operation
-        const entry = { ...find(id), eventId, position: --position, ...item, problem: null, again: true }
-        await store.save(entry)
-        added.set(id, entry)
+      try {
+        for (const item of [...items].reverse()) {
+          const { id } = item.operation
+          const entry = { ...find(id), eventId, position: --position, ...item, problem: null, again: true }
+          await store.save(entry)
+          added.set(id, entry)
+        }
+      } finally {
+        // Those that were stored before storage ran out may be the only copies left.
+        entries = [...added.values()].reverse().concat(entries.filter(({ operation }) => !added.has(operation.id)))
       }
-      entries = [...added.values()].reverse().concat(entries.filter(({ operation }) => !added.has(operation.id)))
     },
 
     /** Gives each entry the code that `codeFor(code)` names. */
