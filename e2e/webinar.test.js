@@ -28,7 +28,7 @@ async function delivered(subject, ...names) {
 
 function goTo(instant) {
   server.clock.advance(instant - server.clock.now())
-  server.app.locals.linkMails.wake()
+  server.app.locals.mailWorker.wake()
 }
 
 test('a webinar’s attendees get each mail once, at its time, with a link that works', async (t) => {

@@ -13,7 +13,7 @@ import { createDiskReserve } from './services/diskReserve.js'
 import { createDesk } from './services/door/desk.js'
 import { createFigures } from './services/events/figures.js'
 import { createFiles } from './services/community/files.js'
-import { startLinkMails } from './services/links/mailWorker.js'
+import { startMailWorker } from './services/links/mailWorker.js'
 import { startLive } from './services/events/live.js'
 import { createHealthCheck } from './services/health.js'
 import { createMailer } from './services/mailer.js'
@@ -88,7 +88,7 @@ export async function startServer(settings, given = {}) {
   async function stop() {
     const closed = new Promise((resolve) => server.close(resolve))
     const deadline = setTimeout(() => server.closeAllConnections(), GRACE_MS)
-    await Promise.all([parts.live?.stop(), parts.linkMails?.stop(), parts.announcer?.stop()])
+    await Promise.all([parts.live?.stop(), parts.mailWorker?.stop(), parts.announcer?.stop()])
     const sweep = setInterval(() => server.closeIdleConnections(), 10)
     await closed
     clearTimeout(deadline)
@@ -103,7 +103,7 @@ export async function startServer(settings, given = {}) {
     await using('HOST and PORT', () => once(server.listen(settings.port, settings.host, BACKLOG), 'listening'))
     const { port } = server.address()
     parts.settings.publicUrl ??= settings.lan ? `https://${settings.lan}:${port}` : `http://localhost:${port}`
-    parts.linkMails = startLinkMails(parts)
+    parts.mailWorker = startMailWorker(parts)
     return { port, app, server, stop }
   } catch (error) {
     await stop()

@@ -24,8 +24,8 @@ test('what was waiting goes out with its note, what was sent stays sent, and wha
     eventFields,
     onDisk: true,
   })
-  const { db, linkMails } = server.app.locals
-  await linkMails.stop()
+  const { db, mailWorker } = server.app.locals
+  await mailWorker.stop()
   await restoreReleasedTables(db)
   const asked = (id, note) => ({ id, eventId: event.id, note, signature: note, askedAt: Date.now() - 1000 + id })
   await db('linkMailings').insert([asked(1, 'Overwritten'), asked(2, 'Room 1'), asked(3, 'Room 2')])

@@ -4,7 +4,7 @@ import { once } from 'node:events'
 import net from 'node:net'
 import { test } from 'node:test'
 import { HOUR, MINUTE } from '../../shared/src/times.js'
-import { startLinkMails } from '../src/services/links/mailWorker.js'
+import { startMailWorker } from '../src/services/links/mailWorker.js'
 import { claimMails } from '../src/services/links/mailQueue.js'
 import { eventually } from './support/eventually.js'
 import { createHold, recipients, startMailing } from './support/mailing.js'
@@ -61,7 +61,7 @@ test('a mail that goes again, since its answer never came, has the same Message-
 test('two senders on one database never send the same mail', async (t) => {
   const { server, tickets, ask, mails, finished } = await startMailing(t, 120)
   await ask('all')
-  const second = startLinkMails(server.app.locals)
+  const second = startMailWorker(server.app.locals)
   await finished()
   await second.stop()
   assert.deepEqual(recipients(mails()), addressesOf(tickets))

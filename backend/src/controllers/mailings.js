@@ -53,7 +53,7 @@ export async function list(req, res) {
     .limit(LISTED)
   res.json({
     mailings: await presentMailings(parts, req.event, rows),
-    ...(await parts.linkMails.surveyOf(eventId)),
+    ...(await parts.mailWorker.surveyOf(eventId)),
     blocked: await missingSetting(parts, eventId),
   })
 }
@@ -70,7 +70,7 @@ export async function create(req, res) {
   await assertMayMail(parts, eventId)
   const { id, repeated } = await changeEvent(parts, eventId, (change) => openMailing(change, req))
   await queueMails(parts, { id, eventId })
-  parts.linkMails.wake()
+  parts.mailWorker.wake()
   res.json({ ...(await progressOf(parts, eventId)), mailing: await presentOne(parts, req.event, id), repeated })
 }
 
@@ -92,6 +92,6 @@ export async function retry(req, res) {
   await assertMayMail(parts, eventId)
   await changeEvent(parts, eventId, async (change) => retryMailing(change, await loadMailing(change.trx, eventId, id)))
   await queueMails(parts, { id, eventId })
-  parts.linkMails.wake()
+  parts.mailWorker.wake()
   res.json(await presentOne(parts, req.event, id))
 }

@@ -81,6 +81,6 @@ export async function send(req, res) {
   const { id, email, repeated } = await changeEvent(parts, req.event.id, (change) =>
     queueOne(parts, change, { ticketId: req.params.ticketId, createKey: req.createKey }),
   )
-  parts.linkMails.wake()
+  parts.mailWorker.wake()
   res.json({ email, ...outcomeOf(await awaitAnswer(parts, req.event, id), email), repeated })
 }

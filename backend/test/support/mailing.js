@@ -91,7 +91,7 @@ export async function startMailing(t, guests, { smtpOptions, via, eventFields, .
   /** Moves the clock on, and has the sender look at once. */
   function wait(millis) {
     server.clock.advance(millis)
-    server.app.locals.linkMails.wake()
+    server.app.locals.mailWorker.wake()
   }
 
   return { server, owner, event, tickets, path, progress, ask, mails, finished, mailed, start, list, reaches, wait }

@@ -78,7 +78,7 @@ async function sendDue(parts, stopping) {
 }
 
 /** Starts the job, and gives `{ wake, stop, surveyOf }`. A server that cannot mail links leaves the queue alone. */
-export function startLinkMails(parts) {
+export function startMailWorker(parts) {
   const able = parts.settings.smtpUrl && linksReachOthers(parts.settings)
   const work = async (stopping) => able && sendDue(parts, stopping)
   return { ...startWorker(work, { everyMs: EVERY_MS, log: parts.log }), surveyOf: createSurvey(parts.db) }
