@@ -5,28 +5,23 @@
 const PLAIN_LETTERS = {
   ß: 'ss', ł: 'l', ø: 'o', đ: 'd', ð: 'd', þ: 'th', æ: 'ae', œ: 'oe', ı: 'i', ħ: 'h', ŧ: 't', ŋ: 'n', ə: 'e', ς: 'σ',
 }
-const UNSPLIT_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g')
 // Latin, Greek and Cyrillic accents; Hebrew and Arabic vowel marks; invisible characters; apostrophes.
-const ACCENT = /[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]/g
-const SILENT = /[\u0640\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff'`\u2018\u2019\u02bb\u02bc\u2032]/g
+const ACCENTS = '\u0300-\u036f\u0591-\u05c7\u064b-\u065f'
+const SILENT = "\u0640\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff'`\u2018\u2019\u02bb\u02bc\u2032"
+const DASHES = '\u2010\u2011\u2012\u2013\u2014\u2015\u2212'
+const REPLACEMENTS = { ...PLAIN_LETTERS, ...Object.fromEntries(Array.from(DASHES, (dash) => [dash, '-'])) }
+// One pattern, since a phone folds its whole roster at each start and every pass over it takes time.
+const FOLDED = new RegExp(`[${ACCENTS}${SILENT}${Object.keys(REPLACEMENTS).join('')}]`, 'g')
 // An acute accent that was typed as an apostrophe. Normalizing would make it a space.
-const LONE_ACUTE = /\u00b4/g
-const DASH = /[\u2010-\u2015\u2212]/g
-const ASCII = /^[ -~]*$/
+const LONE_ACUTE = '\u00b4'
 const SPELLED_OUT = { ä: 'ae', ö: 'oe', ü: 'ue', ø: 'oe', å: 'aa' }
 const UMLAUT = /[äöüøå]/gi
 
+const replacementOf = (character) => REPLACEMENTS[character] ?? ''
+
 /** Text without letter case, accents or apostrophes, so that `obrien` equals `O’Brien`. */
 export function fold(text) {
-  if (ASCII.test(text)) return text.toLowerCase().replace(SILENT, '')
-  return text
-    .replace(LONE_ACUTE, '')
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(ACCENT, '')
-    .replace(SILENT, '')
-    .replace(DASH, '-')
-    .replace(UNSPLIT_LETTER, (letter) => PLAIN_LETTERS[letter])
+  return text.replaceAll(LONE_ACUTE, '').normalize('NFKD').toLowerCase().replace(FOLDED, replacementOf)
 }
 
 /** Text as it is typed on a keyboard without umlauts: `Mueller` for `Müller`. */
