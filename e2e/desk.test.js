@@ -49,11 +49,11 @@ for (const [width, size] of Object.entries({ 390: {}, 320: SMALL })) {
     await send(owner, event, [operation('check_in', { code }), operation('print', { code, printResult: 'ok' })])
     await app.figures('Checked in: 1/1')
     await showCode(app.page, code)
-    const verdict = await seesVerdict(app, /^Already checked in/, 'Badge already printed')
+    const verdict = await seesVerdict(app, /^Already checked in/, 'Badge already sent to print')
     assert.equal(await verdict.evaluate((card) => getComputedStyle(card).backgroundColor), 'rgb(245, 158, 11)')
     await app.shot(`verdict-amber-${width}`)
     await app.tap('Details')
-    await app.sees(/^Badge already printed at \d\d:\d\d$/)
+    await app.sees(/^Badge already sent to print at \d\d:\d\d$/)
   })
 
   test(`at ${width} px, a row checks its person in and stays in place, and the list filters by type`, async (t) => {

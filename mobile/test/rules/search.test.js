@@ -91,7 +91,8 @@ test('after any changes the roster lists, finds and nearly finds as a new one wi
       changed.merge(
         people.map(([at, firstName, lastName]) => ticketOf({ firstName, lastName, revision: ++revision }, at)),
       )
-      changed.search(query)
+      if (people.length % 2) changed.search(query)
+      else changed.prepareSearch()
     }
     const fresh = createRoster()
     fresh.merge(changed.all())

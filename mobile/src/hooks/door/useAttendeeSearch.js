@@ -1,5 +1,5 @@
 // The Check-in screen's search, filters and results.
-import { useCallback, useDeferredValue, useMemo, useState } from 'react'
+import { useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react'
 import { useEvent } from '../../context/EventContext.jsx'
 import { createHandScanner } from '../../utils/door/handScanner.js'
 import { useDoorState } from './useDoor.js'
@@ -56,6 +56,14 @@ export function useAttendeeSearch(query, chosenFilter, ticketTypeId) {
       isNarrowed,
     }
   }, [door, state, query, filter, ticketTypeId, narrowing])
+
+  // The list shows first. Its texts are read in the idle moments before the first key.
+  useEffect(() => {
+    let timer = setTimeout(function step() {
+      if (door.roster().prepareSearch()) timer = setTimeout(step)
+    })
+    return () => clearTimeout(timer)
+  }, [door, state])
 
   const keep = useCallback((ticket) => narrowing.keep.add(ticket.id), [narrowing])
   return { ...found, state, query, filter, keep }

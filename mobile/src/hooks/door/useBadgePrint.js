@@ -57,7 +57,7 @@ export function usePrintAfterCheckIn() {
       if (!wanted) return
       const due = tickets.filter((ticket) => !ticket.printedAt)
       if (due.length > 0) mutate(due)
-      else notify('This badge was already printed.')
+      else notify('This badge was already sent to print.')
     },
     [wanted, mutate, notify],
   )

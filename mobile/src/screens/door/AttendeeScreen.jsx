@@ -42,7 +42,7 @@ function Heading({ ticket }) {
       </Row>
       {ticket.checkedInAt && <Copy quiet>{`${format.words.present} ${arrivalText(ticket, zone, now)}`}</Copy>}
       {ticket.printedAt && (
-        <Fact icon="printer">{`Badge already printed at ${formatWhen(ticket.printedAt, zone, now)}`}</Fact>
+        <Fact icon="printer">{`Badge already sent to print at ${formatWhen(ticket.printedAt, zone, now)}`}</Fact>
       )}
       <Callout title={ticket.note} />
       {isUsedTwice(ticket) && (

@@ -57,7 +57,7 @@ function Holder({ ticket, color }) {
       )}
       {ticket.printedAt && (
         <VerdictLine icon="printer" color={color}>
-          Badge already printed
+          Badge already sent to print
         </VerdictLine>
       )}
     </>

@@ -111,6 +111,8 @@ export function createRoster() {
       return ticketsOf(search.find(query, unlisted), { filter, ticketTypeId, keep })
     },
 
+    prepareSearch: search.prepare,
+
     /** As `search`, but for names that are spelled nearly like the query. */
     near: (query, filter, narrowing) => ticketsOf(search.near(query), { filter, ...narrowing }),
 
@@ -132,7 +134,7 @@ export function createRoster() {
         if (row && row.ticket.revision >= ticket.revision) continue
         if (row) byCode.remove(row.ticket, row)
         else {
-          row = { ticket, shown: null, words: null, name: '', text: '', codes: '' }
+          row = { ticket, shown: null, sortKey: null, words: null, name: '', text: '', codes: '' }
           byId.set(ticket.id, row)
           rows.push(row)
         }

@@ -1,8 +1,8 @@
 // Searches the roster's rows. Plain loops with few calls, since they run over every ticket and Hermes has no JIT.
 import { sortBy, sumBy, union } from 'es-toolkit'
 import { hasWords } from '@organizer/shared/text.js'
-import { byText, insertRow, pageOf, paginate, placesWith, removeRow, rowsOf } from './searchPages.js'
-import { readingsOf, searchTextsOf, squeeze } from './searchTexts.js'
+import { bySortKey, insertRow, joinPage, pageOf, paginate, placesWith, removeRow, rowsOf } from './searchPages.js'
+import { readingsOf, searchTextsOf, sortKeyOf, squeeze } from './searchTexts.js'
 import { createSpellings } from './spellings.js'
 
 // A shorter text would match random codes when it is meant as a name.
@@ -68,11 +68,11 @@ function nearlyMatching(spellings, query) {
   return [...new Set(sought.flatMap(({ near }) => [...near.keys()]))]
     .map((row) => ({ row, slips: slipsIn(row) }))
     .filter(({ slips }) => slips < Infinity)
-    .sort((a, b) => a.slips - b.slips || byText(a.row, b.row))
+    .sort((a, b) => a.slips - b.slips || bySortKey(a.row, b.row))
     .map(({ row }) => row)
 }
 
-/** An index of rows, each with its ticket as `shown`. Its work waits for a search, so scanning never pays for it. */
+/** An index of rows, each with its ticket as `shown`. It is sorted only when asked, and reads its texts only for a query. */
 export function createSearch() {
   const spellings = createSpellings()
   let pages = []
@@ -83,11 +83,11 @@ export function createSearch() {
     const few = stale.size <= FEW_ROWS
     const added = []
     for (const row of stale) {
-      const isNew = !row.words
-      if (!isNew) spellings.remove(row.words, row)
+      const isNew = row.sortKey === null
+      if (row.words) spellings.remove(row.words, row)
       if (few && !isNew) removeRow(pages, row)
-      Object.assign(row, searchTextsOf(row.shown))
-      spellings.add(row.words, row)
+      row.words = null
+      row.sortKey = sortKeyOf(row.shown)
       if (few) insertRow(pages, row)
       else if (isNew) added.push(row)
     }
@@ -96,9 +96,15 @@ export function createSearch() {
     last = null
   }
 
+  function read(page) {
+    for (const row of page.rows) if (!row.words) spellings.add(Object.assign(row, searchTextsOf(row.shown)).words, row)
+    joinPage(page)
+  }
+
   // A query is asked again at every scan of any door, and a scan changes no text.
   function answersTo(query) {
     if (stale.size > 0) refresh()
+    if (query) for (const page of pages) if (!page.joined) read(page)
     if (last?.query !== query) last = { query }
     return last
   }
@@ -107,12 +113,20 @@ export function createSearch() {
     /** Notes a row that is new, or that reads differently now. */
     touch: (row) => stale.add(row),
 
+    /** Does a small part of the work that the next query would have to do, and gives whether there was any. */
+    prepare() {
+      if (stale.size > 0) refresh()
+      const page = pages.find(({ joined }) => !joined)
+      if (page) read(page)
+      return Boolean(page)
+    },
+
     /** The rows that match, the best first, after those of the `unlisted` rows that do. */
     find(query, unlisted) {
       const found = (answersTo(query).matching ??= matching(pages, query))
       if (unlisted.length === 0) return found
-      const read = unlisted.map((row) => ({ ...row, ...searchTextsOf(row.shown) }))
-      return matching([pageOf(read)], query).concat(found)
+      const page = pageOf(unlisted.map((row) => ({ ...row, ...searchTextsOf(row.shown) })))
+      return matching([joinPage(page)], query).concat(found)
     },
 
     /** The rows whose names are spelled nearly like the query, the nearest first. */

@@ -20,9 +20,12 @@ function runsOf(words) {
   return runs
 }
 
+/** What the roster is sorted by. */
+export const sortKeyOf = (ticket) => fold(fullName(ticket))
+
 /**
  * What a ticket is found by: `words` of the name; `name`, in which a query must start at a space; `text`, which holds
- * it anywhere and is what the roster is sorted by; and `codes`, each between line breaks.
+ * it anywhere; and `codes`, each between line breaks.
  */
 export function searchTextsOf(ticket) {
   const { lastName, email, company, orderId, buyerName, buyerEmail, code, tempCode, altCode, extraCodes } = ticket
