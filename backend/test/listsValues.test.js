@@ -61,6 +61,7 @@ test('an order’s total counts once', async () => {
   assert.deepEqual(await prices(order(25)), [2500, 2500])
   assert.deepEqual(await prices(order(30, 20)), [3000, 2000])
   assert.deepEqual(await prices(order(200), { priceIs: 'order' }), [10000, 10000])
+  assert.deepEqual(await prices(`${order(200)}\n2,Cy,100`), [10000, 10000, 10000])
   assert.deepEqual(await asked(order(200)), ['priceIs', 2, 'row', 'order'])
   assert.deepEqual(await prices(order(200), { priceIs: 'row' }), [20000, 20000])
 })

@@ -1,5 +1,5 @@
 // Turns quantities and amounts, which may be a row's or its whole order's, into one sale for each ticket.
-import { pick, sumBy } from 'es-toolkit'
+import { partition, pick, sumBy } from 'es-toolkit'
 import { LIST_QUESTIONS } from '../../../../shared/src/lists.js'
 import { eachInTurns, groupInTurns } from '../../utils/pacing.js'
 import { assertMayFit } from './entries.js'
@@ -32,15 +32,19 @@ function settleQuantities(order, answer) {
   }
 }
 
-// The heading allows one or two `scopes` for an amount. Of two, one is taken unasked only if it gives the types' prices.
-function scopeOf(orders, scopes, answer) {
+// The heading allows one or two `scopes` for an amount. Of two, one is taken unasked only if it gives the usual prices:
+// the types' own, or what the list shows for an order of one ticket.
+function scopeOf(all, scopes, answer) {
+  const [singles, orders] = partition(all, (order) => order.length === 1 && order[0].length === 1)
+  const alone = new Map(singles.filter(([[sale]]) => sale.minor > 0).map(([[sale]]) => [sale.type, sale.minor]))
+  const isUsual = (sales, minor) => [listPrice(sales), sumBy(sales, ({ type }) => alone.get(type))].includes(minor)
   const coveredBy = (row, order) => ({ ticket: [row[0]], row, order: order.flat() })
   const doubts = orders
     .flatMap((order) => (scopes.includes('order') ? order.slice(0, 1) : order).map((row) => coveredBy(row, order)))
     .filter((covered) => covered.row[0].minor > 0 && covered[scopes[0]].length < covered[scopes.at(-1)].length)
   const differs = doubts.some(({ order }) => scopes.includes('order') && amountsIn(order).length > 1)
   if (doubts.length === 0 || differs) return answer('priceIs', scopes[0])
-  const fitting = scopes.filter((scope) => doubts.some((doubt) => listPrice(doubt[scope]) === doubt.row[0].minor))
+  const fitting = scopes.filter((scope) => doubts.some((doubt) => isUsual(doubt[scope], doubt.row[0].minor)))
   const [{ line, amount }] = doubts[0].row
   const labels = pick(LIST_QUESTIONS.priceIs.choices, scopes)
   return answer('priceIs', fitting.length === 1 ? fitting[0] : undefined, { line, value: amount.text }, labels)
@@ -57,11 +61,7 @@ export async function priceTickets(entries, { columns, answer, note }) {
   await eachInTurns(groups, (order) => settleQuantities(order, answer))
   assertMayFit(sumBy(entries, ({ quantity }) => quantity))
   const orders = groups.map((order) => order.map(salesOf))
-  const scope = scopeOf(
-    orders.filter((order) => order.length > 1 || order[0].length > 1),
-    scopes,
-    answer,
-  )
+  const scope = scopeOf(orders, scopes, answer)
   await eachInTurns(orders, (order) => {
     const totals = scope === 'order' ? amountsIn(order.flat()) : []
     for (const row of order) {

@@ -6,9 +6,9 @@ import { ApiError } from '../../utils/apiError.js'
 export const quoted = (text) => `“${text.length > 60 ? `${text.slice(0, 60).toWellFormed()}…` : text}”`
 
 /** A 422 about one value, whose `question` tells a client what to ask and which option takes the answer. */
-export function question(option, { line, value }, labels = LIST_QUESTIONS[option].choices) {
+export function question(option, { line, value, subject = quoted(value) }, labels = LIST_QUESTIONS[option].choices) {
   const choices = Object.entries(labels).map(([answer, label]) => ({ value: answer, label }))
-  const message = `${line ? `Line ${line}: ` : ''}${quoted(value)} ${LIST_QUESTIONS[option].doubt}`
+  const message = `${line ? `Line ${line}: ` : ''}${subject} ${LIST_QUESTIONS[option].doubt}`
   return new ApiError(422, 'invalid', message, undefined, { question: { option, line, value, choices } })
 }
 

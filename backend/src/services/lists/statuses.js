@@ -62,8 +62,10 @@ export function createStatuses(columns, given = {}, remembered = {}) {
     const spoken = own.filter(({ word, chosen, column }) => word || chosen || !blankSaysNothing.has(column))
     const isValid = spoken.some(({ word, status, column }) => word && status && column.field !== 'refunded')
     const doubt = spoken.find(({ word, status }) => !status && (word || !isValid))
-    if (doubt) throw question('statuses', { line, value: doubt.word || `A blank under ${doubt.column.header}` })
-    return spoken.length > 0 ? 'valid' : undefined
+    if (!doubt) return spoken.length > 0 ? 'valid' : undefined
+    const isCell = doubt.word && stated.includes(doubt.column)
+    const subject = `${doubt.word || 'a blank'} under ${quoted(doubt.header)}`
+    throw question('statuses', { line, value: doubt.word, subject: isCell ? undefined : subject })
   }
 
   return {
