@@ -99,7 +99,7 @@ test('a walk-in that was turned down after the server had made it holds up nothi
   // A batch that arrives garbled is refused whole.
   phone.network = (deliver, request) => deliver((request.data = '{}'))
   await phone.door.undo(ticket)
-  await phone.door.send()
+  await eventually(() => assert.ok(phone.door.state.get().entries[0].problem))
   phone.network = NETWORKS.working
   await phone.door.pull()
   await eventually(() => assert.equal(queued(phone).length, 1), 5000)
