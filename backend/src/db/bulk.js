@@ -2,6 +2,7 @@
 import { chunk, pick } from 'es-toolkit'
 
 const ROWS_PER_STATEMENT = 500
+const ROWS_PER_SWEEP = 20
 
 /** The rows of `query()` whose `column` holds one of `values`. */
 export async function selectIn(query, column, values) {
@@ -10,6 +11,14 @@ export async function selectIn(query, column, values) {
     rows.push(await query().whereIn(column, part))
   }
   return rows.flat()
+}
+
+/**
+ * Deletes some rows of `query()`, each by its primary `key`. MySQL would else lock an index before the row, and
+ * deadlock with a write of that row.
+ */
+export async function deleteByKey(query, key) {
+  for (const value of await query().limit(ROWS_PER_SWEEP).pluck(key)) await query().where(key, value).delete()
 }
 
 // SQLite takes longer to compile a statement of 500 rows than to run one of a single row 500 times, and it holds

@@ -2,6 +2,7 @@
 import { createHmac } from 'node:crypto'
 import { SIGN_IN_CODE_LENGTH } from '../../../../shared/src/schemas/accounts.js'
 import { DAY, HOUR, MINUTE } from '../../../../shared/src/times.js'
+import { deleteByKey } from '../../db/bulk.js'
 import { newToken } from '../../utils/secrets.js'
 
 export const CODE_MINUTES = 10
@@ -37,9 +38,7 @@ function withNewCode(row) {
  * and is not to be sent again yet.
  */
 export async function issueCode({ db, now, signingKey }, email) {
-  await db('signInAttempts')
-    .where('hourStart', '<', now() - DAY)
-    .delete()
+  await deleteByKey(() => db('signInAttempts').where('hourStart', '<', now() - DAY), 'email')
   return db.transaction(async (trx) => {
     await trx('signInAttempts').insert({ email, hourStart: now() }).onConflict('email').merge(['email'])
     const last = await lockAddress(trx, email, now())

@@ -13,6 +13,7 @@ const JPEG_OR_PNG = /^(ffd8ff|89504e470d0a1a0a)/
 const MEGAPIXELS = 65
 // For an image that is held whole. Shrinking one also takes memory by its width.
 const HELD = { megabytes: 80, edge: 10_000 }
+const SMALL_BYTES = 2e6
 
 const inTurn = pLimit(1)
 
@@ -45,6 +46,12 @@ function assertFits(header) {
     refuse(`${kind} can be at most ${HELD.edge.toLocaleString('en')} pixels wide or high`)
 }
 
+// The app sends none that is.
+function isLarge(header) {
+  const { width, height } = header
+  return Math.max(width, height) > PHOTO_EDGE || width * height * heldBytesPerPixel(header) > SMALL_BYTES
+}
+
 // Each of Node's worker threads would keep the memory that a large image took. A process gives it back as it ends.
 async function shrinkApart(file) {
   const script = new URL('./shrinkPhoto.child.js', import.meta.url)
@@ -60,7 +67,5 @@ async function shrinkApart(file) {
 export async function decodePhoto(file) {
   const header = await readHeader(file)
   assertFits(header)
-  // The app sends none that is.
-  const isLarge = Math.max(header.width, header.height) > PHOTO_EDGE
-  return (await inTurn(isLarge ? shrinkApart : shrinkPhoto, file)) ?? refuse()
+  return (await inTurn(isLarge(header) ? shrinkApart : shrinkPhoto, file)) ?? refuse()
 }

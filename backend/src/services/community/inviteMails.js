@@ -1,6 +1,7 @@
 // Tells somebody of their invite. An address is mailed only a few times a day, whoever asks.
 import { ROLE_LABELS } from '../../../../shared/src/permissions.js'
 import { DAY } from '../../../../shared/src/times.js'
+import { deleteByKey } from '../../db/bulk.js'
 import { digest } from '../../utils/secrets.js'
 import { INVITE_LIFETIME } from './invites.js'
 
@@ -9,9 +10,7 @@ const MAILS_PER_DAY = 5
 // Replaces the times of the address's mails in the last 24 hours by what `change` gives, and gives the earlier ones.
 async function changeTimes({ db, now }, address, change) {
   const [at, addressHash] = [now(), digest(address)]
-  await db('inviteMails')
-    .where('lastAt', '<', at - DAY)
-    .delete()
+  await deleteByKey(() => db('inviteMails').where('lastAt', '<', at - DAY), 'addressHash')
   return db.transaction(async (trx) => {
     // A second request waits here for the first one's transaction.
     await trx('inviteMails')
