@@ -15,7 +15,8 @@ export async function shrinkPhoto(file) {
       .rotate()
       .flatten({ background: 'white' })
       .resize(PHOTO_EDGE, PHOTO_EDGE, { fit: 'inside', withoutEnlargement: true })
-      .jpeg({ quality: 85 })
+      // Optimised coding holds the whole image.
+      .jpeg({ quality: 85, optimiseCoding: false })
       .toBuffer({ resolveWithObject: true })
     const thumbnail = await sharp(full)
       .resize(THUMBNAIL_EDGE, THUMBNAIL_EDGE, { fit: 'cover', withoutEnlargement: true })
