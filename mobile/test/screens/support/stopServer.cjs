@@ -1,2 +1,7 @@
-// Stops the screen tests' server.
-module.exports = () => globalThis.testServer.disconnect()
+// Stops the screen tests' server, and waits until it has ended.
+const { once } = require('node:events')
+
+module.exports = async () => {
+  globalThis.testServer.disconnect()
+  await once(globalThis.testServer, 'exit')
+}
