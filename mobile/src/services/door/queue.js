@@ -54,20 +54,20 @@ export function createQueue({ eventId, store, entries: loaded, isListed }) {
       entries = [...entries, entry]
     },
 
-    /** Puts acknowledged operations, each `{ operation, name }`, in front of the queue. */
+    /**
+     * Puts acknowledged operations, each `{ operation, name }`, in front of the queue. One that is in it keeps its
+     * place, so that the order holds wherever this is cut short and begun again.
+     */
     async putBack(items) {
-      let position = entries[0]?.position ?? nextPosition
-      const added = new Map()
-      try {
-        for (const item of [...items].reverse()) {
-          const { id } = item.operation
-          const entry = { ...find(id), eventId, position: --position, ...item, problem: null, again: true }
+      for (const item of [...items].reverse()) {
+        const held = find(item.operation.id)
+        if (held) await replace(held, { ...item, problem: null })
+        else {
+          const position = (entries[0]?.position ?? nextPosition) - 1
+          const entry = { eventId, position, ...item, problem: null, again: true }
           await store.save(entry)
-          added.set(id, entry)
+          entries = [entry, ...entries]
         }
-      } finally {
-        // Those that were stored before storage ran out may be the only copies left.
-        entries = [...added.values()].reverse().concat(entries.filter(({ operation }) => !added.has(operation.id)))
       }
     },
 
