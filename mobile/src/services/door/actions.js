@@ -30,12 +30,8 @@ export function createActions({ api, clock, newId, randomBytes, ready, rosterSyn
     return operation
   }
 
-  // While a walk-in is queued, all that follows names it by its temporary code, which holds even without the roster.
-  function enqueueOn(ticket, type, fields) {
-    const { code, tempCode } = ticket
-    const isQueued = tempCode && queue.all().some(({ operation }) => operation.tempCode === tempCode)
-    return enqueue(type, ticket, { ...fields, code: isQueued ? tempCode : code })
-  }
+  // A walk-in is named by its temporary code, which holds without the roster and while a restored server lacks it.
+  const enqueueOn = (ticket, type, fields) => enqueue(type, ticket, { ...fields, code: ticket.tempCode ?? ticket.code })
 
   function refuseEntry(verdict, text) {
     const { kind, ticket } = verdict
