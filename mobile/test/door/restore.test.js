@@ -37,6 +37,7 @@ async function syncAll(phones) {
 }
 
 const kindOf = async (phone, text) => (await phone.door.checkIn(text)).kind
+const signOut = (phone) => phone.stop().then(() => removeKeys(phone.storage, (key) => key.startsWith(CACHE)))
 const stateOf = (phone) => phone.door.state.get()
 const sentKeys = (phone) => [...phone.storage.values.keys()].filter((key) => key.startsWith('sent/'))
 const person = (n) => ({ firstName: 'Ada', lastName: `Walker${n}`, email: `ada${n}@example.com`, countryCode: 'NZ' })
@@ -128,6 +129,21 @@ test('a walk-in keeps its printed code and its link, and what another door did t
   await syncAll(phones)
   const { code, link, prints } = await detail(before)
   assert.deepEqual([code, link, prints, stateOf(phones[1]).entries], [before.code, before.link, before.prints, []])
+})
+
+test('a walk-in’s unsent check-in still shows when a restore took the walk-in and a sign-out the roster', async (t) => {
+  const { event, phones, restore } = await setUp(t, 0)
+  const [phone] = phones
+  const { tempCode } = (await phone.door.walkIn(person(1), event.ticketTypes[0])).ticket
+  await phone.door.undo(phone.door.find(tempCode))
+  await phone.sync()
+  phone.network = (deliver, { method }) => (method === 'get' ? deliver() : NETWORKS.down())
+  await phone.door.checkIn(tempCode)
+  await signOut(phone)
+  await restore()
+  await phone.start()
+  await phone.door.pull()
+  assert.equal(await kindOf(phone, tempCode), 'duplicate')
 })
 
 test('the scan of a ticket that was sold after the backup needs attention, until the shop sends it again', async (t) => {
@@ -223,8 +239,7 @@ test('a phone that was signed out meanwhile heals at its next sign-in, and gives
   const [phone] = phones
   await phone.door.checkIn(codes[0])
   await phone.sync()
-  await phone.stop()
-  await removeKeys(phone.storage, (key) => key.startsWith(CACHE))
+  await signOut(phone)
   await restore()
   await phone.start()
   assert.notEqual(await kindOf(phone, codes[0]), 'checked_in')
