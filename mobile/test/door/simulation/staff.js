@@ -57,13 +57,21 @@ export function createStaff(phone, { server, event, oracle, random, note, fail, 
     allowDuplicateEmail: random.chance(0.3),
   })
 
-  // Edits that waited with a walk-in become part of it, or are dropped with it.
-  function forgetEdits({ tempCode }) {
-    for (const [id, { type, key }] of promised) if (type === 'edit' && key === tempCode) promised.delete(id)
+  // Edits that waited with a walk-in become part of it. So does one that is still being stored, killed or not.
+  function foldingEdits({ tempCode }, started) {
+    const { unfinished } = phone.app
+    function forget() {
+      for (const [id, { type, key }] of promised) if (type === 'edit' && key === tempCode) promised.delete(id)
+      unfinished.delete(forget)
+    }
+    unfinished.add(forget)
+    return started.finally(forget)
   }
 
-  function walkIn(correctedId) {
-    act(door().walkIn(person(), random.pick(event.ticketTypes), correctedId), ({ refusal, ticket, operationId }) => {
+  function walkIn(refused = {}) {
+    const correctedId = refused.id
+    const started = door().walkIn(person(), random.pick(event.ticketTypes), correctedId)
+    act(foldingEdits(refused, started), ({ refusal, ticket, operationId }) => {
       if (refusal) return note(`walk-in stopped: ${refusal}`, phone)
       if (operationId === correctedId) return note('corrected', phone)
       // Its badge can be scanned at any door.
@@ -124,13 +132,12 @@ export function createStaff(phone, { server, event, oracle, random, note, fail, 
       const { operation, problem } = anyProblem() ?? {}
       if (!operation) return
       const choice = random.pick(['resend', 'dismiss', 'correct', 'same person'])
-      if (operation.type === 'walk_in') forgetEdits(operation)
       if (choice === 'same person' && operation.type === 'walk_in' && problem.reason === 'email_exists')
-        return act(door().admitAsHolder(operation.id), () => note('same person', phone))
-      if (choice === 'correct' && operation.type === 'walk_in') return walkIn(operation.id)
+        return act(foldingEdits(operation, door().admitAsHolder(operation.id)), () => note('same person', phone))
+      if (choice === 'correct' && operation.type === 'walk_in') return walkIn(operation)
       if (choice !== 'dismiss') {
         const undone = operation.type === 'undo' && keyOf(oracle.named(operation.code) ?? operation)
-        return undoing(undone, door().resend(operation.id), () => note('resent', phone))
+        return undoing(undone, foldingEdits(operation, door().resend(operation.id)), () => note('resent', phone))
       }
       // A walk-in takes the operations on its ticket with it, also when the app is killed halfway.
       const dismissed = () => {
