@@ -12,7 +12,7 @@ const ConfirmContext = createContext(null)
 
 /**
  * Gives `confirm({ title, text, yes, no, other, danger })`, where `yes`, `no` and `other` label the buttons.
- * It resolves with true for `yes`, `'other'` for `other`, and false for `no` or a tap outside.
+ * It resolves with true for `yes`, `'other'` for `other`, and false for `no`, a tap outside or a newer question.
  */
 export const useConfirm = () => useContext(ConfirmContext)
 
@@ -21,7 +21,12 @@ export default function ConfirmProvider({ children }) {
   useEffect(() => (question ? holdUpdate() : undefined), [question])
   const confirm = useCallback((asked) => {
     Keyboard.dismiss()
-    return new Promise((resolve) => setQuestion({ ...asked, resolve }))
+    return new Promise((resolve) =>
+      setQuestion((open) => {
+        open?.resolve(false)
+        return { ...asked, resolve }
+      }),
+    )
   }, [])
   const answer = (value) => () => {
     setQuestion(null)
