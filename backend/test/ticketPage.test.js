@@ -4,6 +4,8 @@ import { after, test } from 'node:test'
 import jsQR from 'jsqr'
 import sharp from 'sharp'
 import { HOUR } from '../../shared/src/times.js'
+import { createLocalSender } from '../src/services/community/pushSender.js'
+import { addAttendee, NOTICE } from './support/community.js'
 import { eventually } from './support/eventually.js'
 import { createEvent, GENERAL, scan, sell } from './support/fixtures.js'
 import { startTestServer } from './support/server.js'
@@ -89,6 +91,20 @@ test('sent announcements show newest first, and not to a cancelled ticket', asyn
   const cancelled = await pageText(path)
   assert.match(cancelled, /Ticket cancelled/)
   assert.doesNotMatch(cancelled, new RegExp(`Room changed|${ticket.code}`))
+})
+
+test('an open page is sent again when an announcement whose push failed is reworded', async (t) => {
+  const pushSender = createLocalSender((tokens) => ({ sent: 0, failed: tokens.length }))
+  const failing = await startTestServer({ pushSender })
+  t.after(failing.stop)
+  const organizer = await failing.signIn()
+  const event = await createEvent(organizer)
+  const { ticket } = await addAttendee(failing, organizer, event, { pushToken: 'phone' })
+  const { id } = await organizer.ok.post(`${event.path}/announcements`, NOTICE)
+  const [, seen] = /data-version="(.*?)"/.exec(await failing.nobody.ok.get(pathOf(ticket)))
+
+  await eventually(() => organizer.ok.patch(`${event.path}/announcements/${id}`, { body: 'Use the west gate.' }))
+  assert.match(textOf(await failing.nobody.get(`${pathOf(ticket)}?seen=${seen}`)), /Use the west gate/)
 })
 
 test('the page is private, and needs nothing but this server’s fonts', async () => {

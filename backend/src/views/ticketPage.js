@@ -18,12 +18,13 @@ const URL_WAIT_SECONDS = 15
 const SHOWN = {
   event: ['name', 'format', 'venue', 'startAt', 'endAt', 'timeZone', 'joinOpensMinutes'],
   ticket: ['firstName', 'lastName', 'typeName', 'code', 'checkedInAt'],
+  announcement: ['title', 'body', 'topic', 'sessionName', 'sendAt'],
 }
 const TOPIC_TONES = { session: 'cyan', speaker: 'pink', general: 'indigo' }
 
 /** Changes whenever the view's page does. An open page asks often, and this costs far less than drawing it. */
 export function pageVersion({ event, ticket, state, announcements }) {
-  const sent = announcements.map(({ id, sendAt }) => [id, sendAt])
+  const sent = announcements.map((row) => pick(row, SHOWN.announcement))
   return digest(JSON.stringify([pick(event, SHOWN.event), pick(ticket, SHOWN.ticket), state, sent])).slice(0, 12)
 }
 
