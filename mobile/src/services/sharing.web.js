@@ -1,9 +1,9 @@
 // In a browser, a link is copied and a file is downloaded.
-import { setStringAsync } from 'expo-clipboard'
+import { copyText } from './clipboard.js'
 
 /** Copies a link, and gives `copied`. */
 export async function shareLink(link) {
-  await setStringAsync(link)
+  await copyText(link)
   return 'copied'
 }
 

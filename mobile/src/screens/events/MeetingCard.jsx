@@ -1,6 +1,5 @@
 // An online event's meeting: whether people can join, and its link.
 import { useNavigation } from '@react-navigation/native'
-import { setStringAsync } from 'expo-clipboard'
 import { Linking, StyleSheet } from 'react-native'
 import { joinOpensAt, joinState } from '@organizer/shared/formats.js'
 import { formatDateTime, formatWhen } from '@organizer/shared/times.js'
@@ -15,6 +14,7 @@ import { useEvent } from '../../context/EventContext.jsx'
 import { useNotice } from '../../context/NoticeContext.jsx'
 import { useAction } from '../../hooks/useAction.js'
 import { useNow } from '../../hooks/useNow.js'
+import { copyText } from '../../services/clipboard.js'
 
 const STATES = {
   too_early: {
@@ -49,7 +49,7 @@ function MeetingLink({ url }) {
   const notify = useNotice()
   const open = useAction(() => Linking.openURL(url))
   const copy = useAction(async () => {
-    await setStringAsync(url)
+    await copyText(url)
     notify('Meeting link copied. People who use it instead of their own link are not checked in.')
   })
   return (

@@ -1,5 +1,4 @@
 // A labelled value that another program needs, with a button that copies it.
-import { setStringAsync } from 'expo-clipboard'
 import { StyleSheet, View } from 'react-native'
 import Copy from '../../components/Copy.jsx'
 import IconButton from '../../components/IconButton.jsx'
@@ -7,12 +6,14 @@ import Row from '../../components/Row.jsx'
 import { COLOR, RADIUS, SPACE } from '../../constants/tokens.js'
 import { useNotice } from '../../context/NoticeContext.jsx'
 import { useAction } from '../../hooks/useAction.js'
+import { copyText } from '../../services/clipboard.js'
 
 /** `what` names the value in the button's name and in the notice. */
 export default function CopyLine({ label, what = label.toLowerCase(), value }) {
   const notify = useNotice()
   const copy = useAction(async () => {
-    notify((await setStringAsync(value)) ? `Copied the ${what}.` : 'Copying failed. Select the text instead.')
+    await copyText(value)
+    notify(`Copied the ${what}.`)
   })
   return (
     <Row style={styles.line}>
