@@ -2,6 +2,7 @@
 import { StyleSheet, View } from 'react-native'
 import { ROLE_LABELS } from '@organizer/shared/permissions.js'
 import { formatTime } from '@organizer/shared/times.js'
+import ButtonRow from '../../components/ButtonRow.jsx'
 import Callout from '../../components/Callout.jsx'
 import Card from '../../components/Card.jsx'
 import Choices from '../../components/Choices.jsx'
@@ -10,7 +11,6 @@ import Field from '../../components/Field.jsx'
 import Icon from '../../components/Icon.jsx'
 import IconTile from '../../components/IconTile.jsx'
 import Row from '../../components/Row.jsx'
-import SoftButton from '../../components/SoftButton.jsx'
 import Tag from '../../components/Tag.jsx'
 import Tap from '../../components/Tap.jsx'
 import { ROLE_OPTIONS } from '../../constants/roles.js'
@@ -37,14 +37,13 @@ function MemberActions({ member, changes }) {
         </Field>
       )}
       <Callout tone="red" text={failure} />
-      <Row wrap>
-        {member.state !== 'active' && (
-          <SoftButton label="Invite again" icon="send" disabled={busy} onPress={inviteAgain} style={styles.action} />
-        )}
-        {member.state !== 'removed' && (
-          <SoftButton label={removal} tone="red" disabled={busy} onPress={remove} style={styles.action} />
-        )}
-      </Row>
+      <ButtonRow
+        disabled={busy}
+        buttons={[
+          member.state !== 'active' && { label: 'Invite again', icon: 'send', onPress: inviteAgain },
+          member.state !== 'removed' && { label: removal, tone: 'red', onPress: remove },
+        ]}
+      />
     </View>
   )
 }
@@ -94,5 +93,4 @@ const styles = StyleSheet.create({
   words: { flex: 1 },
   tags: { marginTop: SPACE.xs },
   actions: { gap: SPACE.snug, paddingTop: SPACE.snug, borderTopWidth: 1, borderTopColor: COLOR.border },
-  action: { flexGrow: 1 },
 })

@@ -2,10 +2,10 @@
 import { Image } from 'expo-image'
 import { StyleSheet, View } from 'react-native'
 import { ActivityIndicator } from 'react-native-paper'
+import ButtonRow from '../../components/ButtonRow.jsx'
 import Card from '../../components/Card.jsx'
 import Copy from '../../components/Copy.jsx'
 import Row from '../../components/Row.jsx'
-import SoftButton from '../../components/SoftButton.jsx'
 import { RADIUS, SIZE, SPACE, TONE } from '../../constants/tokens.js'
 import { useConfirm } from '../../context/ConfirmContext.jsx'
 import { useAction } from '../../hooks/useAction.js'
@@ -39,10 +39,12 @@ export default function UploadCard({ upload, onRetry, onDiscard }) {
         {sending && <ActivityIndicator size={20} />}
       </Row>
       {!sending && (
-        <Row wrap>
-          <SoftButton label="Discard" tone="grey" style={styles.action} {...discard} />
-          <SoftButton label="Retry" icon="refresh-cw" style={styles.action} onPress={() => onRetry(upload)} />
-        </Row>
+        <ButtonRow
+          buttons={[
+            { label: 'Discard', tone: 'grey', ...discard },
+            { label: 'Retry', icon: 'refresh-cw', onPress: () => onRetry(upload) },
+          ]}
+        />
       )}
     </Card>
   )
@@ -51,5 +53,4 @@ export default function UploadCard({ upload, onRetry, onDiscard }) {
 const styles = StyleSheet.create({
   preview: { width: SIZE.control, height: SIZE.control, borderRadius: RADIUS.md },
   words: { flex: 1 },
-  action: { flexGrow: 1 },
 })

@@ -1,13 +1,13 @@
 // A verdict with the holder's party, and what staff can do next.
 import { useNavigation } from '@react-navigation/native'
 import { StyleSheet } from 'react-native'
+import ButtonRow from '../../components/ButtonRow.jsx'
 import Row from '../../components/Row.jsx'
 import SoftButton from '../../components/SoftButton.jsx'
 import { useEvent } from '../../context/EventContext.jsx'
 import { useOtherEvent } from '../../hooks/door/useOtherEvent.js'
 import { useParty } from '../../hooks/door/useParty.js'
 import { useOpener } from '../../hooks/useOpener.js'
-import ButtonRow from './ButtonRow.jsx'
 import VerdictCard, { colorsOf, VerdictLine } from './VerdictCard.jsx'
 
 const NAMED_IN_PARTY = 4

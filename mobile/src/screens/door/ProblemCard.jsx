@@ -2,6 +2,7 @@
 import { StyleSheet } from 'react-native'
 import { fullName } from '@organizer/shared/text.js'
 import { formatWhen } from '@organizer/shared/times.js'
+import ButtonRow from '../../components/ButtonRow.jsx'
 import Callout from '../../components/Callout.jsx'
 import { SPACE } from '../../constants/tokens.js'
 import { useConfirm } from '../../context/ConfirmContext.jsx'
@@ -9,7 +10,6 @@ import { useSession } from '../../context/SessionContext.jsx'
 import { useAction } from '../../hooks/useAction.js'
 import { countryName } from '../../utils/countries.js'
 import { operationName } from '../../utils/door/doorWords.js'
-import ButtonRow from './ButtonRow.jsx'
 
 /** `open(screen, params)` goes to another screen. Without it, the event can no longer be opened. */
 export default function ProblemCard({ entry, door, zone, open }) {

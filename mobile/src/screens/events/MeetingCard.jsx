@@ -1,14 +1,14 @@
 // An online event's meeting: whether people can join, and its link.
 import { useNavigation } from '@react-navigation/native'
-import { Linking, StyleSheet } from 'react-native'
+import { Linking } from 'react-native'
 import { joinOpensAt, joinState } from '@organizer/shared/formats.js'
 import { formatDateTime, formatWhen } from '@organizer/shared/times.js'
+import ButtonRow from '../../components/ButtonRow.jsx'
 import Callout from '../../components/Callout.jsx'
 import Card from '../../components/Card.jsx'
 import Copy from '../../components/Copy.jsx'
 import Fact from '../../components/Fact.jsx'
 import Row from '../../components/Row.jsx'
-import SoftButton from '../../components/SoftButton.jsx'
 import Tag from '../../components/Tag.jsx'
 import { useEvent } from '../../context/EventContext.jsx'
 import { useNotice } from '../../context/NoticeContext.jsx'
@@ -55,10 +55,13 @@ function MeetingLink({ url }) {
   return (
     <>
       <Fact icon="link">{url}</Fact>
-      <Row wrap>
-        <SoftButton label="Open" name="Open meeting" icon="external-link" tone="cyan" style={styles.action} {...open} />
-        <SoftButton label="Copy" name="Copy meeting link" icon="copy" tone="cyan" style={styles.action} {...copy} />
-      </Row>
+      <ButtonRow
+        tone="cyan"
+        buttons={[
+          { label: 'Open', name: 'Open meeting', icon: 'external-link', ...open },
+          { label: 'Copy', name: 'Copy meeting link', icon: 'copy', ...copy },
+        ]}
+      />
     </>
   )
 }
@@ -96,5 +99,3 @@ export default function MeetingCard() {
     </Card>
   )
 }
-
-const styles = StyleSheet.create({ action: { flexGrow: 1 } })

@@ -1,10 +1,10 @@
 // A ticket's personal link: sharing or mailing it, and replacing one that got into the wrong hands.
+import ButtonRow from '../../components/ButtonRow.jsx'
 import Card from '../../components/Card.jsx'
 import Copy from '../../components/Copy.jsx'
 import Fact from '../../components/Fact.jsx'
 import { useEvent } from '../../context/EventContext.jsx'
 import { useTicketMail, useLinkReplacing, useLinkSharing } from '../../hooks/links/useTicketLink.js'
-import ButtonRow from '../door/ButtonRow.jsx'
 
 export const LINK_REPLACED = 'Their link was replaced, so the earlier one no longer works.'
 

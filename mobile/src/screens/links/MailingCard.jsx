@@ -4,12 +4,12 @@ import { MAILING_KINDS } from '@organizer/shared/mailings.js'
 import { counted } from '@organizer/shared/text.js'
 import { formatDateTime, zoneLabel } from '@organizer/shared/times.js'
 import Bar from '../../components/Bar.jsx'
+import ButtonRow from '../../components/ButtonRow.jsx'
 import Callout from '../../components/Callout.jsx'
 import Card from '../../components/Card.jsx'
 import Copy from '../../components/Copy.jsx'
 import Fact from '../../components/Fact.jsx'
 import Row from '../../components/Row.jsx'
-import SoftButton from '../../components/SoftButton.jsx'
 import Tag from '../../components/Tag.jsx'
 import { COLOR, SPACE } from '../../constants/tokens.js'
 import { useEvent } from '../../context/EventContext.jsx'
@@ -79,14 +79,7 @@ function Actions({ mailing, title }) {
     cause === 'changed' && !MAILING_KINDS[kind].isNews && { label: 'Write anew', onPress: open('NewMailing') },
     waits && { label: 'Stop', tone: 'red', ...stop },
   ].filter(Boolean)
-  if (buttons.length === 0) return null
-  return (
-    <Row wrap>
-      {buttons.map((button) => (
-        <SoftButton key={button.label} name={`${button.label}: ${title}`} style={styles.action} {...button} />
-      ))}
-    </Row>
-  )
+  return <ButtonRow buttons={buttons.map((button) => ({ ...button, name: `${button.label}: ${title}` }))} />
 }
 
 export default function MailingCard({ mailing }) {
@@ -122,4 +115,4 @@ export default function MailingCard({ mailing }) {
   )
 }
 
-const styles = StyleSheet.create({ lines: { gap: SPACE.xs }, action: { flexGrow: 1 } })
+const styles = StyleSheet.create({ lines: { gap: SPACE.xs } })

@@ -1,7 +1,7 @@
 // Buttons that share a line, and wrap where it is too short.
 import { StyleSheet } from 'react-native'
-import Row from '../../components/Row.jsx'
-import SoftButton from '../../components/SoftButton.jsx'
+import Row from './Row.jsx'
+import SoftButton from './SoftButton.jsx'
 
 /** `buttons` holds each SoftButton's props, or something false to leave one out. Other props go to them all. */
 export default function ButtonRow({ buttons, style, ...look }) {
