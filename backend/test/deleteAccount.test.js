@@ -1,5 +1,6 @@
 // Delete Account: what stands in its way, what goes and what stays.
 import assert from 'node:assert/strict'
+import fs from 'node:fs'
 import { after, test } from 'node:test'
 import { assertRefused, createClient } from './support/client.js'
 import { postPhoto } from './support/community.js'
@@ -62,8 +63,8 @@ test('personal data, photos, likes and comments go, and check-ins and sent invit
     ['active', 'invited'],
   )
 
-  const { db, files } = server.app.locals
-  assert.equal(files.stored.size, 2)
+  const { db } = server.app.locals
+  assert.equal(fs.readdirSync(server.photosOf(event)).length, 2)
   for (const table of ['users', 'memberships', 'signInAttempts']) {
     const stored = JSON.stringify(await db(table))
     assert.ok(!stored.includes(leaver.user.email) && !stored.includes('Lea Leaver'), table)

@@ -1,6 +1,7 @@
 // Photos, likes and comments, as members and attendees see them.
 import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
+import fs from 'node:fs'
 import { after, test } from 'node:test'
 import { assertRefused } from './support/client.js'
 import { addAttendee, photoForm, postPhoto } from './support/community.js'
@@ -17,7 +18,7 @@ async function newGallery() {
     event,
     guest: await addAttendee(server, owner, event, { firstName: 'Ana', lastName: 'López' }),
     listFor: async (client) => (await client.ok.get(`${event.path}/photos`)).photos,
-    fileCount: () => [...server.app.locals.files.stored.keys()].filter((key) => key.startsWith(event.id)).length,
+    fileCount: () => fs.readdirSync(server.photosOf(event)).length,
   }
 }
 

@@ -2,7 +2,6 @@
 import { hasEnded } from '../../../shared/src/eventStatus.js'
 import { changeEvent, readEvent } from '../services/events/events.js'
 import { spreadMemberName } from '../services/account/memberNames.js'
-import { removePhotoFiles } from '../services/community/photoFiles.js'
 import { isLastOwner, lapseOwnerGrants } from '../services/community/team.js'
 import { lockUser } from '../services/account/users.js'
 import { noteDeletedSessions } from '../services/auth/sessions.js'
@@ -65,6 +64,6 @@ export async function deleteAccount(req, res) {
     await trx('users').where({ id: user.id }).delete()
     return removed
   })
-  for (const photo of photos) await removePhotoFiles(parts, photo)
+  for (const photo of photos) await parts.files.remove(photo)
   res.sendStatus(204)
 }

@@ -1,6 +1,7 @@
 // The gallery's photos: paging, posting, files, likes, hiding and deleting.
 import { v7 as newId } from 'uuid'
 import { z } from 'zod'
+import { readCursor } from '../../../shared/src/cursors.js'
 import { hidingSchema, photoSchema } from '../../../shared/src/schemas/gallery.js'
 import { assertQuota } from '../services/account/quotas.js'
 import { decodePhoto } from '../services/community/decodePhoto.js'
@@ -13,16 +14,13 @@ import {
   presentPhotos,
   visibleTo,
 } from '../services/community/gallery.js'
-import { removePhotoFiles, thumbnailKey, writePhotoFiles } from '../services/community/photoFiles.js'
 import { notFound, validate } from '../utils/apiError.js'
 import { cursorField } from '../utils/cursor.js'
 
 const PAGE_PHOTOS = 60
 const UPLOAD_ID_LENGTH = 36
 
-const pageQuery = z.object({
-  cursor: cursorField,
-})
+const pageQuery = z.object({ cursor: cursorField })
 
 async function presentPhoto(req, row) {
   const [photo] = await presentPhotos(req.app.locals.db, req.viewer, [row])
@@ -36,10 +34,10 @@ export async function list(req, res) {
   const { viewer } = req
   const query = visibleTo(viewer, db('photos').where({ eventId: req.event.id }))
   if (cursor) {
-    const [createdAt, id] = cursor.split('_')
+    const [createdAt, id] = readCursor(cursor)
     query
-      .where('createdAt', '<=', Number(createdAt))
-      .where((older) => older.where('createdAt', '<', Number(createdAt)).orWhere('id', '<', id))
+      .where('createdAt', '<=', createdAt)
+      .where((older) => older.where('createdAt', '<', createdAt).orWhere('id', '<', id))
   }
   const rows = await query
     .orderBy('createdAt', 'desc')
@@ -63,7 +61,7 @@ async function storePhoto({ app, event, viewer, file: { path } }, upload, captio
   let photo
   try {
     // The files go first, so that no listed photo lacks them.
-    await writePhotoFiles(parts, fresh, images)
+    await parts.files.write(fresh, images)
     photo = await changeGallery(parts, viewer, async ({ trx, now }) => {
       const earlier = await trx('photos').where(upload).first()
       if (earlier) return earlier
@@ -74,7 +72,7 @@ async function storePhoto({ app, event, viewer, file: { path } }, upload, captio
       return row
     })
   } finally {
-    if (photo?.id !== id) await removePhotoFiles(parts, fresh)
+    if (photo?.id !== id) await parts.files.remove(fresh)
   }
   return { photo, isNew: photo.id === id }
 }
@@ -101,16 +99,16 @@ export async function show(req, res) {
   res.json({ ...(await presentPhoto(req, photo)), comments: await presentComments(db, viewer, comments) })
 }
 
-const sendImage = (nameFor) => async (req, res) => {
+const sendImage = (size) => async (req, res) => {
   const { db, files } = req.app.locals
-  const { eventId, fileKey } = await loadPhoto(db, req.viewer, req.params.photoId)
-  const bytes = await files.read(eventId, nameFor(fileKey))
+  const photo = await loadPhoto(db, req.viewer, req.params.photoId)
+  const bytes = await files.read(photo, size)
   if (!bytes) throw notFound('Photo')
   res.type('jpeg').send(bytes)
 }
 
-export const file = sendImage((fileKey) => fileKey)
-export const thumbnail = sendImage(thumbnailKey)
+export const file = sendImage('full')
+export const thumbnail = sendImage('thumbnail')
 
 const setLiked = (liked) => async (req, res) => {
   const likeCount = await changeGallery(req.app.locals, req.viewer, async ({ trx }) => {
@@ -149,6 +147,6 @@ export async function remove(req, res) {
     await trx('photos').where({ id: stored.id }).delete()
     return stored
   })
-  await removePhotoFiles(req.app.locals, photo)
+  await req.app.locals.files.remove(photo)
   res.sendStatus(204)
 }

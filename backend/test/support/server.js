@@ -1,22 +1,12 @@
-// The real server on a loopback port, with a clock that tests can move and files kept in memory.
+// The real server on a loopback port, with a clock that tests can move.
 import fs from 'node:fs'
 import os from 'node:os'
 import path from 'node:path'
+import { dataPaths } from '../../src/config/dataDir.js'
 import { readSettings } from '../../src/config/settings.js'
 import { startServer } from '../../src/start.js'
 import { createClient, signInAt } from './client.js'
 import { createScratchDatabase } from './database.js'
-
-function createMemoryFiles() {
-  const stored = new Map()
-  return {
-    stored,
-    write: async (eventId, name, bytes) => void stored.set(`${eventId}/${name}`, bytes),
-    read: async (eventId, name) => stored.get(`${eventId}/${name}`),
-    remove: async (eventId, name) => void stored.delete(`${eventId}/${name}`),
-    removeEvent: async (eventId) => [...stored.keys()].forEach((key) => key.startsWith(eventId) && stored.delete(key)),
-  }
-}
 
 function createClock() {
   let offset = 0
@@ -54,7 +44,6 @@ export async function startTestServer({ env, smtp, onDisk = false, ...given } = 
   const parts = {
     now: clock.now,
     print: (line) => printed.push(line),
-    files: createMemoryFiles(),
     ...(!onDisk && { sqliteFile: ':memory:' }),
     ...given,
   }
@@ -86,6 +75,8 @@ export async function startTestServer({ env, smtp, onDisk = false, ...given } = 
     },
 
     signIn: signInAt(url, codeFor),
+    /** The path of an event's folder of photos. */
+    photosOf: (event) => path.join(dataPaths(dataDir).photosDir, event.id),
 
     async restart(whileStopped) {
       await running.stop()
