@@ -78,3 +78,31 @@ test('an export from before a link was replaced does not bring the old code back
     'not_found',
   )
 })
+
+test('an export gives nobody their buyer’s address, and leaves the order as the shop wrote it', async () => {
+  const event = await listEvent(owner)
+  await sell(owner, event, [
+    { email: null, orderId: '1 234 567 890', buyerName: 'Lind, Bo', buyerEmail: 'bo@example.com' },
+  ])
+  const reply = await event.load((await owner.get(`${event.path}/export`)).bytes)
+  assert.deepEqual([reply.changes, reply.notes], [[], []])
+})
+
+test('an older export corrects a name, and undoes nothing that the shop has sent since', async () => {
+  const event = await listEvent(owner, { ticketTypes: [GENERAL, { ...GENERAL, name: 'VIP', priceMinor: 9000 }] })
+  const ana = { externalId: '1', firstName: 'Ana', lastName: 'One', email: 'ana@example.com' }
+  const bo = { externalId: '2', firstName: 'Bo', lastName: 'Lnid', email: 'bo@example.com' }
+  const [{ code }] = await sell(owner, event, [ana, bo])
+  await scan(owner, event, code)
+  const { text } = await owner.get(`${event.path}/export`)
+  const zed = { ...ana, firstName: 'Zed', lastName: 'Two', email: 'zed@example.com' }
+  await sell(owner, event, [zed, { ...bo, ticketTypeId: event.ticketTypes[1].id }])
+  await sell(owner, event, [{ ...zed, company: 'Kite' }])
+  const { changes, notes } = await event.load(text.replace('Lnid', 'Lind'))
+  assert.deepEqual(
+    changes.map(({ fields }) => fields),
+    [[{ field: 'lastName', from: 'Lnid', to: 'Lind' }]],
+  )
+  assert.equal(notes.length, 2)
+  assert.deepEqual(await event.validNames(), ['Zed Two', 'Bo Lind'])
+})

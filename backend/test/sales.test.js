@@ -73,6 +73,37 @@ test('a sale that passes to another person gets a new code and link, and keeps n
   assert.ok(zed.link !== ana.link && zed.code !== ana.code)
 })
 
+test('what a door did for the first holder neither renames the next nor counts as their badge', async () => {
+  const event = await createEvent(owner)
+  const { code } = await sellOne(event, ANA)
+  const earlier = { code, at: new Date(Date.now() - 60_000).toISOString() }
+  const print = () => operation('print', { ...earlier, printResult: 'ok' })
+  await send(owner, event, [print()])
+  const zed = await sellOne(event, { ...ANA, firstName: 'Zed', lastName: 'Two', email: 'zed@example.com' })
+  const [edited, printed, own] = await send(owner, event, [
+    operation('edit', { ...earlier, firstName: 'Anna', email: 'anna@example.com' }),
+    print(),
+    operation('edit', { code: zed.code, company: 'Kite' }),
+  ])
+  assert.deepEqual([edited.result, printed.result, own.result], ['refused', 'recorded', 'recorded'])
+  assert.match(edited.message, /passed to another person/)
+  assert.deepEqual(pick(own.ticket, ['firstName', 'email', 'company', 'printedAt']), {
+    firstName: 'Zed',
+    email: 'zed@example.com',
+    company: 'Kite',
+    printedAt: null,
+  })
+})
+
+test('a shop that gives a ticket’s own code as its barcode can refund it, and takes no other person’s', async () => {
+  const event = await createEvent(owner)
+  const { code, ticketTypeId } = await sellOne(event, ANA)
+  const registrations = [{ externalId: 'shop-2', firstName: 'Zed', ticketTypeId, altCode: code }]
+  assertRefused(await owner.post(`${event.path}/registrations`, { registrations }), 409, 'code_in_use')
+  const { status, altCode } = await sellOne(event, { ...ANA, altCode: code, status: 'cancelled' })
+  assert.deepEqual([status, altCode], ['cancelled', null])
+})
+
 test('a request is recorded whole or not at all', async () => {
   const event = await createEvent(owner)
   const good = { ...ANA, ticketTypeId: event.ticketTypes[0].id, altCode: 'B1' }

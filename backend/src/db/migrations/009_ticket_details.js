@@ -1,4 +1,4 @@
-// A ticket's order, note, last print and check-in ids; its further codes; and each door phone's count.
+// A ticket's order, note, last print, last change of holder and check-in ids; its further codes; and each door phone's count.
 import { belongsTo, createTable, idColumn } from '../schema.js'
 
 const ADDED = [
@@ -10,6 +10,7 @@ const ADDED = [
   'checkInIdList',
   'undoneIdList',
   'printedAt',
+  'passedOnAt',
 ]
 // Twenty ids and the commas between them.
 const LIST_LENGTH = 20 * 37 - 1
@@ -61,6 +62,7 @@ export async function up(db) {
     table.text('checkInIdList')
     table.text('undoneIdList')
     table.bigInteger('printedAt')
+    table.bigInteger('passedOnAt')
   })
   await createTable(db, 'ticketCodes', (table) => {
     belongsTo(table, 'eventId', 'events')

@@ -13,6 +13,7 @@ import { personKeyOf, TOO_MANY_TICKETS } from './ticketWriter.js'
 // Keeps a ticket small, however often it is scanned.
 const LONGEST_LIST = 20
 const CODE_TAKEN = 'This code names another ticket'
+const PASSED_ON = 'This ticket has passed to another person since'
 
 /** The outcome of an operation that is turned down. */
 export function refused(reason, details) {
@@ -83,7 +84,11 @@ function refusalOfEmail(ledger, { email, allowDuplicateEmail }) {
   return holder && refused('email_exists', { ticket: holder })
 }
 
+// A door that was offline may speak of whoever held the ticket then.
+const isOfFormerHolder = (operation, ticket) => operation.at < ticket.passedOnAt
+
 function edit(ledger, operation, actor, ticket) {
+  if (isOfFormerHolder(operation, ticket)) return refused('invalid', { message: PASSED_ON })
   const fields = pickBy(operation, (value, field) => value !== undefined && CONTACT_FIELDS.includes(field))
   const { error } = partialSchema(contactSchemaFor(ticket)).safeParse(fields)
   if (error) return refused('invalid', describeIssues(error))
@@ -96,7 +101,8 @@ function edit(ledger, operation, actor, ticket) {
 }
 
 function print(ledger, operation, actor, ticket) {
-  const printed = operation.printResult === 'ok' && operation.at > ticket.printedAt
+  const printed =
+    operation.printResult === 'ok' && operation.at > ticket.printedAt && !isOfFormerHolder(operation, ticket)
   ledger.update(ticket, printed ? { printedAt: operation.at } : {})
   return ledger.record(operation, actor, ticket, { result: 'recorded' })
 }

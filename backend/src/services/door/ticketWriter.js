@@ -31,6 +31,7 @@ const BLANK_ROW = {
   pushToken: null,
   externalId: null,
   personKey: null,
+  passedOnAt: null,
   shopCopy: null,
   imported: null,
 }
@@ -119,6 +120,12 @@ export function createTicketWriter(change) {
       if (ticket.checkedInAt !== null) return
       keepCode(ticket, ticket.code, change.now)
       writer.update(ticket, { code: newTicketCode(randomBytes) })
+    },
+
+    /** Says that the ticket is another person's from now on, who has neither its link nor a badge yet. */
+    passOn(ticket) {
+      writer.update(ticket, { passedOnAt: change.now, printedAt: null })
+      writer.replaceLink(ticket)
     },
 
     async save() {

@@ -97,7 +97,7 @@ function waysToMatch(fromList) {
   return {
     codes: [
       { ofSale: (sale) => sale.externalId, ofTicket: (t) => [t.externalId, fromList && t.sent?.listId] },
-      { ofSale: (sale) => sale.altCode && asOwnCode(sale.altCode), ofTicket: (t) => [t.code, t.tempCode] },
+      { ofSale: (sale) => fromList && sale.altCode && asOwnCode(sale.altCode), ofTicket: (t) => [t.code, t.tempCode] },
       { ofSale: (sale) => sale.altCode, ofTicket: (t) => [(fromList || !t.externalId) && t.altCode] },
       // A shop may give a ticket a new id, but not another person's barcode.
       {

@@ -47,7 +47,7 @@ export async function openSending(settings, event, sales, tickets, list) {
     if (passesOn) kept.personKey = personKeyOf(sale)
     codes.remove(row, row.id)
     if (!isEmptyObject({ ...shown, ...kept })) writer.update(row, { ...shown, ...kept })
-    if (passesOn) writer.replaceLink(row)
+    if (passesOn) writer.passOn(row)
     return { row, outcome: isEmptyObject(shown) ? 'unchanged' : 'updated' }
   }
 

@@ -8,7 +8,7 @@ import { BARCODE_TAKEN, openSending } from './registration.js'
 import { saleChanges } from './saleChanges.js'
 
 const MOST_LISTED = 1000
-const HELD_BACK = 'An export changes no status, and nothing that was edited in the app. Change those in the app.'
+const HELD_BACK = 'An export changes no status, and undoes no change by the app or the shop. Change those in the app.'
 
 const typeIn = (types, { ticketTypeId }) => types.find(({ id }) => id === ticketTypeId)
 

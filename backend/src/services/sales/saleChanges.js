@@ -1,11 +1,13 @@
 // What a sale makes of a ticket. The ticket keeps a copy of what the shop last sent, and only differences apply.
-import { intersection, pick, pickBy } from 'es-toolkit'
+import { intersection, isEmptyObject, pick, pickBy } from 'es-toolkit'
 import { asOwnCode } from '../../../../shared/src/codes.js'
 import { CONTACT_FIELDS, ORDER_FIELDS } from '../../../../shared/src/schemas/fields.js'
 import { nameKeyOf } from './matcher.js'
 
 const TEXT_FIELDS = [...CONTACT_FIELDS, ...ORDER_FIELDS]
 const SALE_FIELDS = ['pricePaidMinor', 'soldAt', 'altCode', 'status']
+// What a row of our own export may correct.
+const CORRECTABLE = [...CONTACT_FIELDS, 'note', 'ticketTypeId', 'pricePaidMinor']
 const MISSING = 'missing'
 
 // A blank text field is a value. Any other blank field was just not sent.
@@ -48,12 +50,18 @@ function saidAbout(sale, heldType) {
 }
 
 // An export holds what was done in the app. Taken for the shop's word, the shop's next list would undo that.
-function exportChanges(ticket, { altCode: _code, soldAt: _time, ...sent }, last) {
+function exportChanges(ticket, row, last) {
+  const sent = pick(row, [...CORRECTABLE, 'status'])
+  // A row without an address is read as having its buyer's.
+  if (ticket.email === null && sent.email === ticket.buyerEmail) delete sent.email
   // The export may be older than an edit. A restored ticket looks untouched, so the status is always the app's.
   const isApps = (field) => field === 'status' || (CONTACT_FIELDS.includes(field) && !same(ticket[field], last[field]))
-  const differing = pickBy(sent, (value, field) => field in ticket && !same(value, ticket[field]))
-  const shown = pickBy(differing, (value, field) => !isApps(field) && !same(value, last[field]))
-  return { shown, kept: {}, heldBack: Object.keys(differing).some(isApps) }
+  // It may be older than the shop's last word too, and the shop could not say that again.
+  const isOutdated = (field) => field in (last.replaced ?? {}) && same(sent[field], last.replaced[field])
+  const isHeld = (field) => isApps(field) || isOutdated(field)
+  const differing = pickBy(sent, (value, field) => !same(value, ticket[field]))
+  const shown = pickBy(differing, (value, field) => !isHeld(field) && !same(value, last[field]))
+  return { shown, kept: {}, heldBack: Object.keys(differing).some(isHeld) }
 }
 
 // The shop's call finds a ticket by its own id alone, so a list's other id for it goes into the copy.
@@ -78,7 +86,7 @@ function isSomeoneElse(ticket, sent, last) {
  * What a sale changes in its `ticket`, whose type is `heldType`: the fields `shown` to users, and those `kept` for the
  * next sending. `passesOn` says that it names another person. `comesBack` says that a list calls a refunded ticket
  * valid, which applies only to a sale marked `restores`. `heldBack` says that a row of our own export differs where
- * the app's word counts.
+ * the app's word counts, or the shop's newer one.
  */
 export function saleChanges(ticket, sale, heldType) {
   // For a walk-in, the shop's first sending fills blanks and leaves what staff typed.
@@ -87,7 +95,10 @@ export function saleChanges(ticket, sale, heldType) {
   const sent = saidAbout(sale, heldType)
   // Our own export lists a ticket's code where a shop lists its barcode.
   const ownCode = sale.altCode && asOwnCode(sale.altCode)
-  if (ownCode && [ticket.code, ticket.tempCode].includes(ownCode)) return exportChanges(ticket, sent, last)
+  if (ownCode && [ticket.code, ticket.tempCode].includes(ownCode)) {
+    if (sale.line) return exportChanges(ticket, sent, last)
+    delete sent.altCode
+  }
 
   if (last.status === MISSING) sent.status ??= 'valid'
   const wasRefunded = last.status === 'cancelled' && !last.neverValid && ticket.status === 'cancelled'
@@ -106,6 +117,8 @@ export function saleChanges(ticket, sale, heldType) {
   const kept = externalId ? { externalId } : {}
   if (sale.imported && !ticket.imported) kept.imported = 1
   if (listId) sent.listId = listId
+  const replaced = pick(ticket, intersection(CORRECTABLE, Object.keys(shown)))
+  if (!isEmptyObject(replaced)) sent.replaced = { ...last.replaced, ...replaced }
   if (last.neverValid && sent.status === 'valid') sent.neverValid = false
   if (!ticket.sent || Object.keys(sent).some((field) => sent[field] !== last[field])) {
     kept.shopCopy = JSON.stringify({ ...last, ...sent })
