@@ -205,3 +205,16 @@ test('a file past 50 MB is refused before it is sent, and an ended event takes n
   await owner.ok.post(`${event.path}/end`)
   assertRefused(await event.post('Name\nAna'), 409, 'event_ended')
 })
+
+test('guests get the chosen type, and are refused one that the event does not have', async () => {
+  const event = await listEvent(owner, { ticketTypes: [GENERAL, { ...GENERAL, name: 'Press' }] })
+  const [foreign] = (await listEvent(owner)).ticketTypes
+  const refusal = assertRefused(
+    await event.post('Ida Falk', { guests: true, ticketTypeId: foreign.id }),
+    422,
+    'invalid',
+  )
+  assert.deepEqual(Object.keys(refusal.fields), ['ticketTypeId'])
+  await event.load('Tom Berg', { guests: true, ticketTypeId: event.ticketTypes[1].id })
+  assert.deepEqual(await event.values('ticketTypeId'), [event.ticketTypes[1].id])
+})

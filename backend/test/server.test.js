@@ -79,6 +79,7 @@ test('a wrong setting stops the start, and is named', async (t) => {
     [{ PUBLIC_URL: 'https://door.example/?from=mail' }, /PUBLIC_URL: /],
     [{ SMTP_URL: `127.0.0.1:${port}` }, /SMTP_URL: /],
     [{ LAN: 'maybe', QUOTA_TICKETS: 'many' }, /LAN: .*\nQUOTA_TICKETS: /],
+    [{ LAN: '127.0.0.2', HOST: '127.0.0.1' }, /HOST: no phone can reach/],
     [{ TRUST_PROXY: 'yes' }, /TRUST_PROXY: /],
     [{ PORT: port }, /PORT: .*in use/],
     [{ DATA_DIR: 'a-file' }, /DATA_DIR: /],

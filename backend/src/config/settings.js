@@ -56,6 +56,8 @@ export function readSettings(env) {
   const { data, error } = schema.safeParse(given)
   if (error) throw new Error(error.issues.map((issue) => `${issue.path[0]}: ${issue.message}`).join('\n'))
   const lan = data.LAN === true ? findLanAddress() : data.LAN
+  if (lan && data.HOST !== lan && /^(localhost|127\.[\d.]+|::1)$/.test(data.HOST))
+    throw new Error(`HOST: no phone can reach ${data.HOST}. Leave HOST out to serve the Wi-Fi at ${lan}.`)
   return {
     port: data.PORT,
     host: data.HOST ?? (lan || '127.0.0.1'),

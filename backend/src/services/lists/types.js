@@ -2,7 +2,7 @@
 import { maxBy, memoize, pick } from 'es-toolkit'
 import { LIMITS } from '../../../../shared/src/limits.js'
 import { fold } from '../../../../shared/src/text.js'
-import { invalid } from '../../utils/apiError.js'
+import { invalid, invalidField } from '../../utils/apiError.js'
 import { eachInTurns } from '../../utils/pacing.js'
 import { loadTicketTypes } from '../events/events.js'
 import { typeTally } from '../events/tally.js'
@@ -33,7 +33,8 @@ export async function findTypes(entries, minorOf, { event, types, tickets, optio
   const keyOf = memoize(nameKey)
   for (const { sent } of tickets) if (sent?.typeName) byName.set(keyOf(sent.typeName), byId.get(sent.ticketTypeId))
   for (const type of types) byName.set(keyOf(type.name), type)
-  const usual = byId.get(options.ticketTypeId) ?? types[0]
+  const usual = byId.get(options.ticketTypeId ?? types[0].id)
+  if (!usual) throw invalidField('ticketTypeId', 'This ticket type is not in the event')
 
   function typeNamed(name, currency) {
     if (byName.get(keyOf(name)) || !options.mayEditTypes) return byName.get(keyOf(name))
