@@ -97,7 +97,7 @@ test('an older export corrects a name, and undoes nothing that the shop has sent
   const { text } = await owner.get(`${event.path}/export`)
   const zed = { ...ana, firstName: 'Zed', lastName: 'Two', email: 'zed@example.com' }
   await sell(owner, event, [zed, { ...bo, ticketTypeId: event.ticketTypes[1].id }])
-  await sell(owner, event, [{ ...zed, company: 'Kite' }])
+  await sell(owner, event, [{ ...zed, email: 'zed@kite.example', company: 'Kite' }])
   const { changes, notes } = await event.load(text.replace('Lnid', 'Lind'))
   assert.deepEqual(
     changes.map(({ fields }) => fields),

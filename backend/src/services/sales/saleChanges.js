@@ -1,5 +1,5 @@
 // What a sale makes of a ticket. The ticket keeps a copy of what the shop last sent, and only differences apply.
-import { intersection, isEmptyObject, pick, pickBy } from 'es-toolkit'
+import { intersection, pick, pickBy } from 'es-toolkit'
 import { asOwnCode } from '../../../../shared/src/codes.js'
 import { CONTACT_FIELDS, ORDER_FIELDS } from '../../../../shared/src/schemas/fields.js'
 import { nameKeyOf } from './matcher.js'
@@ -8,6 +8,7 @@ const TEXT_FIELDS = [...CONTACT_FIELDS, ...ORDER_FIELDS]
 const SALE_FIELDS = ['pricePaidMinor', 'soldAt', 'altCode', 'status']
 // What a row of our own export may correct.
 const CORRECTABLE = [...CONTACT_FIELDS, 'note', 'ticketTypeId', 'pricePaidMinor']
+const REPLACED_KEPT = 5
 const MISSING = 'missing'
 
 // A blank text field is a value. Any other blank field was just not sent.
@@ -57,7 +58,7 @@ function exportChanges(ticket, row, last) {
   // The export may be older than an edit. A restored ticket looks untouched, so the status is always the app's.
   const isApps = (field) => field === 'status' || (CONTACT_FIELDS.includes(field) && !same(ticket[field], last[field]))
   // It may be older than the shop's last word too, and the shop could not say that again.
-  const isOutdated = (field) => field in (last.replaced ?? {}) && same(sent[field], last.replaced[field])
+  const isOutdated = (field) => last.replaced?.[field]?.some((value) => same(sent[field], value))
   const isHeld = (field) => isApps(field) || isOutdated(field)
   const differing = pickBy(sent, (value, field) => !same(value, ticket[field]))
   const shown = pickBy(differing, (value, field) => !isHeld(field) && !same(value, last[field]))
@@ -117,8 +118,11 @@ export function saleChanges(ticket, sale, heldType) {
   const kept = externalId ? { externalId } : {}
   if (sale.imported && !ticket.imported) kept.imported = 1
   if (listId) sent.listId = listId
-  const replaced = pick(ticket, intersection(CORRECTABLE, Object.keys(shown)))
-  if (!isEmptyObject(replaced)) sent.replaced = { ...last.replaced, ...replaced }
+  // An export's row that holds a value which the shop has replaced is outdated, and no correction.
+  for (const field of intersection(CORRECTABLE, Object.keys(shown))) {
+    sent.replaced ??= { ...last.replaced }
+    sent.replaced[field] = [ticket[field], ...(sent.replaced[field] ?? [])].slice(0, REPLACED_KEPT)
+  }
   if (last.neverValid && sent.status === 'valid') sent.neverValid = false
   if (!ticket.sent || Object.keys(sent).some((field) => sent[field] !== last[field])) {
     kept.shopCopy = JSON.stringify({ ...last, ...sent })
