@@ -12,7 +12,9 @@ import { startServer } from './start.js'
 const USAGE = `Usage:
   event-organizer-check                  starts the server
   event-organizer-check lan              starts it for the phones on this Wi-Fi, as LAN=on does
-  event-organizer-check backup <folder>  copies its data into a new folder`
+  event-organizer-check backup <folder>  copies its data into a new folder
+
+Settings come from the environment or .env, such as PORT=8080 or LAN=192.168.1.20.`
 
 const ON_LOOPBACK = 'Only this computer can open it. For phones on this Wi-Fi, use `npm run lan` or set LAN=on.'
 const ON_LAN = `Scan this with a phone on the same Wi-Fi. The browser warns once, since this server made its own certificate: go on to the page.
@@ -53,7 +55,8 @@ function fail(...lines) {
 const notStarted = (error) => fail('The server could not start.', error.message)
 const [command, ...rest] = process.argv.slice(2)
 if (!command) await serve(process.env).catch(notStarted)
-else if (command === 'lan') await serve({ ...process.env, LAN: process.env.LAN || 'on' }).catch(notStarted)
-else if (command === 'backup' && rest.length === 1)
+else if (command === 'lan' && rest.length === 0)
+  await serve({ ...process.env, LAN: process.env.LAN || 'on' }).catch(notStarted)
+else if (command === 'backup' && rest.length === 1 && /^[^-]/.test(rest[0]))
   await backUpTo(path.resolve(rest[0])).catch((error) => fail('No backup was made.', error.message))
 else fail(USAGE)

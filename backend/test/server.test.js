@@ -7,7 +7,7 @@ import path from 'node:path'
 import { test } from 'node:test'
 import { findLanAddress } from '../src/config/lan.js'
 import { createEvent, sell } from './support/fixtures.js'
-import { createHome, startServerProcess } from './support/process.js'
+import { createHome, SERVER, startServerProcess } from './support/process.js'
 
 const ON_SQLITE = { DATABASE_URL: undefined }
 
@@ -88,6 +88,14 @@ test('a wrong setting stops the start, and is named', async (t) => {
   for (const [env, named] of wrong) {
     const started = startServerProcess({ home, env }).then((server) => server.stop())
     await assert.rejects(started, ({ message }) => /code 1\n/.test(message) && named.test(message))
+  }
+})
+
+test('words that a command does not take get its usage', async () => {
+  for (const words of ['lan 127.0.0.2', 'backup --help']) {
+    const command = [process.execPath, SERVER, ...words.split(' ')]
+    const started = startServerProcess({ command, env: { LAN: '127.0.0.1' } }).then((server) => server.stop())
+    await assert.rejects(started, /Usage:/)
   }
 })
 
