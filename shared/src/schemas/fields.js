@@ -81,11 +81,12 @@ export const CONTACT_FIELDS = Object.keys(contactSchema.shape)
 
 export const NOTE_LENGTH = 300
 
+/** An id from a shop, which may send it as a number. */
+export const idFromShop = (missing) => z.preprocess((id) => (Number.isSafeInteger(id) ? String(id) : id), line(missing))
+
 /** What a sale may say beside the attendee: its order, its buyer, and a note for the door. */
 export const orderSchema = z.object({
-  orderId: blankable(
-    z.preprocess((id) => (Number.isSafeInteger(id) ? String(id) : id), line('Give the order’s number')),
-  ),
+  orderId: blankable(idFromShop('Give the order’s number')),
   buyerName: blankable(line('Give the buyer’s name')),
   buyerEmail: blankable(email),
   note: blankable(line('Give a note', NOTE_LENGTH)),

@@ -3,18 +3,15 @@ import { z } from 'zod'
 import {
   blankable,
   contactSchema,
+  idFromShop,
   instant,
-  line,
   orderSchema,
   priceMinor,
   scannedText,
   ticketTypeId,
 } from './fields.js'
 
-export const externalId = z.preprocess(
-  (id) => (Number.isSafeInteger(id) ? String(id) : id),
-  line('Give the shop’s id of the ticket'),
-)
+export const externalId = idFromShop('Give the shop’s id of the ticket')
 
 const registrationSchema = contactSchema.extend({
   ...orderSchema.shape,

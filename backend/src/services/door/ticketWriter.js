@@ -15,6 +15,9 @@ import { TICKET_COLUMNS } from './tickets.js'
 
 export const TOO_MANY_TICKETS = `An event holds at most ${LIMITS.ticketsPerEvent.toLocaleString('en')} tickets`
 
+/** The 409 for tickets past that limit. */
+export const tooManyTickets = () => conflict('too_many_tickets', TOO_MANY_TICKETS)
+
 /** Stands for a name and e-mail, however they are spaced, cased or accented. */
 export function personKeyOf(person) {
   return digest(`${searchWords(fullName(person)).join(' ')}\n${person.email ?? ''}`).slice(0, 22)
@@ -84,7 +87,7 @@ export function createTicketWriter(change) {
 
   const writer = {
     add(fields) {
-      if (tally.tickets >= LIMITS.ticketsPerEvent) throw conflict('too_many_tickets', TOO_MANY_TICKETS)
+      if (tally.tickets >= LIMITS.ticketsPerEvent) throw tooManyTickets()
       const ticket = newTicket(change, fields)
       countTicket(tally, ticket, 1)
       added.add(ticket)

@@ -5,8 +5,8 @@ import { fold } from '../../../../shared/src/text.js'
 import { DAY, HOUR, MINUTE, zoneOffset } from '../../../../shared/src/times.js'
 import { eachInTurns } from '../../utils/pacing.js'
 import { quoted } from './questions.js'
+import { LANGUAGES } from './vocabulary.js'
 
-const LANGUAGES = ['en', 'de', 'fr', 'es', 'pt', 'nl', 'it']
 const CLOCK = /(?:t|\b)(\d{1,2})(?:[:h](\d\d)(?::(\d\d)(?:[.,](\d+))?)?(?: ?([ap])\.? ?m\b\.?)?| ?([ap])m\b)(.*)$/
 const OFFSET = /^(?:utc|gmt)? ?([+-])(\d{1,2}):?(\d\d)?(?: \(.*\)| [a-z]+)?$/
 const NUMERIC = /^(?:\p{L}+\.?,? )?(\d{1,4})([-/.]) ?(\d{1,2})\2 ?(\d{1,4})\b\D*$/u

@@ -2,9 +2,9 @@
 import { pick } from 'es-toolkit'
 import { LIMITS } from '../../../../shared/src/limits.js'
 import { fullName } from '../../../../shared/src/text.js'
-import { conflict, invalid } from '../../utils/apiError.js'
+import { invalid } from '../../utils/apiError.js'
 import { eachInTurns, groupInTurns } from '../../utils/pacing.js'
-import { TOO_MANY_TICKETS } from '../door/ticketWriter.js'
+import { tooManyTickets } from '../door/ticketWriter.js'
 import { keyword, readCell } from './cells.js'
 import { eachRow } from './csv.js'
 import { createFieldReader } from './fields.js'
@@ -25,7 +25,7 @@ const ZEROED = /^[1-9]\d{10}(?!0000)\d{4}0+$/
 
 /** Throws 409 for a count of rows or tickets that is well past an event's limit, before they fill the memory. */
 export function assertMayFit(count) {
-  if (count > LIMITS.ticketsPerEvent * 1.2) throw conflict('too_many_tickets', TOO_MANY_TICKETS)
+  if (count > LIMITS.ticketsPerEvent * 1.2) throw tooManyTickets()
 }
 
 // One code may end in zeros by chance. A column is rounded when its long numbers all do.

@@ -1,9 +1,9 @@
 // Imports a list: suggests how to read it, rehearses all of it, and then saves it unless it is a preview.
 import { isUtf8 } from 'node:buffer'
 import { LIMITS } from '../../../../shared/src/limits.js'
-import { conflict, invalid } from '../../utils/apiError.js'
+import { invalid } from '../../utils/apiError.js'
 import { assertQuota } from '../account/quotas.js'
-import { TOO_MANY_TICKETS } from '../door/ticketWriter.js'
+import { tooManyTickets } from '../door/ticketWriter.js'
 import { assertOpen, changeEvent } from '../events/events.js'
 import { loadForMatching, recordInParts } from '../sales/inParts.js'
 import { rehearse } from '../sales/rehearsal.js'
@@ -47,7 +47,7 @@ async function plan(parts, entries, list) {
   const { sales, blankPrices } = await makeSales(parts.db, entries, list)
   const rehearsed = await rehearse(parts.settings, sales, list)
   const adding = sales.filter(({ outcome }) => outcome === 'added').length
-  if (list.event.tally.tickets + adding > LIMITS.ticketsPerEvent) throw conflict('too_many_tickets', TOO_MANY_TICKETS)
+  if (list.event.tally.tickets + adding > LIMITS.ticketsPerEvent) throw tooManyTickets()
   await assertQuota(parts, list.event, 'tickets', adding)
   return { ...rehearsed, entries, blankPrices, ticketTypes: describeTypes(list, rehearsed.gains) }
 }

@@ -2,6 +2,7 @@
 import { partition, pick, sumBy } from 'es-toolkit'
 import { LIST_QUESTIONS } from '../../../../shared/src/lists.js'
 import { eachInTurns, groupInTurns } from '../../utils/pacing.js'
+import { furtherIdOf } from '../sales/sale.js'
 import { assertMayFit } from './entries.js'
 
 const amountsIn = (order) => [...new Set(order.flatMap((entry) => entry.minor ?? []))]
@@ -17,8 +18,7 @@ export function share(amount, sales) {
 
 /** A sale for each of a row's tickets. The first has the barcode. */
 export function salesOf(entry) {
-  const idOf = (nth) => entry.externalId && `${entry.externalId.slice(0, 190)}#${nth + 1}`
-  const saleOf = (_, nth) => (nth === 0 ? entry : { ...entry, altCode: null, externalId: idOf(nth) })
+  const saleOf = (_, nth) => (nth === 0 ? entry : { ...entry, altCode: null, externalId: furtherIdOf(entry, nth + 1) })
   return Array.from({ length: entry.quantity }, saleOf)
 }
 

@@ -3,13 +3,13 @@ import { once } from 'es-toolkit'
 import countries from 'i18n-iso-countries'
 import { COUNTRY_NICKNAMES } from '../../../../shared/src/countries.js'
 import { keyword } from './cells.js'
+import { LANGUAGES } from './vocabulary.js'
 
 const SUFFIX = /^(?:[js]r|ii|iii|iv|ph\.? ?d|m\.?d|mba|msc|esq|cpa|inc|ltd|llc)\.?$/i
 const PARTICLE = /^(?:van|von|der|den|de|del|della|di|da|do|dos|du|la|le|ten|ter|zu|bin|al|el)$/i
 const ADDRESS = /(?:mailto:)?([^\s"<>(),;:@]{1,64}@[^\s"<>(),;:@]+\.[^\s"<>(),;:@]+)/
 // Eventbrite writes `Info Requested` while a buyer has not named the attendee.
 const UNNAMED = /^(?:[-–—?]+|#?n\/a|info requested)$/i
-const COUNTRY_LANGUAGES = ['en', 'de', 'fr', 'es', 'pt', 'nl', 'it']
 
 function splitName(name) {
   const [before, after, ...more] = name.split(',').map((part) => part.trim())
@@ -47,7 +47,7 @@ const countryIndex = once(() => {
   const everyday = new Intl.DisplayNames('en', { type: 'region' })
   const names = [
     ...Object.entries(codes).flatMap(([code, long]) => [code, long, everyday.of(code)].map((name) => [name, code])),
-    ...COUNTRY_LANGUAGES.flatMap((language) =>
+    ...LANGUAGES.flatMap((language) =>
       Object.entries(countries.getNames(language, { select: 'all' })).flatMap(([code, all]) =>
         all.map((name) => [name, code]),
       ),

@@ -2,6 +2,7 @@
 import { partition, sumBy } from 'es-toolkit'
 import { eachInTurns, groupInTurns } from '../../utils/pacing.js'
 import { nameKeyOf } from '../sales/matcher.js'
+import { isValid, rowIdOf } from '../sales/sale.js'
 import { salesOf, share } from './orders.js'
 import { quoted } from './questions.js'
 import { saysPartly } from './statusWords.js'
@@ -13,7 +14,7 @@ const MOST_ALIKE = 2000
 const ifFew = (sales) => (sales?.length > MOST_ALIKE ? undefined : sales)
 // What tells which sales a refund line is about, the surest first.
 const KEYS = [
-  (sale) => sale.externalId?.replace(/#\d+$/, ''),
+  rowIdOf,
   (sale) => sale.altCode,
   (sale) => sale.orderId && `${sale.orderId}\n${nameKeyOf(sale)}`,
   (sale) => sale.orderId,
@@ -22,7 +23,6 @@ const KEYS = [
   (sale) => (sale.unnamed || !sale.isRefund) && sale.email,
 ]
 
-const isValid = ({ status }) => status !== 'cancelled'
 const paidFor = (sales) => sumBy(sales, (sale) => sale.pricePaidMinor ?? sale.type.priceMinor)
 
 // The event's tickets as they were sold. Refunded ones come first, so that the same list again changes nothing.

@@ -2,9 +2,9 @@
 import { countBy, pick } from 'es-toolkit'
 import { counted } from '../../../../shared/src/text.js'
 import { toIso } from '../../../../shared/src/times.js'
+import { isCancelled } from '../sales/sale.js'
 
 const byLine = (items) => items.sort((a, b) => a.line - b.line)
-const isOff = ({ status }) => status === 'cancelled'
 
 /** The suggestions that a user may change. A refusal has them too, since changing one may be the fix. */
 export const describeChoices = ({ columns, statuses }) => ({
@@ -30,8 +30,8 @@ export function describeImport({ sales, missing, people, ticketTypes, blankPrice
   const asNew = (type) => ({ ...pick(type, ['name', 'priceMinor', 'currency', 'capacity']), tickets: type.valid })
   return {
     ...{ added: 0, updated: 0, unchanged: 0, ...countBy(sales, ({ outcome }) => outcome) },
-    cancelled: sales.filter(isOff).length,
-    withoutBarcode: sales.filter((sale) => !isOff(sale) && !sale.altCode && !sale.ticket?.altCode).length,
+    cancelled: sales.filter(isCancelled).length,
+    withoutBarcode: sales.filter((sale) => !isCancelled(sale) && !sale.altCode && !sale.ticket?.altCode).length,
     hasBarcodes: sales.some(({ altCode }) => altCode),
     ticketLines: entries.filter(({ line }) => !skipped.has(line)).length,
     passedOver: list.passedOver,

@@ -1,6 +1,7 @@
 // Collects a list's status words, each with a suggestion that the user can change, and decides each row by them.
 import { invalid } from '../../utils/apiError.js'
 import { eachInTurns } from '../../utils/pacing.js'
+import { isCancelled } from '../sales/sale.js'
 import { keyword, orBlank, readCell } from './cells.js'
 import { looksLikeDate } from './dates.js'
 import { looksLikeAmount, splitAmount } from './prices.js'
@@ -15,7 +16,6 @@ const CALLED_OFF = /^(?:refunded|cancell?ed)$/i
 
 const keyOf = (text) => keyword(text) || text
 const isDate = (text) => /\d/.test(text) && !looksLikeAmount(text) && looksLikeDate(text)
-const isOff = ({ status }) => status === 'cancelled'
 // `Refunded` is said of a ticket, and `Refund` of a line among an order's transactions.
 const isRefundLine = ({ words, orderId }) =>
   words.some(({ column, word }) => column.field === 'ticketType' || (orderId && /^refund$/i.test(word)))
@@ -58,7 +58,7 @@ export function createStatuses(columns, given = {}, remembered = {}) {
 
   // The one place that decides. Undefined means that the row does not say, which leaves a known ticket as it is.
   function statusOf({ line, words: own }, blankSaysNothing) {
-    if (own.some(isOff)) return 'cancelled'
+    if (own.some(isCancelled)) return 'cancelled'
     const spoken = own.filter(({ word, chosen, column }) => word || chosen || !blankSaysNothing.has(column))
     const isValid = spoken.some(({ word, status, column }) => word && status && column.field !== 'refunded')
     const doubt = spoken.find(({ word, status }) => !status && (word || !isValid))
@@ -77,15 +77,15 @@ export function createStatuses(columns, given = {}, remembered = {}) {
       const mark = (field, word, status) => entry.words.push(count(columnsFor(field)[0], word, () => status))
       const isRefundType = entry.typeName && REFUND_AS_TYPE.test(keyword(entry.typeName))
       if (isRefundType) mark('ticketType', entry.typeName, 'cancelled')
-      if (entry.amount?.negative && !entry.words.some(isOff)) mark('price', 'a negative amount')
-      if (entry.quantity < 0 && !entry.amount?.negative && !entry.words.some(isOff))
+      if (entry.amount?.negative && !entry.words.some(isCancelled)) mark('price', 'a negative amount')
+      if (entry.quantity < 0 && !entry.amount?.negative && !entry.words.some(isCancelled))
         mark('quantity', 'a negative quantity')
-      if (entry.quantity === 0 && !entry.words.some(isOff)) mark('quantity', 'a quantity of 0')
+      if (entry.quantity === 0 && !entry.words.some(isCancelled)) mark('quantity', 'a quantity of 0')
       // Such a line is no ticket of its own: it takes back a sale on another line, or in an earlier list.
       const takesBack = entry.amount?.negative || entry.quantity < 0 || isRefundLine(entry)
-      entry.isRefund = takesBack && entry.words.some(isOff)
+      entry.isRefund = takesBack && entry.words.some(isCancelled)
       if (isRefundType && entry.isRefund) entry.typeName = undefined
-      const stray = !entry.words.some(isOff) && unused.find(({ index }) => CALLED_OFF.test(cells[index]))
+      const stray = !entry.words.some(isCancelled) && unused.find(({ index }) => CALLED_OFF.test(cells[index]))
       if (stray) note(entry.line, `${quoted(cells[stray.index])} cancels nothing, since its column is left out`)
     },
 
@@ -93,7 +93,8 @@ export function createStatuses(columns, given = {}, remembered = {}) {
     async decide(entries) {
       const said = (column, test) => [...words.values()].some((it) => it.column === column && it.word && test(it))
       // In a column that marks only the exceptions, a blank means valid.
-      const speaks = (column) => (column.field === 'status' ? said(column, (it) => !isOff(it)) : !said(column, Boolean))
+      const speaks = (column) =>
+        column.field === 'status' ? said(column, (it) => !isCancelled(it)) : !said(column, Boolean)
       const blankSaysNothing = new Set(stated.filter(speaks))
       const byOrder = new Map()
       await eachInTurns(entries, (entry) => {

@@ -2,6 +2,9 @@
 // Dutch and Italian. Within a field, an earlier heading is preferred. Letter case, accents and word order are ignored.
 // A heading after `?` can mean other things too, and counts only where the column's values fit the field.
 
+/** Those languages, in which months and countries are read too. */
+export const LANGUAGES = ['en', 'de', 'fr', 'es', 'pt', 'nl', 'it']
+
 /** Headings about a person, which may be joined by a word of `ATTENDEE_WORDS` or `BUYER_WORDS`. */
 export const PERSON_HEADINGS = {
   firstName: `first name, first names, given name, given names, forename, first, fname, name given name, vorname,

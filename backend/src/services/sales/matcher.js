@@ -5,6 +5,7 @@ import { CONTACT_FIELDS, ORDER_FIELDS } from '../../../../shared/src/schemas/fie
 import { fold, fullName, searchWords } from '../../../../shared/src/text.js'
 import { eachInTurns } from '../../utils/pacing.js'
 import { personKeyOf } from '../door/ticketWriter.js'
+import { isCancelled, isValid, rowIdOf } from './sale.js'
 
 /** The columns that `asCandidate` needs. */
 // prettier-ignore
@@ -18,8 +19,7 @@ const BLANK = Object.fromEntries([...MATCHED_COLUMNS, 'sent', 'sale'].map((name)
 const [ID, BARCODE, ORDER] = [1, 2, 4]
 const marksOf = (item) => (item.externalId ? ID : 0) | (item.altCode ? BARCODE : 0) | (item.orderId ? ORDER : 0)
 
-const isOff = ({ status }) => status === 'cancelled'
-const wasOff = (ticket) => isOff(ticket.sent ?? ticket)
+const wasCancelled = (ticket) => isCancelled(ticket.sent ?? ticket)
 
 /** A person's name, however it is spaced, cased or accented. */
 export const nameKeyOf = (person) => person.firstName && searchWords(fullName(person)).join(' ')
@@ -40,13 +40,13 @@ function pairInOrder(sales, tickets) {
   const free = (test) => tickets.filter((ticket) => !ticket.sale && test(ticket))
   const pair = (some, others) =>
     some.slice(0, others.length).forEach((sale, nth) => ((sale.ticket = others[nth]).sale = sale))
-  pair(open(isOff), free(wasOff))
-  const needing = open((sale) => !isOff(sale))
-  const valid = free((ticket) => !wasOff(ticket))
+  pair(open(isCancelled), free(wasCancelled))
+  const needing = open(isValid)
+  const valid = free((ticket) => !wasCancelled(ticket))
   const unused = valid.filter((ticket) => ticket.checkedInAt === null)
-  pair(open(isOff), unused.slice(0, Math.max(0, valid.length - needing.length)))
+  pair(open(isCancelled), unused.slice(0, Math.max(0, valid.length - needing.length)))
   // Where a ticket is left over, it is an unused one.
-  const left = free((ticket) => !wasOff(ticket))
+  const left = free((ticket) => !wasCancelled(ticket))
   pair(needing, left.length > needing.length ? sortBy(left, [(ticket) => Number(ticket.checkedInAt === null)]) : left)
   pair(open(Boolean), free(Boolean))
 }
@@ -85,7 +85,6 @@ function waysToMatch(fromList) {
   const isUnnamed = ({ firstName, email }) => firstName === email
   const where = (test, key) => (person) => test(person) && key(person)
   const strictly = ID | BARCODE | ORDER
-  const isValid = (ticket) => !isOff(ticket)
   // One order's ticket under a new barcode. A refund of another barcode is no news about it.
   const reissued = {
     ...alike(inOrder(nameOf), ID, isValid),
@@ -93,7 +92,7 @@ function waysToMatch(fromList) {
   }
   const keysOf = (ticket) => (ticket.sent ? [ticket.personKey, keyOf(ticket.sent)] : [])
   const person = (apart) => ({ ofSale: keyOf, ofTicket: keysOf, apart })
-  const codesOf = ({ altCode, externalId }) => [altCode, externalId?.replace(/#\d+$/, '')]
+  const codesOf = (ticket) => [ticket.altCode, rowIdOf(ticket)]
   return {
     codes: [
       { ofSale: (sale) => sale.externalId, ofTicket: (t) => [t.externalId, fromList && t.sent?.listId] },
@@ -162,7 +161,7 @@ export async function matchSales(sales, tickets, list) {
 /** The new, valid sales that share a name, an address or an order with a valid ticket that no sale has, each with one such. */
 export async function findLookalikes(sales, tickets) {
   const found = new Map()
-  const [valid, held] = [sales, tickets].map((items) => items.filter((item) => !isOff(item)))
+  const [valid, held] = [sales, tickets].map((items) => items.filter(isValid))
   for (const way of waysToMatch(true).lookalikes) {
     for (const group of await groupsFor(way, valid, held)) {
       for (const sale of group.sales) if (!found.has(sale)) found.set(sale, group.tickets[0])

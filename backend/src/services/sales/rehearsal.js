@@ -5,6 +5,7 @@ import { toIso } from '../../../../shared/src/times.js'
 import { eachInTurns, groupInTurns } from '../../utils/pacing.js'
 import { findLookalikes } from './matcher.js'
 import { BARCODE_TAKEN, openSending } from './registration.js'
+import { rowIdOf } from './sale.js'
 import { saleChanges } from './saleChanges.js'
 
 const MOST_LISTED = 1000
@@ -22,7 +23,7 @@ export function dropBarcode(sale, { note }) {
 async function furtherRefunds(sales, tickets) {
   const emptied = sales.filter((sale) => sale.refundsAll && sale.ticket)
   if (emptied.length === 0) return []
-  const rowOf = ({ personKey, externalId, orderId }) => `${personKey} ${externalId?.replace(/#\d+$/, '')} ${orderId}`
+  const rowOf = (ticket) => `${ticket.personKey} ${rowIdOf(ticket)} ${ticket.orderId}`
   const left = await groupInTurns(tickets, (ticket) => !ticket.sale && ticket.imported && rowOf(ticket))
   const refund = (sale) => (ticket) => (ticket.sale = { ...sale, altCode: null, externalId: null, ticket })
   return emptied.flatMap((sale) => left.get(rowOf(sale.ticket))?.splice(0).map(refund(sale)) ?? [])
