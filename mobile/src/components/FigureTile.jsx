@@ -11,7 +11,8 @@ function useCountUp(target) {
   const [shown, setShown] = useState(0)
   const latest = useRef(0)
   useEffect(() => {
-    const [from, startedAt] = [latest.current, performance.now()]
+    const from = latest.current
+    const startedAt = performance.now()
     let frame
     function step() {
       const progress = Math.abs(target - from) <= 1 ? 1 : Math.min(1, (performance.now() - startedAt) / COUNT_MS)

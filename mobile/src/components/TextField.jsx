@@ -15,7 +15,8 @@ const KEYBOARDS = {
 /** `kind` picks the keyboard. `name` is the form's; `accessibleName` tells apart fields that share a label. */
 export default function TextField({ control, name, label, accessibleName = label, hint, kind, style, ...props }) {
   const { field, fieldState } = useController({ control, name })
-  const [whole, input] = [useRef(null), useRef(null)]
+  const whole = useRef(null)
+  const input = useRef(null)
   useImperativeHandle(field.ref, () => ({
     focus() {
       input.current?.focus()

@@ -2,6 +2,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises'
 import { mapValues } from 'es-toolkit'
 import { LRUCache } from 'lru-cache'
+import pLimit from 'p-limit'
 import { MINUTE } from '../../../../shared/src/times.js'
 import { IN_AUDIENCE, recipientsAfter, START } from './recipients.js'
 
@@ -12,7 +13,7 @@ function followTickets(db, eventId) {
   const audiences = mapValues(IN_AUDIENCE, () => new Map())
   let withoutEmail = 0
   let after = START
-  let reading = Promise.resolve()
+  const inTurn = pLimit(1)
 
   function count(ticket, sign) {
     if (ticket.lacksAddress) withoutEmail += sign
@@ -36,7 +37,7 @@ function followTickets(db, eventId) {
     return { audiences: mapValues(audiences, (addresses) => addresses.size), withoutEmail }
   }
 
-  return () => (reading = reading.then(catchUp, catchUp))
+  return () => inTurn(catchUp)
 }
 
 /** Gives `surveyOf(eventId)`: `{ audiences, withoutEmail }`. */

@@ -68,7 +68,8 @@ function splitBareName(columns) {
 
 /** Describes each column as `{ index, key, header, sample, field, meanings }`. The user's choices are marked `chosen`. */
 export function chooseColumns({ headings, sample }, keys, wanted = {}, remembered = {}) {
-  const [words, isBare] = [headings.map(keyword), !headings.some(Boolean)]
+  const words = headings.map(keyword)
+  const isBare = !headings.some(Boolean)
   const columns = headings.map((header, index) => {
     const values = sample.map(({ cells }) => orBlank(readCell(cells[index] ?? ''))).filter(Boolean)
     const meanings = meaningsFor({ header, index }, words, isBare)
@@ -76,7 +77,10 @@ export function chooseColumns({ headings, sample }, keys, wanted = {}, remembere
   })
   const taken = new Set()
   const hasRoom = (field) => !field || SEVERAL_COLUMNS.includes(field) || !taken.has(field)
-  const give = (column, field, chosen) => taken.add(Object.assign(column, { field, chosen }).field)
+  function give(column, field, chosen) {
+    Object.assign(column, { field, chosen })
+    taken.add(field)
+  }
 
   for (const [index, field] of Object.entries(wanted)) {
     if (!columns[index]) throw invalidField(`columns.${index}`, `The list has no column ${Number(index) + 1}`)

@@ -78,7 +78,8 @@ export const looksLikeDate = (text) => readParts(text) !== null
 
 /** Sets each entry's `soldAt` from its `dateText`. A time without a zone is in the event's. */
 export async function readDates(entries, { event, now, answer, note }) {
-  const [dated, shown] = [[], new Set()]
+  const dated = []
+  const shown = new Set()
   await eachInTurns(entries, (entry) => {
     if (!entry.dateText) return
     const parts = readParts(entry.dateText)

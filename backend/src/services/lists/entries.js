@@ -117,10 +117,12 @@ export async function readEntries(bytes, layout, list) {
   if (!columns.some(({ field }) => /Name$|mail$|^barcode$|^ticketId$/.test(field))) {
     throw invalid('No column of names was found. Choose the column that holds them, or head it “Name”.')
   }
-  const [sort, readFields] = [createRowSorter(layout), createFieldReader(columns, note)]
+  const sort = createRowSorter(layout)
+  const readFields = createFieldReader(columns, note)
   const formerCodeIn = await createFormerCodeFinder(list)
   const entries = []
-  let [rows, lastLine] = [0, 0]
+  let rows = 0
+  let lastLine = 0
   await eachRow(bytes, layout, (row) => {
     assertMayFit(++rows)
     const { line, cells } = row
@@ -145,7 +147,8 @@ export async function readEntries(bytes, layout, list) {
   for (const field in CODES) checkRounding(entries, field, note)
   await statuses.decide(entries)
   const orders = await groupInTurns(entries, (entry) => entry.firstName && entry.orderId)
-  const [isRepeat, distinct] = [createRepeatCheck(list), []]
+  const isRepeat = createRepeatCheck(list)
+  const distinct = []
   await eachInTurns(entries, (entry) => {
     if (!entry.firstName) nameByOthers(entry, orders.get(entry.orderId)?.[0])
     // With no name, a ticket id still finds a known ticket, and the order's number finds what was refunded.

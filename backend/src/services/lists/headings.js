@@ -8,7 +8,9 @@ const setOf = (text) => new Set(text.split(/\s+/))
 const [FILLER, BOOKING] = [words.FILLER_WORDS, words.BOOKING_WORDS].map(setOf)
 const [ATTENDEE, BUYER] = [words.ATTENDEE_WORDS, words.BUYER_WORDS].map(setOf)
 // Lower ranks are preferred: the attendee's own column, a plain one, the buyer's, and last a vague one.
-const [PLAIN, OF_BUYER, VAGUE] = [1000, 2000, 3000]
+const PLAIN = 1000
+const OF_BUYER = 2000
+const VAGUE = 3000
 
 const wordsOf = (heading) =>
   keyword(heading.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2').replace(/#|n[º°]/gi, ' number '))

@@ -30,9 +30,16 @@ async function asCsv(file, { sheet }) {
 async function openList({ db, now }, eventId, layout, options, recall) {
   const remembered = (layout.line > 0 && recall(layout.headings)) || {}
   const columns = chooseColumns(layout, headingKeys(layout.headings), options.columns, remembered.columns)
-  const [notes, skipped] = [[], []]
+  const notes = []
+  const skipped = []
   return {
-    ...{ options, remembered, columns, notes, skipped, passedOver: [], now: now() },
+    options,
+    remembered,
+    columns,
+    notes,
+    skipped,
+    passedOver: [],
+    now: now(),
     ...(await loadForMatching(db, eventId)),
     statuses: createStatuses(columns, options.statuses, remembered.statuses),
     answer: createAnswers(options, remembered),

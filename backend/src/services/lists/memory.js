@@ -12,7 +12,8 @@ export function headingKeys(headings) {
   const counts = new Map()
   return headings.map((heading) => {
     const key = keyword(heading).slice(0, 100)
-    return `${key} ${counts.set(key, (counts.get(key) ?? 0) + 1).get(key)}`
+    counts.set(key, (counts.get(key) ?? 0) + 1)
+    return `${key} ${counts.get(key)}`
   })
 }
 

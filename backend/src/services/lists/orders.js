@@ -10,7 +10,8 @@ const listPrice = (sales) => sumBy(sales, ({ type }) => type.priceMinor)
 
 /** Sets the prices of `sales` so that they add up to `amount`: their types' prices where those do, else even shares. */
 export function share(amount, sales) {
-  const [addsUp, each] = [listPrice(sales) === amount, Math.floor(amount / sales.length)]
+  const addsUp = listPrice(sales) === amount
+  const each = Math.floor(amount / sales.length)
   sales.forEach((sale, nth) => {
     sale.pricePaidMinor = addsUp ? sale.type.priceMinor : each + (nth < amount % sales.length ? 1 : 0)
   })

@@ -27,14 +27,21 @@ const paidFor = (sales) => sumBy(sales, (sale) => sale.pricePaidMinor ?? sale.ty
 
 // The event's tickets as they were sold. Refunded ones come first, so that the same list again changes nothing.
 async function earlierSales({ tickets, types }) {
-  const [typesById, turns] = [new Map(types.map((type) => [type.id, type])), [[], [], []]]
+  const typesById = new Map(types.map((type) => [type.id, type]))
+  const refunded = []
+  const unused = []
+  const used = []
   await eachInTurns(tickets, (ticket) => {
     const { sent, externalId, altCode, orderId, firstName, lastName, email } = ticket
-    const [type, paid] = [typesById.get(ticket.ticketTypeId), sent?.pricePaidMinor ?? ticket.pricePaidMinor]
+    if (!sent) return
+    const type = typesById.get(ticket.ticketTypeId)
+    const paid = sent.pricePaidMinor ?? ticket.pricePaidMinor
     const sale = { externalId, altCode, orderId, firstName, lastName, email, ticket, type, paid, pricePaidMinor: paid }
-    if (sent) turns[!isValid(ticket) ? 0 : ticket.checkedInAt === null ? 1 : 2].push(sale)
+    if (!isValid(ticket)) refunded.push(sale)
+    else if (ticket.checkedInAt === null) unused.push(sale)
+    else used.push(sale)
   })
-  return turns.flat()
+  return refunded.concat(unused, used)
 }
 
 // Gives the valid sales that a refund line may be about, from this list before earlier ones, or undefined.
@@ -86,7 +93,9 @@ export async function applyRefunds(sales, refunds, minorOf, list) {
   })
   const unknown = []
   await eachInTurns(refunds, (refund) => {
-    const [{ quantity, amount }, minor, found] = [refund, refund.minor || undefined, find(refund)]
+    const { quantity, amount } = refund
+    const minor = refund.minor || undefined
+    const found = find(refund)
     const each = minor && Math.round(minor / quantity)
     if (!found && refund.firstName)
       list.note(refund.line, 'No sale was found for this refund, so it is a cancelled ticket')

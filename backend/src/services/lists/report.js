@@ -14,7 +14,8 @@ export const describeChoices = ({ columns, statuses }) => ({
 
 function warningsFor({ barcodesChanged, lookalikes: { length: alike } }, ticketTypes, columns) {
   const full = ticketTypes.filter(({ fills }) => fills).map(({ name }) => name)
-  const [changed, doubled] = [counted(barcodesChanged, 'ticket'), counted(alike, 'new ticket has', 'new tickets have')]
+  const changed = counted(barcodesChanged, 'ticket')
+  const doubled = counted(alike, 'new ticket has', 'new tickets have')
   return [
     ['names', !columns.some(({ field }) => /Name$/.test(field)), 'No column of names was found.'],
     ['barcodes', barcodesChanged, `The barcode changes on ${changed}. The old ones will no longer scan.`],
@@ -26,10 +27,16 @@ function warningsFor({ barcodesChanged, lookalikes: { length: alike } }, ticketT
 /** The whole reply. */
 export function describeImport({ sales, missing, people, ticketTypes, blankPrices, entries }, list) {
   const skipped = new Map(byLine(list.skipped).map((item) => [item.line, item]))
-  const asMissing = (t) => ({ ...pick(t, ['id', 'firstName', 'lastName', 'email']), checkedInAt: toIso(t.checkedInAt) })
+  const asMissing = (ticket) => ({
+    ...pick(ticket, ['id', 'firstName', 'lastName', 'email']),
+    checkedInAt: toIso(ticket.checkedInAt),
+  })
   const asNew = (type) => ({ ...pick(type, ['name', 'priceMinor', 'currency', 'capacity']), tickets: type.valid })
   return {
-    ...{ added: 0, updated: 0, unchanged: 0, ...countBy(sales, ({ outcome }) => outcome) },
+    added: 0,
+    updated: 0,
+    unchanged: 0,
+    ...countBy(sales, ({ outcome }) => outcome),
     cancelled: sales.filter(isCancelled).length,
     withoutBarcode: sales.filter((sale) => !isCancelled(sale) && !sale.altCode && !sale.ticket?.altCode).length,
     hasBarcodes: sales.some(({ altCode }) => altCode),

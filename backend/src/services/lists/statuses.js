@@ -23,7 +23,8 @@ const isRefundLine = ({ words, orderId }) =>
 /** `given` and `remembered` map a word, or a heading and a word, to `valid` or `cancelled`. */
 export function createStatuses(columns, given = {}, remembered = {}) {
   const columnsFor = (...fields) => columns.filter(({ field }) => fields.includes(field))
-  const [stated, unused] = [columnsFor('status', 'confirmed', 'refunded'), columnsFor(null)]
+  const stated = columnsFor('status', 'confirmed', 'refunded')
+  const unused = columnsFor(null)
   const choices = new Map(Object.entries(given).map(([key, status]) => [keyOf(key), status]))
   const words = new Map()
 

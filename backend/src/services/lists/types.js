@@ -28,19 +28,23 @@ function assertFewEnough(types) {
 
 /** Sets each entry's `type` and `minor`. A type that the event lacks joins `types`, marked `isNew`. */
 export async function findTypes(entries, minorOf, { event, types, tickets, options, note }) {
-  const [byName, byId] = [new Map(), new Map(types.map((type) => [type.id, type]))]
-  // The Owner may have renamed a type since an earlier list named it.
+  const byName = new Map()
+  const byId = new Map(types.map((type) => [type.id, type]))
   const keyOf = memoize(nameKey)
+  // The Owner may have renamed a type since an earlier list named it.
   for (const { sent } of tickets) if (sent?.typeName) byName.set(keyOf(sent.typeName), byId.get(sent.ticketTypeId))
   for (const type of types) byName.set(keyOf(type.name), type)
   const usual = byId.get(options.ticketTypeId ?? types[0].id)
   if (!usual) throw invalidField('ticketTypeId', 'This ticket type is not in the event')
 
   function typeNamed(name, currency) {
-    if (byName.get(keyOf(name)) || !options.mayEditTypes) return byName.get(keyOf(name))
-    types.push({ id: `new ${name}`, name, currency, isNew: true })
+    const known = byName.get(keyOf(name))
+    if (known || !options.mayEditTypes) return known
+    const type = { id: `new ${name}`, name, currency, isNew: true }
+    types.push(type)
     assertFewEnough(types)
-    return byName.set(keyOf(name), types.at(-1)).get(keyOf(name))
+    byName.set(keyOf(name), type)
+    return type
   }
 
   await eachInTurns(entries, (entry) => {
@@ -67,7 +71,8 @@ export async function priceTypes(sales, { types, options }) {
   const counts = new Map(types.map((type) => [type, new Map()]))
   await eachInTurns(sales, ({ type, pricePaidMinor: price, status }) => {
     // A refund's price counts only where no valid ticket has one.
-    const [times, weight] = [counts.get(type), status === 'cancelled' ? 1e-6 : 1]
+    const times = counts.get(type)
+    const weight = status === 'cancelled' ? 1e-6 : 1
     if (price !== undefined) times.set(price, (times.get(price) ?? 0) + weight)
   })
   for (const type of types) {

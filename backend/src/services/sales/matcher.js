@@ -16,7 +16,9 @@ export const MATCHED_COLUMNS = [
 const BLANK = Object.fromEntries([...MATCHED_COLUMNS, 'sent', 'sale'].map((name) => [name, null]))
 
 // Where a sale and a ticket both have one of these, and it did not match them, they are two tickets.
-const [ID, BARCODE, ORDER] = [1, 2, 4]
+const ID = 1
+const BARCODE = 2
+const ORDER = 4
 const marksOf = (item) => (item.externalId ? ID : 0) | (item.altCode ? BARCODE : 0) | (item.orderId ? ORDER : 0)
 
 const wasCancelled = (ticket) => isCancelled(ticket.sent ?? ticket)
@@ -34,12 +36,16 @@ export function asCandidate(row) {
   return ticket
 }
 
+function match(sale, ticket) {
+  sale.ticket = ticket
+  ticket.sale = sale
+}
+
 // One person's sales and tickets pair off in order, except that a refund takes no ticket that a valid row needs.
 function pairInOrder(sales, tickets) {
   const open = (test) => sales.filter((sale) => !sale.ticket && test(sale))
   const free = (test) => tickets.filter((ticket) => !ticket.sale && test(ticket))
-  const pair = (some, others) =>
-    some.slice(0, others.length).forEach((sale, nth) => ((sale.ticket = others[nth]).sale = sale))
+  const pair = (some, others) => some.slice(0, others.length).forEach((sale, nth) => match(sale, others[nth]))
   pair(open(isCancelled), free(wasCancelled))
   const needing = open(isValid)
   const valid = free((ticket) => !wasCancelled(ticket))
@@ -53,8 +59,9 @@ function pairInOrder(sales, tickets) {
 
 function pairGroup({ sales, tickets }, apart) {
   if (sales.length === 1 && tickets.length === 1) {
-    const [[sale], [ticket]] = [sales, tickets]
-    if (!ticket.sale && !(marksOf(sale) & marksOf(ticket) & apart)) (sale.ticket = ticket).sale = sale
+    const [sale] = sales
+    const [ticket] = tickets
+    if (!ticket.sale && !(marksOf(sale) & marksOf(ticket) & apart)) match(sale, ticket)
     return
   }
   for (const [marks, alike] of Object.entries(groupBy(tickets, (ticket) => marksOf(ticket) & apart))) {
@@ -95,17 +102,20 @@ function waysToMatch(fromList) {
   const codesOf = (ticket) => [ticket.altCode, rowIdOf(ticket)]
   return {
     codes: [
-      { ofSale: (sale) => sale.externalId, ofTicket: (t) => [t.externalId, fromList && t.sent?.listId] },
-      { ofSale: (sale) => fromList && sale.altCode && asOwnCode(sale.altCode), ofTicket: (t) => [t.code, t.tempCode] },
-      { ofSale: (sale) => sale.altCode, ofTicket: (t) => [(fromList || !t.externalId) && t.altCode] },
+      { ofSale: (sale) => sale.externalId, ofTicket: (ticket) => [ticket.externalId, fromList && ticket.sent?.listId] },
+      {
+        ofSale: (sale) => fromList && sale.altCode && asOwnCode(sale.altCode),
+        ofTicket: (ticket) => [ticket.code, ticket.tempCode],
+      },
+      { ofSale: (sale) => sale.altCode, ofTicket: (ticket) => [(fromList || !ticket.externalId) && ticket.altCode] },
       // A shop may give a ticket a new id, but not another person's barcode.
       {
         ofSale: (sale) => sale.altCode && `${keyOf(sale)} ${sale.altCode}`,
-        ofTicket: (t) => [!fromList && t.altCode && `${t.personKey} ${t.altCode}`],
+        ofTicket: (ticket) => [!fromList && ticket.altCode && `${ticket.personKey} ${ticket.altCode}`],
       },
       {
         ofSale: (sale) => sale.formerCode && `${keyOf(sale)} ${sale.formerCode}`,
-        ofTicket: (t) => keysOf(t).flatMap((key) => codesOf(t).map((code) => code && `${key} ${code}`)),
+        ofTicket: (ticket) => keysOf(ticket).flatMap((key) => codesOf(ticket).map((code) => code && `${key} ${code}`)),
       },
     ],
     people: [
@@ -115,7 +125,7 @@ function waysToMatch(fromList) {
       alike(inOrder(addressOf), ID | BARCODE),
       person(strictly),
       // A late buyer may have been let in as a walk-in.
-      { ofSale: where(isValid, keyOf), ofTicket: (t) => [!t.sent && isValid(t) && t.personKey] },
+      { ofSale: where(isValid, keyOf), ofTicket: (ticket) => [!ticket.sent && isValid(ticket) && ticket.personKey] },
     ],
     // One of the two has only half of the name and address.
     halves: [

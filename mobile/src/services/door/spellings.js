@@ -34,7 +34,8 @@ export function createSpellings() {
       const found = new Map()
       if (typed.length < SHORTEST_WORD) return found
       const allowed = typed.length < TWO_SLIPS_FROM ? 1 : 2
-      const [first, ending] = [typed[0], typed.slice(-2)]
+      const first = typed[0]
+      const ending = typed.slice(-2)
       function compare(rows, word) {
         // Comparing is slow, and a slip leaves either the first letter or the ending as it is.
         if (word[0] !== first && !word.endsWith(ending)) return

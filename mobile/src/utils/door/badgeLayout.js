@@ -19,7 +19,8 @@ const WIDTHS = [
 const widthOf = (text) => sumBy([...text], (letter) => WIDTHS.find(([kind]) => kind.test(letter))?.[1] ?? 1.15)
 
 function countLines(words, room) {
-  let [lines, used] = [1, 0]
+  let lines = 1
+  let used = 0
   for (const word of words) {
     const joined = used + widthOf(' ') + word
     if (used > 0 && joined <= room) used = joined
