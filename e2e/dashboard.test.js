@@ -94,3 +94,12 @@ test('online, the figures speak of joining, and a day-old update carries its dat
   await app.sees(/^Last updated \d\d:\d\d on \d+ \w+$/)
   await app.shot('dashboard-online-outdated-320')
 })
+
+test('counts read alike in tiles and in sentences, whatever the phone’s language', async (t) => {
+  const event = await createEvent(owner, { name: 'Messe', ticketTypes: [{ ...GENERAL, capacity: 2000 }] })
+  await sell(owner, event, 1200)
+  const app = await phone(t, owner, { locale: 'de-DE' })
+  await app.openEvent(event.name)
+  await app.sees('1,200 valid tickets')
+  await app.figures('Yet to arrive: 1,200')
+})

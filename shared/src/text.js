@@ -47,7 +47,10 @@ export function fullName({ firstName, lastName }) {
   return lastName ? `${firstName} ${lastName}` : firstName
 }
 
+/** A count as `1,200`, whatever the reader's locale, since the words around it are English. */
+export const formatCount = (count) => count.toLocaleString('en')
+
 /** A count with its noun, such as `1 ticket` or `1,200 tickets`. */
 export function counted(count, one, many = `${one}s`) {
-  return `${count.toLocaleString('en')} ${count === 1 ? one : many}`
+  return `${formatCount(count)} ${count === 1 ? one : many}`
 }

@@ -1,6 +1,7 @@
 // A figure that counts up to its value, on a card with a coloured left edge.
 import { useEffect, useRef, useState } from 'react'
 import { StyleSheet } from 'react-native'
+import { formatCount } from '@organizer/shared/text.js'
 import { SPACE, TONE } from '../constants/tokens.js'
 import Card from './Card.jsx'
 import Copy from './Copy.jsx'
@@ -27,7 +28,7 @@ function useCountUp(target) {
 }
 
 /** `value` is a whole number, or null for a dash. Put tiles in a Row that wraps. */
-export default function FigureTile({ label, value, format = (number) => number.toLocaleString(), tone }) {
+export default function FigureTile({ label, value, format = formatCount, tone }) {
   const shown = useCountUp(value ?? 0)
   const text = (number) => (value === null ? '—' : format(number))
   return (

@@ -1,6 +1,7 @@
 // One announcement: its text, when it goes or went out, and how many phones it reached.
 import { StyleSheet, View } from 'react-native'
 import { TOPIC_LABELS } from '@organizer/shared/schemas/announcements.js'
+import { formatCount } from '@organizer/shared/text.js'
 import { formatDateTime, zoneLabel } from '@organizer/shared/times.js'
 import Card from '../../components/Card.jsx'
 import Copy from '../../components/Copy.jsx'
@@ -55,7 +56,7 @@ export default function AnnouncementCard({ announcement, onEdit }) {
           {formatDateTime(sendAt, zone)}
         </Fact>
         <Fact icon="smartphone" color={failedCount > 0 ? TONE.red.text : undefined}>
-          {`Sent ${sentCount.toLocaleString()} · Failed ${failedCount.toLocaleString()}`}
+          {`Sent ${formatCount(sentCount)} · Failed ${formatCount(failedCount)}`}
         </Fact>
         {state === 'failed' && <Fact icon="eye">Attendees can read it on their page.</Fact>}
       </View>

@@ -2,6 +2,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
+import { formatCount } from '@organizer/shared/text.js'
 import Choices from '../../components/Choices.jsx'
 import Copy from '../../components/Copy.jsx'
 import Icon from '../../components/Icon.jsx'
@@ -20,7 +21,7 @@ function statusOptions({ valid, present, cancelled }, { words }, chosen) {
     (cancelled > 0 || chosen === 'cancelled') && { value: 'cancelled', name: 'Cancelled', count: cancelled },
   ]
     .filter(Boolean)
-    .map(({ value, name, count }) => ({ value, label: `${name} ${count.toLocaleString()}` }))
+    .map(({ value, name, count }) => ({ value, label: `${name} ${formatCount(count)}` }))
 }
 
 function TypeChip({ ticketTypeId = '' }) {

@@ -1,7 +1,7 @@
 // This phone's door: its roster, what needs attention, what is unsent, and what it did lately.
 import { SectionList, StyleSheet, View } from 'react-native'
 import { displayZone } from '@organizer/shared/formats.js'
-import { counted } from '@organizer/shared/text.js'
+import { counted, formatCount } from '@organizer/shared/text.js'
 import { formatWhen } from '@organizer/shared/times.js'
 import BlankSlate from '../../components/BlankSlate.jsx'
 import Card from '../../components/Card.jsx'
@@ -78,9 +78,7 @@ export default function DoorHistoryScreen({ route, navigation }) {
         sections={sections}
         keyExtractor={(item) => item.id ?? item.operation.id}
         renderItem={renderItem}
-        renderSectionHeader={({ section }) => (
-          <Section title={section.title} note={section.data.length.toLocaleString()} />
-        )}
+        renderSectionHeader={({ section }) => <Section title={section.title} note={formatCount(section.data.length)} />}
         stickySectionHeadersEnabled={false}
         contentContainerStyle={[styles.list, styles.padded]}
         ListHeaderComponent={<Summary eventId={eventId} door={door} state={state} when={when} />}

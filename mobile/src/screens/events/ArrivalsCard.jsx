@@ -1,7 +1,7 @@
 // When people came: a bar for each span of time, and the busiest of them in words.
 import { maxBy } from 'es-toolkit'
 import { Line, Rect } from 'react-native-svg'
-import { counted } from '@organizer/shared/text.js'
+import { counted, formatCount } from '@organizer/shared/text.js'
 import { formatWhen, zoneLabel } from '@organizer/shared/times.js'
 import Card from '../../components/Card.jsx'
 import Copy from '../../components/Copy.jsx'
@@ -51,7 +51,7 @@ export default function ArrivalsCard({ attendance }) {
         draw={drawBars}
       />
       <Copy variant="small" quiet>
-        {`Busiest: ${busiest.count.toLocaleString()} in the ${span} from ${formatWhen(busiest.from, zone, now)}`}
+        {`Busiest: ${formatCount(busiest.count)} in the ${span} from ${formatWhen(busiest.from, zone, now)}`}
       </Copy>
     </Card>
   )

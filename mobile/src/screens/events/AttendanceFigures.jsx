@@ -1,7 +1,7 @@
 // The dashboard's attendance tiles, and who came, how and when.
 import { sumBy } from 'es-toolkit'
 import { StyleSheet, View } from 'react-native'
-import { counted } from '@organizer/shared/text.js'
+import { counted, formatCount } from '@organizer/shared/text.js'
 import Bar from '../../components/Bar.jsx'
 import Card from '../../components/Card.jsx'
 import FigureTile from '../../components/FigureTile.jsx'
@@ -39,7 +39,7 @@ export default function AttendanceFigures({ attendance }) {
                   label={label}
                   part={count}
                   whole={checkedIn}
-                  text={count.toLocaleString()}
+                  text={formatCount(count)}
                   color={COLOR.green}
                 />
               ))}

@@ -2,13 +2,14 @@
 import { useState } from 'react'
 import { View } from 'react-native'
 import Svg, { G, Line, Text } from 'react-native-svg'
+import { formatCount } from '@organizer/shared/text.js'
 import { COLOR, FONT } from '../../constants/tokens.js'
 
 const HEIGHT = 196
 const LABEL = { fill: COLOR.secondary, fontFamily: FONT.text, fontSize: 11 }
 
 function Drawing({ width, highest, yTitle, xTitle, plot, draw }) {
-  const box = { left: 14 + 7 * highest.toLocaleString().length, right: width - 6, top: 26, bottom: HEIGHT - 40 }
+  const box = { left: 14 + 7 * formatCount(highest).length, right: width - 6, top: 26, bottom: HEIGHT - 40 }
   const plotted = plot(box)
   return (
     <Svg width={width} height={HEIGHT}>

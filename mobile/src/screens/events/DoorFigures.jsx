@@ -1,7 +1,7 @@
 // For Owner and Admin: each phone that checks people in, and the tickets that were used twice.
 import { orderBy } from 'es-toolkit'
 import { StyleSheet, View } from 'react-native'
-import { counted } from '@organizer/shared/text.js'
+import { counted, formatCount } from '@organizer/shared/text.js'
 import { formatWhen, MINUTE } from '@organizer/shared/times.js'
 import Callout from '../../components/Callout.jsx'
 import Card from '../../components/Card.jsx'
@@ -19,7 +19,7 @@ const SILENT_AFTER = 2.5 * MINUTE
 function Phone({ name, checkIns, heardAt, now }) {
   const { format, zone } = useEvent()
   const heard = `Last heard ${formatWhen(heardAt, zone, now)}`
-  const count = checkIns.toLocaleString()
+  const count = formatCount(checkIns)
   return (
     <Row accessible aria-label={`${name}: ${count} ${format.words.present.toLowerCase()}. ${heard}`}>
       <IconTile icon="smartphone" tone={now - Date.parse(heardAt) < SILENT_AFTER ? 'green' : 'grey'} />

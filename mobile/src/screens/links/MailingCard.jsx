@@ -1,7 +1,7 @@
 // One mailing: what it says, to whom and when, how far it has come, and what can be done about it.
 import { StyleSheet, View } from 'react-native'
 import { MAILING_KINDS } from '@organizer/shared/mailings.js'
-import { counted } from '@organizer/shared/text.js'
+import { counted, formatCount } from '@organizer/shared/text.js'
 import { formatDateTime, zoneLabel } from '@organizer/shared/times.js'
 import Bar from '../../components/Bar.jsx'
 import ButtonRow from '../../components/ButtonRow.jsx'
@@ -60,7 +60,7 @@ function Counts({ sent, total, waiting, failed, stopped }) {
       <Bar label="Sent" part={sent} whole={total} color={COLOR.green} />
       {rest.length > 0 && (
         <Copy variant="small" quiet>
-          {rest.map(([word, count]) => `${count.toLocaleString('en')} ${word}`).join(' · ')}
+          {rest.map(([word, count]) => `${formatCount(count)} ${word}`).join(' · ')}
         </Copy>
       )}
     </View>

@@ -1,5 +1,5 @@
 // An event's mails: what its timeline offers, and every mailing so far. After a change of plan it has `news` and `since`.
-import { counted } from '@organizer/shared/text.js'
+import { counted, formatCount } from '@organizer/shared/text.js'
 import { formatWhen } from '@organizer/shared/times.js'
 import BlankSlate from '../../components/BlankSlate.jsx'
 import Callout from '../../components/Callout.jsx'
@@ -47,7 +47,7 @@ function Offers({ mailings, write }) {
 function mainAction({ all, unsent }) {
   if (unsent === 0) return { label: 'Write a mail', to: 'all' }
   if (unsent === all) return { label: 'E-mail everyone', to: 'all' }
-  return { label: `E-mail ${unsent.toLocaleString('en')} not yet sent`, to: 'unsent' }
+  return { label: `E-mail ${formatCount(unsent)} not yet sent`, to: 'unsent' }
 }
 
 export default function MailingsScreen({ navigation, route }) {

@@ -1,6 +1,6 @@
 // Who changes and how, and who is new.
 import { formatMoney } from '@organizer/shared/money.js'
-import { counted } from '@organizer/shared/text.js'
+import { counted, formatCount } from '@organizer/shared/text.js'
 import { formatDateTime } from '@organizer/shared/times.js'
 import { useEvent } from '../../context/EventContext.jsx'
 import Lines from './Lines.jsx'
@@ -25,7 +25,7 @@ const STATUS_TAGS = { cancelled: { label: 'Not valid', tone: 'red' }, valid: { l
 
 // The server lists only so many.
 const countOf = (listed, total) =>
-  (listed.length < total ? `First ${listed.length.toLocaleString('en')} of ` : '') + counted(total, 'ticket')
+  (listed.length < total ? `First ${formatCount(listed.length)} of ` : '') + counted(total, 'ticket')
 
 export default function PeopleChanges({ report: { changes, updated, newPeople, added } }) {
   const { zone } = useEvent()

@@ -1,4 +1,5 @@
 // What the dashboard's charts share: a count axis with round ticks, and short labels for times.
+import { formatCount } from '@organizer/shared/text.js'
 import { formatTime, isSameDay } from '@organizer/shared/times.js'
 
 const MOST_STEPS = 4
@@ -16,7 +17,7 @@ export function countAxis(highest, { top, bottom }) {
   const yOf = (count) => bottom - (count / (step * steps)) * (bottom - top)
   const yTicks = Array.from({ length: steps + 1 }, (_, index) => ({
     y: yOf(index * step),
-    label: (index * step).toLocaleString(),
+    label: formatCount(index * step),
   }))
   return { yOf, yTicks }
 }
