@@ -1,8 +1,8 @@
 // Ticket codes: how they are made, and which stored codes a scanned or typed text may name.
 const ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789'
-const LENGTH = 12
+export const OWN_CODE_LENGTH = 12
 const TEMP_PREFIX = 'TMP'
-const OWN_CODE = new RegExp(`^[${ALPHABET}]{${LENGTH}}$`, 'i')
+const OWN_CODE = new RegExp(`^[${ALPHABET}]{${OWN_CODE_LENGTH}}$`, 'i')
 const LINK = /^[a-z][a-z\d+.-]*:\/\/[^/?#]*([^?#]*)(.*)$/i
 const SHORTEST_IN_LINK = 5
 
@@ -11,13 +11,13 @@ const spell = (bytes) => String.fromCharCode(...bytes.map((byte) => ALPHABET.cha
 
 /** A new ticket code. `randomBytes(count)` must be a secure source. */
 export function newTicketCode(randomBytes) {
-  const code = spell(randomBytes(LENGTH))
+  const code = spell(randomBytes(OWN_CODE_LENGTH))
   return code.startsWith(TEMP_PREFIX) ? newTicketCode(randomBytes) : code
 }
 
 /** A new temporary code, which names a walk-in's ticket before the server has made it. */
 export function newTempCode(randomBytes) {
-  return TEMP_PREFIX + spell(randomBytes(LENGTH - TEMP_PREFIX.length))
+  return TEMP_PREFIX + spell(randomBytes(OWN_CODE_LENGTH - TEMP_PREFIX.length))
 }
 
 /** The text as one of our codes, in capitals, or null when it does not have that shape. */

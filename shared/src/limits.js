@@ -1,5 +1,5 @@
 // The stated limits. The server refuses what is past them, and the app stays below them.
-const MB = 1024 * 1024
+export const MB = 1024 * 1024
 
 export const LIMITS = {
   ticketsPerEvent: 100_000,

@@ -1,10 +1,10 @@
 // The server's settings, read from the environment.
 import path from 'node:path'
 import { z } from 'zod'
+import { MB } from '../../../shared/src/limits.js'
 import { addressList } from './addressList.js'
 import { findLanAddress } from './lan.js'
 
-const MB = 1024 * 1024
 const amount = (fallback) => z.coerce.number('must be a whole number').int().min(0).default(fallback)
 
 // Express takes a number of proxies, or their addresses.

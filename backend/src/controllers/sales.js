@@ -32,7 +32,7 @@ export function showKey({ event: { salesKeyHash, lastSaleAt } }, res) {
 }
 
 /** Makes a sales key in place of the last. Only its hash is kept. */
-export async function createKey(req, res) {
+export async function makeKey(req, res) {
   const key = `sales_${newToken()}`
   await setKey(req, key)
   res.status(201).json({ key })

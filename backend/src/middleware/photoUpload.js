@@ -4,12 +4,12 @@ import path from 'node:path'
 import { finished } from 'node:stream'
 import { once } from 'es-toolkit'
 import multer from 'multer'
-import { LIMITS } from '../../../shared/src/limits.js'
+import { LIMITS, MB } from '../../../shared/src/limits.js'
 import { HOUR } from '../../../shared/src/times.js'
 import { invalidField, tooLarge } from '../utils/apiError.js'
 import { atMost } from './bodies.js'
 
-const TOO_LARGE = `A photo can be at most ${LIMITS.photoBytes / 1024 / 1024} MB`
+const TOO_LARGE = `A photo can be at most ${LIMITS.photoBytes / MB} MB`
 const BODY_BYTES = LIMITS.photoBytes + 64 * 1024
 const FORM_LIMITS = { fileSize: LIMITS.photoBytes, files: 1, fields: 10, fieldSize: 8192, fieldNestingDepth: 0 }
 

@@ -1,13 +1,13 @@
 // Routes for lists in and out.
 import express from 'express'
-import { LIMITS } from '../../../shared/src/limits.js'
+import { LIMITS, MB } from '../../../shared/src/limits.js'
 import * as lists from '../controllers/lists.js'
 import { member, whileOpen } from '../middleware/access.js'
 import { atMost } from '../middleware/bodies.js'
 import { needsRoom } from '../middleware/needsRoom.js'
 import { takingTurns } from '../middleware/takingTurns.js'
 
-const fits = atMost(LIMITS.listBytes, `A list can have at most ${LIMITS.listBytes / 1024 / 1024} MB`)
+const fits = atMost(LIMITS.listBytes, `A list can have at most ${LIMITS.listBytes / MB} MB`)
 // Clients label CSV in many ways, so any type is read.
 const file = express.raw({ type: () => true, limit: LIMITS.listBytes })
 

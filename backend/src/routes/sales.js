@@ -7,6 +7,6 @@ import { largeJson } from '../middleware/bodies.js'
 export function addSalesRoutes(app) {
   app.post('/events/:eventId/registrations', salesKeyOr(member('connectShop')), whileOpen, largeJson, sales.register)
   app.get('/events/:eventId/sales-key', member('connectShop'), sales.showKey)
-  app.post('/events/:eventId/sales-key', member('connectShop'), whileOpen, sales.createKey)
+  app.post('/events/:eventId/sales-key', member('connectShop'), whileOpen, sales.makeKey)
   app.delete('/events/:eventId/sales-key', member('connectShop'), sales.revokeKey)
 }

@@ -2,7 +2,7 @@
 import { getDocumentAsync } from 'expo-document-picker'
 import { File } from 'expo-file-system'
 import { Platform } from 'react-native'
-import { LIMITS } from '@organizer/shared/limits.js'
+import { LIMITS, MB } from '@organizer/shared/limits.js'
 
 /** Gives `{ name, bytes }` of the file that the user picks, or null if they pick none. */
 export async function pickList() {
@@ -11,7 +11,7 @@ export async function pickList() {
   if (!assets) return null
   const [{ uri, name, size, file = new File(uri) }] = assets
   try {
-    if (size > LIMITS.listBytes) throw new Error(`A list can have at most ${LIMITS.listBytes / 1024 / 1024} MB.`)
+    if (size > LIMITS.listBytes) throw new Error(`A list can have at most ${LIMITS.listBytes / MB} MB.`)
     return { name, bytes: await file.arrayBuffer() }
   } finally {
     if (Platform.OS === 'ios') file.delete()

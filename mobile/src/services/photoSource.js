@@ -1,7 +1,7 @@
 // Picks a photo from the library, and makes any photo ready for the gallery.
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
 import { launchImageLibraryAsync } from 'expo-image-picker'
-import { LIMITS } from '@organizer/shared/limits.js'
+import { LIMITS, MB } from '@organizer/shared/limits.js'
 import { PHOTO_EDGE } from '@organizer/shared/schemas/gallery.js'
 
 const PHOTO_TYPE = /^image\/(jpe?g|png|hei[cf])$/
@@ -18,7 +18,7 @@ export async function pickFromLibrary() {
   const [{ uri, mimeType, fileSize }] = assets
   if (mimeType && !PHOTO_TYPE.test(mimeType)) throw new Error('Choose a JPEG, PNG or HEIC photo.')
   if (fileSize > LIMITS.photoBytes)
-    throw new Error(`This photo is over ${LIMITS.photoBytes / 1024 / 1024} MB. Choose a smaller one.`)
+    throw new Error(`This photo is over ${LIMITS.photoBytes / MB} MB. Choose a smaller one.`)
   return { uri, mimeType }
 }
 

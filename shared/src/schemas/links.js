@@ -3,7 +3,7 @@ import { z } from 'zod'
 import { AUDIENCES, MAILING_KINDS, timingFault } from '../mailings.js'
 import { blankable, instant, paragraph } from './fields.js'
 
-export const NOTE_LENGTH = 1000
+export const MAILING_NOTE_LENGTH = 1000
 
 /** The rules for a mailing of this event, checked at `now`. No `sendAt` means at once. */
 export function mailingSchema(event, now) {
@@ -11,7 +11,7 @@ export function mailingSchema(event, now) {
     .object({
       to: z.enum(AUDIENCES, 'Choose all, unsent, absent or present'),
       kind: z.enum(Object.keys(MAILING_KINDS), 'Choose a kind of mailing').default('links'),
-      note: blankable(paragraph('Write the note as text', NOTE_LENGTH)),
+      note: blankable(paragraph('Write the note as text', MAILING_NOTE_LENGTH)),
       sendAt: blankable(instant.refine((at) => at > now, 'Choose a time in the future')),
     })
     .superRefine(({ kind, sendAt }, context) => {

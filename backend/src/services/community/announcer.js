@@ -4,7 +4,7 @@ import { withTimeout } from 'es-toolkit'
 import { v7 as newId } from 'uuid'
 import { startWorker } from '../../utils/worker.js'
 import { changeEvent } from '../events/events.js'
-import { deliver, UNCLAIMED } from './pushDelivery.js'
+import { deliverPush, UNCLAIMED } from './pushDelivery.js'
 import { loadPushSender } from './pushSender.js'
 
 const POLL_MS = 500
@@ -40,7 +40,7 @@ export async function startAnnouncer(parts) {
   async function claimAndDeliver(id) {
     const claimId = newId()
     if (stopping.signal.aborted || !(await due().where({ id }).update({ claimId, claimedAt: now() }))) return
-    await deliver(parts, await db('announcements').where({ id }).first(), send, stopping.signal)
+    await deliverPush(parts, await db('announcements').where({ id }).first(), send, stopping.signal)
   }
 
   // Deliveries run side by side, so a slow one holds up no other.

@@ -33,7 +33,7 @@ function outcomeOf(batch, result) {
  * Sends until the announcement is `sent` or `failed`. `send` is the PushSender's, and must settle in time.
  * Once `signal` aborts, the rest is left for the next process.
  */
-export async function deliver(parts, announcement, send, signal) {
+export async function deliverPush(parts, announcement, send, signal) {
   const { db, log } = parts
   const { id, eventId, claimId, title, body } = announcement
   let { sentCount, failedCount, lastToken, mayRepeat } = announcement

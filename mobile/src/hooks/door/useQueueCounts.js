@@ -3,8 +3,6 @@ import { useSession } from '../../context/SessionContext.jsx'
 import { countEntries } from '../../services/door/queue.js'
 import { useStore } from '../useStore.js'
 
-export { countEntries }
-
 /** The counts for one event, or without an id for all, and whether the server is `online`. */
 export function useQueueCounts(eventId) {
   const { api, doors } = useSession()

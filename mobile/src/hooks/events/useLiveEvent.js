@@ -5,6 +5,7 @@ import { fetch } from 'expo/fetch'
 import { useEffect } from 'react'
 import { useEvent } from '../../context/EventContext.jsx'
 import { useSession } from '../../context/SessionContext.jsx'
+import { EVENTS } from '../../queries/events.js'
 import { putFigures } from '../../queries/figures.js'
 import { followEvent } from '../../services/liveStream.js'
 import { onNetworkHint } from '../../services/network.js'
@@ -30,7 +31,7 @@ export function useLiveEvent() {
       door,
       eventId,
       onFigures: (figures) => putFigures(queryClient, eventId, figures),
-      onStale: (topic) => (refetches[topic] ??= refetchOf(topic === 'event' ? ['events'] : [topic, eventId])).run(),
+      onStale: (topic) => (refetches[topic] ??= refetchOf(topic === 'event' ? EVENTS : [topic, eventId])).run(),
     })
     const stopHints = onNetworkHint(live.reconnect)
     return () => {

@@ -7,7 +7,7 @@ import { useListDownload } from '../../queries/lists.js'
 import { shareFile } from '../../services/sharing'
 import { useAction } from '../useAction.js'
 
-const FORMATS = {
+const FILE_TYPES = {
   csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
   xlsx: {
     mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
@@ -27,6 +27,6 @@ export function useListExport() {
     const answer = await confirm({ title: 'Export the list', text, yes: 'Workbook', other: 'CSV' })
     if (!answer) return
     const format = answer === 'other' ? 'csv' : 'xlsx'
-    await shareFile(exportName(event, format), await download(format), FORMATS[format])
+    await shareFile(exportName(event, format), await download(format), FILE_TYPES[format])
   })
 }

@@ -1,6 +1,6 @@
 // Writes a mailing. It starts from an `offer`, an audience `to`, a mailing to write `anew`, or the `news` of a change.
 import { AUDIENCES, mailWords } from '@organizer/shared/mailings.js'
-import { NOTE_LENGTH } from '@organizer/shared/schemas/links.js'
+import { MAILING_NOTE_LENGTH } from '@organizer/shared/schemas/links.js'
 import { counted } from '@organizer/shared/text.js'
 import Callout from '../../components/Callout.jsx'
 import Card from '../../components/Card.jsx'
@@ -83,7 +83,7 @@ function MailingForm({ params, mailings, audiences }) {
         name="note"
         label="Note (optional)"
         placeholder="Your own words, for the top of the mail"
-        limit={NOTE_LENGTH}
+        limit={MAILING_NOTE_LENGTH}
         multiline
       />
     </Page>

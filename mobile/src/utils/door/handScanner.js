@@ -1,8 +1,7 @@
 // Tells a hand scanner's burst of keys from a person's typing or pasting in the search box.
 import { median } from 'es-toolkit'
-import { asOwnCode } from '@organizer/shared/codes.js'
+import { asOwnCode, OWN_CODE_LENGTH } from '@organizer/shared/codes.js'
 
-const OWN_CODE_LENGTH = 12
 // A scanner never pauses this long, not even before its Enter, and it types faster than any person.
 const PAUSE_MS = 250
 const KEY_MS = 60
