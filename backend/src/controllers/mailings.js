@@ -1,6 +1,6 @@
 // Mailings to an event's attendees: listing, asking for, stopping and retrying them.
 import { v7 as newId } from 'uuid'
-import { mailingSchema } from '../../../shared/src/schemas/links.js'
+import { mailingSchema } from '../../../shared/src/schemas/mailings.js'
 import { madeBefore } from '../services/createKeys.js'
 import { assertOpen, changeEvent } from '../services/events/events.js'
 import { queueMails } from '../services/links/audience.js'

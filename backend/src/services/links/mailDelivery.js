@@ -32,7 +32,7 @@ function messageIdOf({ publicUrl }, { mailingId, email }, { subject, text }) {
 }
 
 /** Gives `{ mail, outcome, cause, tickets }`. The outcome is `sent`, `failed`, `deferred`, `outage` or `needless`. */
-export async function deliver(parts, { mailer, event, mailing, signal }, mail) {
+export async function deliverMail(parts, { mailer, event, mailing, signal }, mail) {
   const held = await loadTickets(parts, mailing, mail.email)
   const tickets = held.filter(IN_AUDIENCE[mailing.audience])
   if (tickets.length === 0) return { mail, outcome: 'needless' }

@@ -59,7 +59,7 @@ function paused({ pausedAt, cause: causeBefore }, cause, now) {
   return { state: 'paused', cause, pausedAt: since, turnAt: now + pause }
 }
 
-/** Records what `deliver` gave for each claimed mail, lets go of it, and sets the mailing's next turn. */
+/** Records what `deliverMail` gave for each claimed mail, lets go of it, and sets the mailing's next turn. */
 export function settleMails(parts, { id, eventId }, results) {
   return changeEvent(parts, eventId, async (change) => {
     const { trx, now } = change

@@ -5,7 +5,7 @@ import { linksReachOthers } from '../door/tickets.js'
 import { changeEvent, loadEvent } from '../events/events.js'
 import { createMailer } from '../mailer.js'
 import { queueMails } from './audience.js'
-import { deliver } from './mailDelivery.js'
+import { deliverMail } from './mailDelivery.js'
 import { isWaiting, loadMailing, stopMailing, whyOutdated } from './mailings.js'
 import { claimMails, LEASE, settleMails } from './mailQueue.js'
 import { missingSetting } from './setup.js'
@@ -25,7 +25,9 @@ async function sendRound(parts, { stopping, ...round }, mails) {
   const hurry = () => timers.push(setTimeout(() => cutOff.abort(), STOP_GRACE_MS))
   if (stopping.aborted) hurry()
   stopping.addEventListener('abort', hurry)
-  const ends = await Promise.allSettled(mails.map((mail) => deliver(parts, { ...round, signal: cutOff.signal }, mail)))
+  const ends = await Promise.allSettled(
+    mails.map((mail) => deliverMail(parts, { ...round, signal: cutOff.signal }, mail)),
+  )
   stopping.removeEventListener('abort', hurry)
   timers.forEach(clearTimeout)
 

@@ -2,7 +2,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useRef, useState } from 'react'
 import { AUDIENCES } from '@organizer/shared/mailings.js'
-import { mailingSchema } from '@organizer/shared/schemas/links.js'
+import { mailingSchema } from '@organizer/shared/schemas/mailings.js'
 import { counted } from '@organizer/shared/text.js'
 import { formatDateTime, HOUR, toMillis, toWallTime } from '@organizer/shared/times.js'
 import { useConfirm } from '../../context/ConfirmContext.jsx'

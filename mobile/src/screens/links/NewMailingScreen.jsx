@@ -1,6 +1,6 @@
 // Writes a mailing. It starts from an `offer`, an audience `to`, a mailing to write `anew`, or the `news` of a change.
 import { AUDIENCES, mailWords } from '@organizer/shared/mailings.js'
-import { MAILING_NOTE_LENGTH } from '@organizer/shared/schemas/links.js'
+import { MAILING_NOTE_LENGTH } from '@organizer/shared/schemas/mailings.js'
 import { counted } from '@organizer/shared/text.js'
 import Callout from '../../components/Callout.jsx'
 import Card from '../../components/Card.jsx'
