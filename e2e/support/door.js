@@ -1,6 +1,8 @@
 // Steps at the door that several browser tests take.
+import assert from 'node:assert/strict'
 import jsQR from 'jsqr'
 import sharp from 'sharp'
+import { eventually } from '../../backend/test/support/eventually.js'
 
 /** Opens an event's Check-in tab, and waits until the phone has its list of `size` tickets. */
 export async function openCheckIn(app, event, size) {
@@ -17,10 +19,15 @@ export async function openScanner(app, event, size) {
   await app.sees('Ready for the next ticket')
 }
 
-/** Waits for a verdict that holds all these texts, and gives its locator. */
+// Playwright takes an element for visible even if its parents clip all of it.
+const heightInView = (element) =>
+  new Promise((resolve) => new IntersectionObserver(([seen]) => resolve(seen.intersectionRect.height)).observe(element))
+
+/** Waits for a verdict that holds all these texts and is in view, and gives its locator. */
 export async function seesVerdict(app, ...texts) {
   const verdict = texts.reduce((found, text) => found.filter({ has: app.text(text) }), app.page.getByRole('status'))
   await verdict.waitFor()
+  await eventually(async () => assert.ok((await verdict.evaluate(heightInView)) >= 80, 'The verdict is cut off'))
   return verdict
 }
 

@@ -1,5 +1,6 @@
 // The scanner's sheet. It stays up, so a verdict shows without waiting for an animation and never blocks the next scan.
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet'
+import { useIsFocused } from '@react-navigation/native'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Bar from '../../components/Bar.jsx'
@@ -30,6 +31,8 @@ function Waiting({ prompt }) {
 /** Until there is a `verdict` it shows `prompt`. It grows with a long verdict, which scrolls past `maxHeight`. */
 export default function ResultSheet({ verdict, prompt, minHeight, maxHeight }) {
   const { bottom } = useSafeAreaInsets()
+  // A browser gives a covered screen no height, and a sheet that has shrunk with it never grows back.
+  if (!useIsFocused()) return null
   return (
     <BottomSheet
       accessible={false}
