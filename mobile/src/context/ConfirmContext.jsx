@@ -1,6 +1,6 @@
 // Questions that need an answer before something happens.
 import { createContext, useCallback, useContext, useEffect, useState } from 'react'
-import { Keyboard, ScrollView, StyleSheet } from 'react-native'
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native'
 import { Dialog } from 'react-native-paper'
 import Copy from '../components/Copy.jsx'
 import Row from '../components/Row.jsx'
@@ -37,12 +37,14 @@ export default function ConfirmProvider({ children }) {
       {children}
       {question && (
         <Dialog visible onDismiss={answer(false)} style={styles.dialog}>
-          <ScrollView role="alertdialog" aria-label={question.title} contentContainerStyle={styles.content}>
-            <Copy variant="title" role="heading">
-              {question.title}
-            </Copy>
-            {question.text && <Copy quiet>{question.text}</Copy>}
-            <Row wrap style={styles.answers}>
+          <View role="alertdialog" aria-label={question.title} style={styles.content}>
+            <ScrollView contentContainerStyle={styles.words}>
+              <Copy variant="title" role="heading">
+                {question.title}
+              </Copy>
+              {question.text && <Copy quiet>{question.text}</Copy>}
+            </ScrollView>
+            <Row wrap>
               <SoftButton label={question.no ?? 'Cancel'} tone="grey" onPress={answer(false)} style={styles.answer} />
               {question.other && (
                 <SoftButton label={question.other} tone="grey" onPress={answer('other')} style={styles.answer} />
@@ -54,7 +56,7 @@ export default function ConfirmProvider({ children }) {
                 style={styles.answer}
               />
             </Row>
-          </ScrollView>
+          </View>
         </Dialog>
       )}
     </ConfirmContext>
@@ -63,7 +65,7 @@ export default function ConfirmProvider({ children }) {
 
 const styles = StyleSheet.create({
   dialog: { borderRadius: RADIUS.xl, width: '88%', maxWidth: 420, maxHeight: '85%', alignSelf: 'center' },
-  content: { padding: SPACE.lg, paddingTop: 0, gap: SPACE.sm },
-  answers: { marginTop: SPACE.md },
+  content: { flexShrink: 1, padding: SPACE.lg, paddingTop: 0, gap: SPACE.lg },
+  words: { gap: SPACE.sm },
   answer: { flexGrow: 1 },
 })

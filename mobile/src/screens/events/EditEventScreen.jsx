@@ -59,7 +59,7 @@ function EndedEvent() {
   )
 }
 
-function StoredEventForm({ stored }) {
+function StoredEventForm({ stored, focus }) {
   const { ended } = useEvent()
   const { form, leave } = useEventForm({ stored, save: useEventUpdate(stored) })
   const unsaved = form.formState.isDirty
@@ -73,7 +73,7 @@ function StoredEventForm({ stored }) {
     </>
   )
   return (
-    <EventForm form={form} usedTypeIds={usedTypeIds} footer={instead}>
+    <EventForm form={form} focus={focus} usedTypeIds={usedTypeIds} footer={instead}>
       {!ended && (
         <Section title="End or delete">
           <Card>
@@ -86,10 +86,10 @@ function StoredEventForm({ stored }) {
   )
 }
 
-export default function EditEventScreen() {
+export default function EditEventScreen({ route }) {
   const { ended } = useEvent()
   const stored = useStoredEvent()
-  if (stored.data) return <StoredEventForm stored={stored.data} />
+  if (stored.data) return <StoredEventForm stored={stored.data} focus={route.params.focus} />
   if (ended) return <EndedEvent />
   return (
     <Page>

@@ -43,10 +43,10 @@ function problemOf({ failure, formState }) {
 }
 
 /**
- * `usedTypeIds` are the ticket types that have tickets, even cancelled ones.
+ * `focus` names the format's field to start in. `usedTypeIds` are the ticket types that have tickets, even cancelled ones.
  * Children stand below the fields, and a `footer` replaces Save.
  */
-export default function EventForm({ form, usedTypeIds = [], footer, children }) {
+export default function EventForm({ form, focus, usedTypeIds = [], footer, children }) {
   const [format, endAt, timeZone] = form.watch(['format', 'endAt', 'timeZone'])
   const firstZone = form.formState.defaultValues.timeZone
   const zones = useMemo(() => zoneOptions([firstZone, PHONE_ZONE]), [firstZone])
@@ -64,7 +64,7 @@ export default function EventForm({ form, usedTypeIds = [], footer, children }) 
       <FormatField control={form.control} name="format" />
       <TextField {...field('name')} placeholder="Spring meetup" />
       {FORMATS[format].fields.map((name) => (
-        <TextField key={name} {...field(name)} {...OWN_FIELDS[name]} />
+        <TextField key={name} {...field(name)} {...OWN_FIELDS[name]} autoFocus={name === focus} />
       ))}
       <Section title="When">
         <DateTimeField {...field('startAt')} />

@@ -74,7 +74,7 @@ export default function MeetingCard() {
   const { text, ...tag } = STATES[state]
   const add = may('editEvent') && {
     label: 'Add meeting link',
-    onPress: () => navigation.navigate('EditEvent', { eventId: event.id }),
+    onPress: () => navigation.navigate('EditEvent', { eventId: event.id, focus: 'meetingUrl' }),
   }
   return (
     <Card>
