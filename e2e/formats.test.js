@@ -109,7 +109,7 @@ test('an online event, from the import to its end', async (t) => {
   const second = await phone(t, await addMember(server, owner, event, 'admin'))
   for (const device of [app, second]) await device.openEvent(event.name)
 
-  await app.tap('Import tickets')
+  await app.tap('Import a list')
   const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.tap('Choose a file')])
   const list = 'Name,Email\nAna López,ana@example.com\nBo Lind,bo@example.com\nCy Okoro,cy@example.com\n'
   await chooser.setFiles({ name: 'list.csv', mimeType: 'text/csv', buffer: Buffer.from(list) })

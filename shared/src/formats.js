@@ -20,7 +20,7 @@ export const FORMATS = {
     remindsBefore: DAY,
     arrivals: [
       { label: 'Scanned', methods: ['scan'] },
-      { label: 'Found by search', methods: ['manual'] },
+      { label: 'By hand', methods: ['manual'] },
       { label: 'Walk-ins', methods: ['walk_in'] },
       { label: 'Joined by link', methods: ['link'], onlyIfAny: true },
     ],

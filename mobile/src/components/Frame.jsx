@@ -24,5 +24,11 @@ export default function Frame({ footer, children }) {
 const styles = StyleSheet.create({
   frame: { flex: 1, backgroundColor: COLOR.page },
   column: { flex: 1, width: '100%', maxWidth: SIZE.column, alignSelf: 'center' },
-  footer: { gap: SPACE.sm, paddingHorizontal: SPACE.md, paddingVertical: SPACE.snug },
+  footer: {
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.snug,
+    borderTopWidth: 1,
+    borderTopColor: COLOR.border,
+  },
 })

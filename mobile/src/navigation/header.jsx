@@ -8,7 +8,9 @@ export const HEADER = {
   headerTitleStyle: { fontFamily: FONT.bold, fontSize: TYPE.section.fontSize },
   headerTintColor: COLOR.ink,
   headerBackButtonDisplayMode: 'minimal',
-  headerRightContainerStyle: { paddingEnd: SPACE.sm },
+  // The title gives way to the phone's status.
+  headerTitleContainerStyle: { flexShrink: 1 },
+  headerRightContainerStyle: { flexBasis: 'auto', paddingEnd: SPACE.sm },
 }
 
 /** The arrow at the start of a header. */

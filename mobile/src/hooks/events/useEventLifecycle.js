@@ -20,6 +20,7 @@ export function useEventLifecycle({ leave = (navigate) => navigate(), unsaved = 
     const answer = await confirm(endQuestion(counts, unsaved))
     if (!answer) return
     await calls.end(event.id, answer === true && counts.announcements > 0 ? 'drop' : 'keep')
+    notify('The event has ended.')
     leave(() => navigation.popTo('Event', { eventId: event.id }))
   })
 

@@ -6,11 +6,11 @@ import Icon from '../../components/Icon.jsx'
 import Row from '../../components/Row.jsx'
 import Tap from '../../components/Tap.jsx'
 
-function Mark({ icon, label }) {
+function Mark({ icon, label, tone }) {
   return (
     <Row gap={SPACE.xs} style={styles.mark}>
-      <Icon name={icon} size={12} color={TONE.amber.text} />
-      <Copy variant="tag" color={TONE.amber.text}>
+      <Icon name={icon} size={12} color={TONE[tone].text} />
+      <Copy variant="tag" color={TONE[tone].text}>
         {label}
       </Copy>
     </Row>
@@ -29,13 +29,13 @@ export default function HistoryRow({ row, words, time, onPress }) {
         <Copy variant="strong" numberOfLines={4}>
           {row.name ?? row.code}
         </Copy>
-        <Copy variant="small" color={text}>
-          {`${title} · ${time}`}
-        </Copy>
-      </View>
-      <View style={styles.marks}>
-        {row.unsent && <Mark icon="upload-cloud" label="Unsent" />}
-        {row.offline && <Mark icon="wifi-off" label="Offline" />}
+        <Row spread wrap gap={SPACE.xs}>
+          <Copy variant="small" color={text}>
+            {`${title} · ${time}`}
+          </Copy>
+          {row.unsent && <Mark icon="upload-cloud" label="Unsent" tone="amber" />}
+          {!row.unsent && row.offline && <Mark icon="wifi-off" label="Was offline" tone="grey" />}
+        </Row>
       </View>
     </Box>
   )
@@ -51,6 +51,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.lg,
   },
   words: { flex: 1 },
-  marks: { gap: SPACE.xs, alignItems: 'flex-end' },
   mark: { paddingHorizontal: SPACE.sm, borderRadius: RADIUS.sm, backgroundColor: COLOR.card },
 })

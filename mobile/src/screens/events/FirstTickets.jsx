@@ -14,10 +14,10 @@ export default function FirstTickets() {
     <Card title="No tickets yet">
       <Copy quiet>
         {imports
-          ? 'Import the list from your ticket shop, or type in your guests. Walk-ins can be added at any time.'
-          : 'They show here once an organizer imports the list. Walk-ins can be added at any time.'}
+          ? 'Import the list from your ticket shop, or type in your guests.'
+          : 'They show here once an organizer imports the list.'}
       </Copy>
-      {imports && <MainButton label="Import tickets" icon="upload" onPress={open('Import')} />}
+      {imports && <MainButton label="Import a list" icon="upload" onPress={open('Import')} />}
       {imports && <SoftButton label="Add guests" icon="user-plus" onPress={open('AddGuests')} />}
     </Card>
   )
