@@ -1,8 +1,8 @@
 // What a personal link opens: the ticket page, Join, and the calendar file.
 import { gzipSync } from 'node:zlib'
 import { once } from 'es-toolkit'
-import { recordJoin } from '../services/door/joins.js'
-import { openLink } from '../services/door/linkView.js'
+import { recordJoin } from '../services/links/joins.js'
+import { openLink } from '../services/links/linkView.js'
 import { calendarFile } from '../views/calendarFile.js'
 import { fontSheet } from '../views/pageFonts.js'
 import { framePage, PAGE_HEADERS } from '../views/pageFrame.js'

@@ -3,8 +3,9 @@ import { can } from '../../../shared/src/permissions.js'
 import { toIso } from '../../../shared/src/times.js'
 import { loadHistory } from '../services/door/ticketHistory.js'
 import { assertOpen, changeEvent } from '../services/events/events.js'
-import { loadTicket, presentTickets, ticketLink } from '../services/door/tickets.js'
+import { loadTicket, presentTickets } from '../services/door/tickets.js'
 import { createTicketWriter } from '../services/door/ticketWriter.js'
+import { ticketLink } from '../services/links/personalLinks.js'
 
 function changeTicket(req, work) {
   return changeEvent(req.app.locals, req.event.id, async (change) => {

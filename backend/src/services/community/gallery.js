@@ -5,9 +5,9 @@ import { fullName } from '../../../../shared/src/text.js'
 import { toIso } from '../../../../shared/src/times.js'
 import { selectIn } from '../../db/bulk.js'
 import { forbidden, notFound } from '../../utils/apiError.js'
+import { nameLookup } from '../account/memberNames.js'
 import { changeEvent } from '../events/events.js'
 import { changeAsMember } from './members.js'
-import { nameLookup } from '../door/tickets.js'
 
 // Some people have an e-mail address for a name, and the gallery is read by every attendee.
 const MAIL_DOMAIN = /(?<=\S)@\S+\.\S+/g

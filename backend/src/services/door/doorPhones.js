@@ -1,8 +1,8 @@
 // The phones that work an event's doors: who has each, how many it let in, and when it was last heard.
 import { sortBy } from 'es-toolkit'
 import { toIso } from '../../../../shared/src/times.js'
+import { FORMER_MEMBER } from '../account/memberNames.js'
 import { changeEvent } from '../events/events.js'
-import { FORMER_MEMBER } from './tickets.js'
 
 const MOST_LISTED = 250
 

@@ -1,8 +1,8 @@
 // What the door did to one ticket, as its log tells it.
 import { groupBy } from 'es-toolkit'
 import { toIso } from '../../../../shared/src/times.js'
+import { nameLookup } from '../account/memberNames.js'
 import { earliest } from './rules.js'
-import { nameLookup } from './tickets.js'
 
 /** The ticket's check-ins and undos as `history`, and its `prints`, each oldest first. */
 export async function loadHistory(db, ticketId) {

@@ -7,8 +7,8 @@ import { toIso } from '../../../../shared/src/times.js'
 import { selectIn } from '../../db/bulk.js'
 import { listIn } from '../../db/listColumn.js'
 import { notFound } from '../../utils/apiError.js'
+import { nameLookup } from '../account/memberNames.js'
 
-export const FORMER_MEMBER = 'Former member'
 const PAGE_ROWS = 1000
 
 const FIELDS = Object.entries(TICKET_FIELDS).map(([name, { from = name, as }]) => ({ name, from, as }))
@@ -74,13 +74,6 @@ export async function* ticketPages(db, eventId, columns = ['*']) {
   }
 }
 
-/** A function that gives the name of each of these users, and null for no user. */
-export async function nameLookup(db, userIds) {
-  const users = await selectIn(() => db('users').select('id', 'displayName'), 'id', userIds.filter(Boolean))
-  const names = new Map(users.map((user) => [user.id, user.displayName]))
-  return (id) => (id ? (names.get(id) ?? FORMER_MEMBER) : null)
-}
-
 /** Ticket rows as the API gives them to any member: no price and no link. */
 export async function presentTickets(db, rows) {
   const nameOf = await nameLookup(
@@ -93,14 +86,4 @@ export async function presentTickets(db, rows) {
     for (const { name, from, as } of FIELDS) ticket[name] = as ? read[as](row[from]) : row[from]
     return ticket
   })
-}
-
-/** A ticket's personal link. */
-export function ticketLink({ publicUrl }, ticket) {
-  return `${publicUrl}/t/${ticket.linkToken}`
-}
-
-/** Whether links work on other devices, which they do not while they name this machine's loopback address. */
-export function linksReachOthers({ publicUrl }) {
-  return !/^(localhost\.?|.+\.localhost\.?|127(\.\d+){3}|0\.0\.0\.0|\[::1?\])$/.test(new URL(publicUrl).hostname)
 }

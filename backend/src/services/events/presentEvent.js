@@ -3,7 +3,7 @@ import { pick } from 'es-toolkit'
 import { eventStatus } from '../../../../shared/src/eventStatus.js'
 import { formatFields } from '../../../../shared/src/formats.js'
 import { toIso } from '../../../../shared/src/times.js'
-import { linksReachOthers } from '../door/tickets.js'
+import { linksReachOthers } from '../links/personalLinks.js'
 import { headlineFigures } from './tally.js'
 
 /** The event with its ticket `types`, as the API gives it to a member of this role. */

@@ -2,7 +2,7 @@
 import { sortBy } from 'es-toolkit'
 import { digest } from '../../utils/secrets.js'
 import { linkMail } from '../../views/linkMail.js'
-import { ticketLink } from '../door/tickets.js'
+import { ticketLink } from './personalLinks.js'
 import { firstTicketId, IN_AUDIENCE, ticketsOfAddress } from './recipients.js'
 import { readRefusal } from './refusals.js'
 

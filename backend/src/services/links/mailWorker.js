@@ -1,13 +1,13 @@
 // The background job that sends mailings, over SMTP connections of its own.
 import { setImmediate as nextTurn } from 'node:timers/promises'
 import { startWorker } from '../../utils/worker.js'
-import { linksReachOthers } from '../door/tickets.js'
 import { changeEvent, loadEvent } from '../events/events.js'
 import { createMailer } from '../mailer.js'
 import { queueMails } from './audience.js'
 import { deliverMail } from './mailDelivery.js'
 import { isWaiting, loadMailing, stopMailing, whyOutdated } from './mailings.js'
 import { claimMails, LEASE, settleMails } from './mailQueue.js'
+import { linksReachOthers } from './personalLinks.js'
 import { missingSetting } from './setup.js'
 import { createSurvey } from './survey.js'
 

@@ -1,7 +1,7 @@
 // Whether the server's settings let an event mail all its attendees.
 import { isListed } from '../../config/addressList.js'
 import { conflict } from '../../utils/apiError.js'
-import { linksReachOthers } from '../door/tickets.js'
+import { linksReachOthers } from './personalLinks.js'
 
 const MESSAGES = {
   SMTP_URL: 'This server cannot send mail. Whoever runs it must set SMTP_URL.',

@@ -6,7 +6,7 @@ import { compiledRead } from '../../db/compiled.js'
 import { notFound } from '../../utils/apiError.js'
 import { announcementsOf, isPublished } from '../community/announcements.js'
 import { loadEvent } from '../events/events.js'
-import { ticketLink } from './tickets.js'
+import { ticketLink } from './personalLinks.js'
 
 const SHOWN = ['tickets.id', 'tickets.eventId', 'code', 'status', 'firstName', 'lastName', 'checkedInAt', 'linkToken']
 
