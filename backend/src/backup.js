@@ -5,6 +5,7 @@ import fs from 'node:fs/promises'
 import path from 'node:path'
 import { promisify } from 'node:util'
 import Database from 'better-sqlite3'
+import { MB } from '../../shared/src/limits.js'
 import { dataPaths, freeBytesIn } from './config/dataDir.js'
 
 // SQLite's own backup starts over at each write, so beside a busy door it never ends. This reads one snapshot.
@@ -56,7 +57,7 @@ async function assertRoom({ dataDir, diskReserve }, folder) {
   let needed = (own.dev === other.dev ? diskReserve : 0) + (await sizeOf(sqliteFile))
   for await (const name of photoNames(photosDir)) needed += await sizeOf(path.join(photosDir, name))
   if (needed > (await freeBytesIn(folder)))
-    throw new Error(`It needs ${Math.ceil(needed / 2 ** 20)} MB free in ${folder}. Make room, or name another disk.`)
+    throw new Error(`It needs ${Math.ceil(needed / MB)} MB free in ${folder}. Make room, or name another disk.`)
 }
 
 /** Writes the backup to `folder`, laid out as a data folder. It gets that name only once it is whole. */

@@ -13,7 +13,8 @@ export const dataPaths = (dataDir) => mapValues(NAMES, (name) => path.join(dataD
 function setForeignLogAside(sqliteFile) {
   const log = `${sqliteFile}-wal`
   if (![sqliteFile, log].every(fs.existsSync)) return
-  const [file, header] = [fs.openSync(sqliteFile), Buffer.alloc(19)]
+  const file = fs.openSync(sqliteFile)
+  const header = Buffer.alloc(19)
   fs.readSync(file, header)
   fs.closeSync(file)
   if (header[18] === 1) fs.renameSync(log, `${log}.replaced`)

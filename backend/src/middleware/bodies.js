@@ -1,5 +1,6 @@
 // Reads request bodies. Routes do so after their guard, so a stranger's body is never read.
 import express from 'express'
+import { MB } from '../../../shared/src/limits.js'
 import { invalid, tooLarge } from '../utils/apiError.js'
 import { withinShare } from './needsRoom.js'
 
@@ -15,7 +16,7 @@ function wasJson(req, _res, next) {
 }
 
 const jsonUpTo = (megabytes) => {
-  const limit = megabytes * 1024 * 1024
+  const limit = megabytes * MB
   const verify = (req, _res, bytes) => (req.bodyBytes = bytes.length)
   return [atMost(limit, `Send at most ${megabytes} MB`), express.json({ limit, verify }), wasJson, withinShare]
 }

@@ -9,7 +9,8 @@ const MAILS_PER_DAY = 5
 
 // Replaces the times of the address's mails in the last 24 hours by what `change` gives, and gives the earlier ones.
 async function changeTimes({ db, now }, address, change) {
-  const [at, addressHash] = [now(), digest(address)]
+  const at = now()
+  const addressHash = digest(address)
   await deleteByKey(() => db('inviteMails').where('lastAt', '<', at - DAY), 'addressHash')
   return db.transaction(async (trx) => {
     // A second request waits here for the first one's transaction.

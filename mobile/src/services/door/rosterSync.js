@@ -102,7 +102,8 @@ export function createRosterSync({ eventId, deviceId, api, clock, cache, queue, 
 
   async function pullChanges() {
     for (let more = true; more;) {
-      const [asking, after] = [contact(), progress.cursor]
+      const asking = contact()
+      const after = progress.cursor
       const page = await asking.ask((params) => getPage({ ...params, cursor: after }))
       await asking.take({ ...page, after })
       more = page.more

@@ -17,7 +17,8 @@ export function createServerClock({ storage, phoneNow }) {
       const sentAt = phoneNow()
       const reply = await call()
       const serverTime = Date.parse(reply.serverTime)
-      const [least, most] = [serverTime - phoneNow(), serverTime - sentAt]
+      const least = serverTime - phoneNow()
+      const most = serverTime - sentAt
       // A slow reply only bounds the offset, so one that fits the bounds is kept.
       if (offset < least || offset > most) {
         offset = Math.round((least + most) / 2)
