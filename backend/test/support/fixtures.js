@@ -1,5 +1,6 @@
 // Events, tickets, members and door operations, made through the API.
 import { randomBytes, randomUUID } from 'node:crypto'
+import { v7 } from 'uuid'
 import { newTempCode } from '../../../shared/src/codes.js'
 import { HOUR, toIso } from '../../../shared/src/times.js'
 
@@ -49,9 +50,9 @@ export async function addMember(server, owner, event, role, displayName) {
   return { ...client, memberId: id }
 }
 
-/** A door operation made now. */
+/** A door operation made now, with an id like the app's. */
 export function operation(type, fields) {
-  return { id: randomUUID(), type, at: toIso(Date.now()), ...fields }
+  return { id: v7(), type, at: toIso(Date.now()), ...fields }
 }
 
 /** A valid walk-in for the event's first ticket type. */

@@ -1,14 +1,14 @@
 // What the door's services need from this phone: storage, a clock, randomness and a name.
 import { getRandomBytes } from 'expo-crypto'
 import { modelName, osName } from 'expo-device'
-import { v4 } from 'uuid'
+import { v7 } from 'uuid'
 import { storage } from '../database/storage'
 
 const KEY = 'device/id'
 const WHOLE_ID = / [0-9a-f]{12}$/
 
-/** A random UUID. A browser offers its own only over https. */
-export const newId = () => v4({ random: getRandomBytes(16) })
+/** A UUID that starts with the time and ends in random digits. The server stores ids that come in order faster. */
+export const newId = () => v7({ random: getRandomBytes(16) })
 
 /** The parts that `openDoors` is handed. The id is the model's name and a random part, since phones have none. */
 export async function loadDevice() {
