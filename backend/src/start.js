@@ -8,16 +8,17 @@ import { dataPaths, freeBytesIn, prepareDataDir } from './config/dataDir.js'
 import { loadCertificate } from './config/lan.js'
 import { loadSigningKey } from './config/signingKey.js'
 import { openDatabase } from './db/connection.js'
+import { createTokenReader } from './services/auth/sessions.js'
 import { startAnnouncer } from './services/community/announcer.js'
+import { createFiles } from './services/community/files.js'
 import { createDiskReserve } from './services/diskReserve.js'
 import { createDesk } from './services/door/desk.js'
 import { createFigures } from './services/events/figures.js'
-import { createFiles } from './services/community/files.js'
-import { startMailWorker } from './services/links/mailWorker.js'
 import { startLive } from './services/events/live.js'
 import { createHealthCheck } from './services/health.js'
+import { startMailWorker } from './services/links/mailWorker.js'
+import { createSurvey } from './services/links/survey.js'
 import { createMailer } from './services/mailer.js'
-import { createTokenReader } from './services/auth/sessions.js'
 
 const GRACE_MS = 3000
 // Connections that may wait to be accepted, as when a webinar starts. Past Node's 511 they are dropped.
@@ -54,6 +55,7 @@ async function openParts(settings, { sqliteFile, ...given }) {
     files: createFiles(paths.photosDir),
     freeBytes: () => freeBytesIn(dataDir),
     figuresOf: createFigures(db),
+    surveyOf: createSurvey(db),
     ...given,
   }
   parts.desk = createDesk(parts)

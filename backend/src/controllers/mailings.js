@@ -53,7 +53,7 @@ export async function list(req, res) {
     .limit(LISTED)
   res.json({
     mailings: await presentMailings(parts, req.event, rows),
-    ...(await parts.mailWorker.surveyOf(eventId)),
+    ...(await parts.surveyOf(eventId)),
     blocked: await missingSetting(parts, eventId),
   })
 }

@@ -9,7 +9,6 @@ import { isWaiting, loadMailing, stopMailing, whyOutdated } from './mailings.js'
 import { claimMails, LEASE, settleMails } from './mailQueue.js'
 import { linksReachOthers } from './personalLinks.js'
 import { missingSetting } from './setup.js'
-import { createSurvey } from './survey.js'
 
 const CONNECTIONS = 4
 // Without `maxRequeues: 0` the pool would itself repeat a mail whose connection dropped.
@@ -79,9 +78,9 @@ async function sendDue(parts, stopping) {
   }
 }
 
-/** Starts the job, and gives `{ wake, stop, surveyOf }`. A server that cannot mail links leaves the queue alone. */
+/** Starts the job, and gives `{ wake, stop }`. A server that cannot mail links leaves the queue alone. */
 export function startMailWorker(parts) {
   const able = parts.settings.smtpUrl && linksReachOthers(parts.settings)
   const work = async (stopping) => able && sendDue(parts, stopping)
-  return { ...startWorker(work, { everyMs: EVERY_MS, log: parts.log }), surveyOf: createSurvey(parts.db) }
+  return startWorker(work, { everyMs: EVERY_MS, log: parts.log })
 }

@@ -51,7 +51,7 @@ export async function presentMailings(parts, event, mailings) {
 }
 
 /** The event's addresses, counted by the state of their latest mail. */
-export async function addressProgress({ db, mailWorker }, eventId) {
+export async function addressProgress({ db, surveyOf }, eventId) {
   const lastIds = db('mails').where({ eventId }).whereNot({ state: 'stopped' }).groupBy('email').max('id')
   // A mistyped address stops counting as failed once no ticket has it.
   const stillHeld = ticketsOfAddress(db, eventId, db.ref('mails.email'))
@@ -60,7 +60,7 @@ export async function addressProgress({ db, mailWorker }, eventId) {
       .whereIn('id', lastIds)
       .where((mail) => mail.whereNot({ state: 'failed' }).orWhereExists(stillHeld))
   const counts = countsOf(await latest().groupBy('state').select('state').count({ mails: '*' }))
-  const { audiences, withoutEmail } = await mailWorker.surveyOf(eventId)
+  const { audiences, withoutEmail } = await surveyOf(eventId)
   const failures = latest().where({ state: 'failed' }).limit(FAILURES_SHOWN)
   const failedAddresses = counts.failed > 0 ? await failures.pluck('email') : []
   return { ...counts, addresses: audiences.all, unsent: audiences.unsent, withoutEmail, failedAddresses }
