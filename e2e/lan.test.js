@@ -6,11 +6,12 @@ import path from 'node:path'
 import { stripVTControlCharacters } from 'node:util'
 import { after, test } from 'node:test'
 import sharp from 'sharp'
+import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader'
 import { eventually } from '../backend/test/support/eventually.js'
 import { createEvent, fullRoster, sell } from '../backend/test/support/fixtures.js'
 import { createHome, SERVER, startServerProcess } from '../backend/test/support/process.js'
 import { installCamera, showCode } from './support/camera.js'
-import { decodeQr, fillWalkIn, openCheckIn, openScanner, seesVerdict } from './support/door.js'
+import { fillWalkIn, openCheckIn, openScanner, seesVerdict } from './support/door.js'
 import { helpersFor, launchBrowser, openApp } from './support/world.js'
 
 const home = await createHome()
@@ -20,6 +21,10 @@ after(() => browser.close().then(home.remove))
 
 const startOn = (LAN) => startServerProcess({ home, env: { LAN }, command: [process.execPath, SERVER, 'lan'] })
 const certificate = () => new X509Certificate(fs.readFileSync(path.join(home.dir, 'data/lan.pem')))
+
+// The other tests' decoder, jsQR, fails on the codes of about one port in twenty.
+const wasmBinary = fs.readFileSync(new URL(import.meta.resolve('zxing-wasm/reader/zxing_reader.wasm')))
+prepareZXingModule({ overrides: { wasmBinary } })
 
 // A terminal's character is two modules, one above the other, and the code is drawn black on white.
 function pictureOf(output) {
@@ -45,7 +50,7 @@ test('a phone opens the printed code, goes past the warning, and scans with the 
 
   const server = await startOn('127.0.0.2')
   t.after(server.stop)
-  const address = await decodeQr(await pictureOf(server.output.stdout))
+  const [{ text: address }] = await readBarcodes(await pictureOf(server.output.stdout))
   assert.equal(address, `https://127.0.0.2:${new URL(server.url).port}/app/`)
 
   const context = await browser.newContext({ viewport: { width: 390, height: 844 }, locale: 'en-GB' })

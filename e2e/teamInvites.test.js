@@ -39,7 +39,7 @@ test('a volunteer gets from the invite mail to a green scan in five taps, typing
   await app.page.evaluate(() => addEventListener('pointerdown', () => window.countTap(), true))
   await app.tap('Send code')
   await app.page.waitForFunction(() => document.activeElement.ariaLabel === 'Sign-in code')
-  await app.page.keyboard.type(server.codeFor(email))
+  await app.page.keyboard.insertText(server.codeFor(email))
   await app.labelled('Your name').click()
   await app.shot('invite-accept')
   await app.page.keyboard.type('Jo Kowalski')
