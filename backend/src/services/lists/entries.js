@@ -78,10 +78,8 @@ function createRepeatCheck({ columns, note, skip }) {
 
   function repeats(entry, earlier) {
     const differs = (entry.status === 'cancelled') !== (earlier.status === 'cancelled')
-    skip(
-      entry.line,
-      `This ticket is already on line ${earlier.line}${differs ? ' with another status, and counts as cancelled' : ''}`,
-    )
+    const outcome = differs ? ' with another status, and counts as cancelled' : ''
+    skip(entry.line, `This ticket is already on line ${earlier.line}${outcome}`)
     if (differs) earlier.status = 'cancelled'
     return true
   }
@@ -94,10 +92,8 @@ function createRepeatCheck({ columns, note, skip }) {
       // A refunded ticket's barcode may have been sold again.
       const isResold = field === 'altCode' && earlier.status === 'cancelled' && entry.status !== 'cancelled'
       const [keeper, loser] = isResold ? [entry, earlier] : [earlier, entry]
-      note(
-        loser.line,
-        `The ${CODES[field]} ${quoted(entry[field])} is on line ${keeper.line} too, and is left out here`,
-      )
+      const code = `${CODES[field]} ${quoted(entry[field])}`
+      note(loser.line, `The ${code} is on line ${keeper.line} too, and is left out here`)
       loser[field] = undefined
     }
     for (const field in seen) if (entry[field]) seen[field].set(entry[field], entry)

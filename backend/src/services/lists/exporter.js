@@ -7,7 +7,7 @@ import { toIso, zoneOffset } from '../../../../shared/src/times.js'
 import { selectIn } from '../../db/bulk.js'
 import { rest } from '../../utils/pacing.js'
 import { nameLookup } from '../account/memberNames.js'
-import { TICKET_COLUMNS, ticketPages } from '../door/tickets.js'
+import { ticketPages } from '../door/tickets.js'
 import { loadTicketTypes } from '../events/events.js'
 import { ticketLink } from '../links/personalLinks.js'
 import { defuse } from './cells.js'
@@ -59,20 +59,14 @@ async function* pagesOfRows({ db, settings }, event, asPrice) {
   const cells = Object.values(columns)
   yield [Object.keys(columns)]
   for (const ids of chunk(await idsByName(db, event.id), PAGE_ROWS)) {
-    const rows = await selectIn(
-      () => db('tickets').select(...TICKET_COLUMNS, 'pricePaidMinor', 'soldAt', 'linkToken'),
-      'id',
-      ids,
-    )
+    const rows = await selectIn(() => db('tickets'), 'id', ids)
+    const tickets = keyBy(rows, ({ id }) => id)
     // Read with each page, since an import may add types meanwhile.
-    const [tickets, types] = [rows, await loadTicketTypes(db, event.id)].map((items) => keyBy(items, ({ id }) => id))
-    const nameOf = await nameLookup(
-      db,
-      rows.map((row) => row.checkedInBy),
-    )
-    yield ids
-      .flatMap((id) => tickets[id] ?? [])
-      .map((row) => cells.map((cell) => cell(row, types[row.ticketTypeId], nameOf)))
+    const types = keyBy(await loadTicketTypes(db, event.id), ({ id }) => id)
+    const members = rows.map((row) => row.checkedInBy)
+    const nameOf = await nameLookup(db, members)
+    const cellsOf = (row) => cells.map((cell) => cell(row, types[row.ticketTypeId], nameOf))
+    yield ids.flatMap((id) => tickets[id] ?? []).map(cellsOf)
     await rest()
   }
 }

@@ -81,10 +81,7 @@ export async function applyRefunds(sales, refunds, minorOf, list) {
     const isPart = minor < paidFor(covered) || (minor && words.some(({ word }) => saysPartly(word)))
     if (!isPart) return covered.forEach((sale) => (sale.status = 'cancelled'))
     share(Math.max(0, paidFor(covered) - minor), covered)
-    list.note(
-      line,
-      `The refund of ${quoted(amount.text)} is a part of what was paid. It cancels nobody, and comes off the price.`,
-    )
+    list.note(line, `The refund of ${quoted(amount.text)} is partial. It cancels nobody, and comes off the price.`)
   }
 
   await eachInTurns(rows.values(), (row) => {

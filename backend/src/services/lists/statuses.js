@@ -78,15 +78,14 @@ export function createStatuses(columns, given = {}, remembered = {}) {
       const mark = (field, word, status) => entry.words.push(count(columnsFor(field)[0], word, () => status))
       const isRefundType = entry.typeName && REFUND_AS_TYPE.test(keyword(entry.typeName))
       if (isRefundType) mark('ticketType', entry.typeName, 'cancelled')
-      if (entry.amount?.negative && !entry.words.some(isCancelled)) mark('price', 'a negative amount')
-      if (entry.quantity < 0 && !entry.amount?.negative && !entry.words.some(isCancelled))
-        mark('quantity', 'a negative quantity')
-      if (entry.quantity === 0 && !entry.words.some(isCancelled)) mark('quantity', 'a quantity of 0')
+      const isOff = () => entry.words.some(isCancelled)
+      const oddQuantity = entry.quantity < 0 ? 'a negative quantity' : entry.quantity === 0 && 'a quantity of 0'
+      if (entry.amount?.negative && !isOff()) mark('price', 'a negative amount')
+      else if (oddQuantity && !isOff()) mark('quantity', oddQuantity)
       // Such a line is no ticket of its own: it takes back a sale on another line, or in an earlier list.
-      const takesBack = entry.amount?.negative || entry.quantity < 0 || isRefundLine(entry)
-      entry.isRefund = takesBack && entry.words.some(isCancelled)
+      entry.isRefund = (entry.amount?.negative || entry.quantity < 0 || isRefundLine(entry)) && isOff()
       if (isRefundType && entry.isRefund) entry.typeName = undefined
-      const stray = !entry.words.some(isCancelled) && unused.find(({ index }) => CALLED_OFF.test(cells[index]))
+      const stray = !isOff() && unused.find(({ index }) => CALLED_OFF.test(cells[index]))
       if (stray) note(entry.line, `${quoted(cells[stray.index])} cancels nothing, since its column is left out`)
     },
 

@@ -18,6 +18,8 @@ function cellText(cell) {
   return String(cell ?? '').replace(/[\r\n]+/g, ' ')
 }
 
+const rowTexts = (row) => row.map(cellText)
+
 async function read(wanted) {
   const bytes = await buffer(process.stdin)
   // The heap's limit does not count unpacked bytes.
@@ -25,13 +27,7 @@ async function read(wanted) {
   const sheets = (await readWorkbook(bytes, { parseNumber })).filter(({ data }) => data.length > 0)
   const { data = [] } = sheets.find(({ sheet }) => sheet === wanted) ?? sheets[0] ?? {}
   process.stdout.write(`${JSON.stringify(sheets.map(({ sheet }) => sheet))}\n`)
-  for (const rows of chunk(data, 1000))
-    process.stdout.write(
-      stringify(
-        rows.map((row) => row.map(cellText)),
-        { delimiter: '\t' },
-      ),
-    )
+  for (const rows of chunk(data, 1000)) process.stdout.write(stringify(rows.map(rowTexts), { delimiter: '\t' }))
 }
 
 async function write() {
