@@ -42,7 +42,8 @@ async function addEvent(call, fields, { sold, present }) {
     return {
       id: randomUUID(),
       type: 'check_in',
-      at: toIso(Date.now() - index * MINUTE),
+      // Two cycles add up to a rush in the middle.
+      at: toIso(Date.now() - ((index % 7) * 3 + (index % 5) * 4) * MINUTE),
       code,
       method: index % 7 ? 'scan' : 'manual',
     }
