@@ -91,12 +91,7 @@ export default function AddPhotoScreen({ navigation }) {
           cachePolicy="none"
           style={styles.preview}
         />
-        <SoftButton
-          label="Change"
-          name="Change photo"
-          onPress={() => setSource({})}
-          style={styles.change}
-        />
+        <SoftButton label="Change" name="Change photo" onPress={() => setSource({})} style={styles.change} />
       </View>
       <CountedField control={form.control} name="caption" label="Caption (optional)" limit={CAPTION_LENGTH} multiline />
     </Page>
