@@ -51,6 +51,13 @@ test('a refund that was only asked for, or was turned down, is asked about', asy
   }
 })
 
+test('calling a negative amount valid does not answer for a quantity of 0 beside it', async () => {
+  const event = await listEvent(owner)
+  const reply = await event.post('Name,Price,Qty\nAna,5,1\nBen,-5,0', { statuses: { 'a negative amount': 'valid' } })
+  const { question } = assertRefused(reply, 422, 'invalid')
+  assert.deepEqual([question.option, question.line, question.value], ['statuses', 3, 'a quantity of 0'])
+})
+
 test('a blank among answers, a negative amount and a quantity below 1 are asked about', async () => {
   const event = await listEvent(owner)
   for (const list of [

@@ -79,9 +79,9 @@ export function createStatuses(columns, given = {}, remembered = {}) {
       const isRefundType = entry.typeName && REFUND_AS_TYPE.test(keyword(entry.typeName))
       if (isRefundType) mark('ticketType', entry.typeName, 'cancelled')
       const isOff = () => entry.words.some(isCancelled)
-      const oddQuantity = entry.quantity < 0 ? 'a negative quantity' : entry.quantity === 0 && 'a quantity of 0'
       if (entry.amount?.negative && !isOff()) mark('price', 'a negative amount')
-      else if (oddQuantity && !isOff()) mark('quantity', oddQuantity)
+      else if (entry.quantity < 0 && !isOff()) mark('quantity', 'a negative quantity')
+      if (entry.quantity === 0 && !isOff()) mark('quantity', 'a quantity of 0')
       // Such a line is no ticket of its own: it takes back a sale on another line, or in an earlier list.
       entry.isRefund = (entry.amount?.negative || entry.quantity < 0 || isRefundLine(entry)) && isOff()
       if (isRefundType && entry.isRefund) entry.typeName = undefined
