@@ -5,6 +5,7 @@ import { fullName } from '../../../../shared/src/text.js'
 import { invalid } from '../../utils/apiError.js'
 import { eachInTurns, groupInTurns } from '../../utils/pacing.js'
 import { tooManyTickets } from '../door/ticketWriter.js'
+import { isCancelled, isValid } from '../sales/sale.js'
 import { keyword, readCell } from './cells.js'
 import { eachRow } from './csv.js'
 import { createFieldReader } from './fields.js'
@@ -77,7 +78,7 @@ function createRepeatCheck({ columns, note, skip }) {
     (entry.unnamed || other.unnamed || keyword(fullName(entry)) === keyword(fullName(other)))
 
   function repeats(entry, earlier) {
-    const differs = (entry.status === 'cancelled') !== (earlier.status === 'cancelled')
+    const differs = isCancelled(entry) !== isCancelled(earlier)
     const outcome = differs ? ' with another status, and counts as cancelled' : ''
     skip(entry.line, `This ticket is already on line ${earlier.line}${outcome}`)
     if (differs) earlier.status = 'cancelled'
@@ -90,14 +91,14 @@ function createRepeatCheck({ columns, note, skip }) {
       if (!earlier) continue
       if (isSame(entry, earlier)) return repeats(entry, earlier)
       // A refunded ticket's barcode may have been sold again.
-      const isResold = field === 'altCode' && earlier.status === 'cancelled' && entry.status !== 'cancelled'
+      const isResold = field === 'altCode' && isCancelled(earlier) && isValid(entry)
       const [keeper, loser] = isResold ? [entry, earlier] : [earlier, entry]
       const code = `${CODES[field]} ${quoted(entry[field])}`
       note(loser.line, `The ${code} is on line ${keeper.line} too, and is left out here`)
       loser[field] = undefined
     }
     for (const field in seen) if (entry[field]) seen[field].set(entry[field], entry)
-    if (entry.altCode || entry.externalId || entry.status === 'cancelled') return false
+    if (entry.altCode || entry.externalId || isCancelled(entry)) return false
     const person = `${fullName(entry)}\n${entry.email}`
     const earlier = people.get(person)
     if (earlier && isAttendance) return repeats(entry, earlier)
@@ -148,7 +149,7 @@ export async function readEntries(bytes, layout, list) {
   await eachInTurns(entries, (entry) => {
     if (!entry.firstName) nameByOthers(entry, orders.get(entry.orderId)?.[0])
     // With no name, a ticket id still finds a known ticket, and the order's number finds what was refunded.
-    if (!entry.firstName && !entry.externalId) entry.isRefund = entry.orderId && entry.status === 'cancelled'
+    if (!entry.firstName && !entry.externalId) entry.isRefund = entry.orderId && isCancelled(entry)
     if (!entry.firstName && !entry.externalId && !entry.isRefund) skip(entry.line, NOBODY)
     else if (entry.isRefund || !isRepeat(entry)) distinct.push(entry)
   })

@@ -2,6 +2,7 @@
 import { partition } from 'es-toolkit'
 import { asOwnCode } from '../../../../shared/src/codes.js'
 import { furtherCodes } from '../door/tickets.js'
+import { isCancelled, isValid } from '../sales/sale.js'
 import { readDates } from './dates.js'
 import { priceTickets } from './orders.js'
 import { createAmountReader } from './prices.js'
@@ -14,7 +15,7 @@ function settleBlankPrices(sales, { options, answer, remembered, note }) {
   const hasPrices = sales.some(({ minor }) => minor > 0)
   const isBlank = ({ amount, pricePaidMinor }) =>
     pricePaidMinor === undefined && (options.guests || (hasPrices && amount === null))
-  const blanks = sales.filter((sale) => isBlank(sale) && sale.status !== 'cancelled')
+  const blanks = sales.filter((sale) => isBlank(sale) && isValid(sale))
   for (const sale of blanks) {
     if (choice === 'free') sale.pricePaidMinor = 0
     else if (hasPrices) note(sale.line, `The price is blank, so a new ticket counts at the price of ${sale.type.name}`)
@@ -42,7 +43,7 @@ export async function makeSales(db, all, list) {
   await findTypes(entries, minorOf, list)
   await readDates(entries, list)
   for (const entry of entries) {
-    entry.refundsAll = entry.quantity === 0 && entry.status === 'cancelled'
+    entry.refundsAll = entry.quantity === 0 && isCancelled(entry)
     entry.quantity = Math.abs(entry.quantity) || 1
     entry.imported = !list.options.guests
   }

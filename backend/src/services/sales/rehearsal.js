@@ -5,7 +5,7 @@ import { toIso } from '../../../../shared/src/times.js'
 import { eachInTurns, groupInTurns } from '../../utils/pacing.js'
 import { findLookalikes } from './matcher.js'
 import { BARCODE_TAKEN, openSending } from './registration.js'
-import { rowIdOf } from './sale.js'
+import { isCancelled, rowIdOf } from './sale.js'
 import { saleChanges } from './saleChanges.js'
 
 const MOST_LISTED = 1000
@@ -117,7 +117,7 @@ function describePeople(sales, lookalikes, types) {
 export async function rehearse(settings, listed, list) {
   const { event, tickets, types, options } = list
   // A guest whose old ticket is cancelled gets a new one.
-  if (options.guests) for (const ticket of tickets) ticket.sale = ticket.status === 'cancelled'
+  if (options.guests) for (const ticket of tickets) ticket.sale = isCancelled(ticket)
   const sending = await openSending(settings, event, listed, tickets, options)
   // A refund line comes with its ticket.
   for (const sale of listed) if (sale.ticket) sale.ticket.sale ??= sale

@@ -3,6 +3,7 @@ import { intersection, pick, pickBy } from 'es-toolkit'
 import { asOwnCode } from '../../../../shared/src/codes.js'
 import { CONTACT_FIELDS, ORDER_FIELDS } from '../../../../shared/src/schemas/fields.js'
 import { nameKeyOf } from './matcher.js'
+import { isCancelled } from './sale.js'
 
 const TEXT_FIELDS = [...CONTACT_FIELDS, ...ORDER_FIELDS]
 const SALE_FIELDS = ['pricePaidMinor', 'soldAt', 'altCode', 'status']
@@ -47,7 +48,7 @@ function saidAbout(sale, heldType) {
   if (sale.unnamed) for (const field of ['firstName', 'lastName']) delete sent[field]
   const isInCurrency = (sent.ticketTypeId ? sale.type : heldType).currency === sale.type.currency
   if (!isInCurrency) delete sent.pricePaidMinor
-  return sale.line && sale.status === 'cancelled' ? pick(sent, ['status', 'altCode']) : sent
+  return sale.line && isCancelled(sale) ? pick(sent, ['status', 'altCode']) : sent
 }
 
 // An export holds what was done in the app. Taken for the shop's word, the shop's next list would undo that.
@@ -102,7 +103,7 @@ export function saleChanges(ticket, sale, heldType) {
   }
 
   if (last.status === MISSING) sent.status ??= 'valid'
-  const wasRefunded = last.status === 'cancelled' && !last.neverValid && ticket.status === 'cancelled'
+  const wasRefunded = isCancelled(last) && !last.neverValid && isCancelled(ticket)
   const comesBack = Boolean(sale.line) && wasRefunded && sent.status === 'valid'
   if (comesBack && !sale.restores) delete sent.status
   const passesOn = isSomeoneElse(ticket, sent, last)
