@@ -46,7 +46,7 @@ function assertFits(header) {
     refuse(`${kind} can be at most ${HELD.edge.toLocaleString('en')} pixels wide or high`)
 }
 
-// The app sends none that is.
+// The app shrinks its photos first, so only other clients send a large one.
 function isLarge(header) {
   const { width, height } = header
   return Math.max(width, height) > PHOTO_EDGE || width * height * heldBytesPerPixel(header) > SMALL_BYTES
